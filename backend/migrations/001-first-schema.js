@@ -1,0 +1,186 @@
+// What users wrote is `json`, not `jsonb`, so that it comes back exactly as it was stored.
+const OWNED = `"companyId" uuid NOT NULL REFERENCES companies, revision integer NOT NULL`;
+const AUTHORED = `"authorId" uuid NOT NULL REFERENCES members, "receivedAt" timestamptz NOT NULL`;
+const PRINTABLE = `${AUTHORED}, facts json NOT NULL, "copyToken" text NOT NULL, "pdfUrl" text`;
+const FILLED = `"templateId" uuid NOT NULL, "templateVersion" integer NOT NULL, title text NOT NULL,
+	fields json NOT NULL, answers json NOT NULL, signature json NOT NULL,
+	"submittedAt" timestamptz NOT NULL`;
+const DEFINITION = `kind text NOT NULL, title text NOT NULL, fields json NOT NULL,
+	authorities json NOT NULL, version integer NOT NULL`;
+
+const PEOPLE = `
+CREATE TABLE companies (
+	id uuid PRIMARY KEY, revision integer NOT NULL,
+	name text NOT NULL, "timeZone" text NOT NULL, currency text NOT NULL,
+	"taxRatePct" numeric NOT NULL, "taxRatesUsed" json NOT NULL, "invoicePrefix" text NOT NULL,
+	"nextInvoiceNo" integer NOT NULL, "nextJobNo" integer NOT NULL,
+	"primaryColor" text NOT NULL, "distanceUnit" text NOT NULL, "paperSize" text NOT NULL,
+	address text NOT NULL, phone text NOT NULL, "licenceNumber" text NOT NULL, "taxNumber" text NOT NULL
+);
+CREATE TABLE members (
+	"userId" uuid PRIMARY KEY, ${OWNED}, email text NOT NULL, "displayName" text NOT NULL,
+	role text NOT NULL, phone text NOT NULL, active boolean NOT NULL, "deactivatedAt" timestamptz,
+	UNIQUE ("companyId", email)
+);
+CREATE INDEX ON members (email);
+CREATE TABLE "signInCodes" (
+	email text PRIMARY KEY, hash text NOT NULL, tries integer NOT NULL, "expiresAt" timestamptz NOT NULL
+);
+CREATE INDEX ON "signInCodes" ("expiresAt");
+CREATE TABLE "signIns" (
+	id uuid PRIMARY KEY, "userId" uuid NOT NULL REFERENCES members, "expiresAt" timestamptz NOT NULL
+);`;
+
+const SETTINGS = `
+CREATE TABLE trucks (
+	id uuid PRIMARY KEY, ${OWNED}, plate text NOT NULL, type text NOT NULL,
+	active boolean NOT NULL, "outOfService" boolean NOT NULL
+);
+CREATE INDEX ON trucks ("companyId");
+CREATE TABLE rates (
+	id uuid PRIMARY KEY, ${OWNED}, code text NOT NULL, description text NOT NULL,
+	"unitPrice" numeric NOT NULL, prefill boolean NOT NULL, active boolean NOT NULL,
+	"createdAt" timestamptz NOT NULL
+);
+CREATE INDEX ON rates ("companyId");
+CREATE TABLE templates (id uuid PRIMARY KEY, ${OWNED}, ${DEFINITION}, published boolean NOT NULL);
+CREATE INDEX ON templates ("companyId");
+CREATE TABLE "templateVersions" (
+	id text PRIMARY KEY, ${OWNED}, "templateId" uuid NOT NULL REFERENCES templates, ${DEFINITION},
+	"publishedAt" timestamptz NOT NULL, "publishedBy" uuid NOT NULL REFERENCES members
+);
+CREATE INDEX ON "templateVersions" ("companyId", kind);`;
+
+const FLEET = `
+CREATE TABLE inspections (
+	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, ${FILLED},
+	"driverId" uuid NOT NULL REFERENCES members, "truckId" uuid NOT NULL REFERENCES trucks,
+	date date NOT NULL, odometer integer NOT NULL, "failedCount" integer NOT NULL,
+	result text NOT NULL, "reviewedDefectIds" json NOT NULL
+);
+CREATE INDEX ON inspections ("driverId", date);
+CREATE INDEX ON inspections ("companyId", "submittedAt", id);
+CREATE INDEX ON inspections ("copyToken");
+CREATE TABLE defects (
+	id text PRIMARY KEY, ${OWNED}, "truckId" uuid NOT NULL REFERENCES trucks,
+	"inspectionId" uuid NOT NULL REFERENCES inspections, "fieldKey" text NOT NULL,
+	label text NOT NULL, description text NOT NULL, severity text NOT NULL, state text NOT NULL,
+	"reportedBy" uuid NOT NULL REFERENCES members, "reportedAt" timestamptz NOT NULL,
+	"receivedAt" timestamptz NOT NULL, "resolvedAt" timestamptz
+);
+CREATE INDEX ON defects ("truckId", severity);
+CREATE INDEX ON defects ("companyId", state);
+CREATE TABLE repairs (
+	id uuid PRIMARY KEY, ${OWNED}, ${AUTHORED}, "defectId" text NOT NULL UNIQUE REFERENCES defects,
+	outcome text NOT NULL, note text NOT NULL, signature json NOT NULL, "signedAt" timestamptz NOT NULL
+);
+CREATE TABLE shifts (
+	id uuid PRIMARY KEY, ${OWNED}, "driverId" uuid NOT NULL REFERENCES members,
+	"truckId" uuid NOT NULL REFERENCES trucks, "inspectionId" uuid NOT NULL REFERENCES inspections,
+	"inspectedAt" timestamptz NOT NULL, "startedAt" timestamptz NOT NULL, "endedAt" timestamptz
+);
+CREATE UNIQUE INDEX ON shifts ("companyId", "driverId") WHERE "endedAt" IS NULL;`;
+
+const JOBS = `
+CREATE TABLE jobs (
+	id uuid PRIMARY KEY, ${OWNED}, number text NOT NULL, "trackingToken" text NOT NULL,
+	"customerName" text NOT NULL, "customerPhone" text NOT NULL, vehicle json NOT NULL,
+	pickup json NOT NULL, dropoff json, "serviceType" text NOT NULL, priority text NOT NULL,
+	"runDate" date NOT NULL, "windowStart" text, "windowEnd" text, sequence integer NOT NULL,
+	"assignedDriverId" uuid REFERENCES members, "formerDriverIds" json NOT NULL,
+	steps json NOT NULL, step text NOT NULL, "stepTimes" json NOT NULL,
+	status text NOT NULL, "statusTimes" json NOT NULL, "lockedForms" json NOT NULL, "invoiceId" uuid,
+	"cancelReason" text, "createdAt" timestamptz NOT NULL, "closedOn" date
+);
+CREATE INDEX ON jobs ("companyId", "runDate", sequence, "createdAt", id);
+CREATE INDEX ON jobs ("assignedDriverId", "runDate");
+CREATE INDEX ON jobs ("companyId", "closedOn");
+CREATE TABLE submissions (
+	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, ${FILLED}, "jobId" uuid NOT NULL REFERENCES jobs,
+	kind text NOT NULL, authority json, "signedAt" text NOT NULL, "contentHash" text NOT NULL,
+	"signerName" text NOT NULL, "signatureUrl" text, "photoUrls" json NOT NULL, locked boolean NOT NULL
+);
+CREATE INDEX ON submissions ("jobId");
+CREATE INDEX ON submissions ("companyId", "submittedAt", id);
+CREATE INDEX ON submissions ("copyToken");
+CREATE TABLE invoices (
+	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, "jobId" uuid NOT NULL REFERENCES jobs,
+	number text NOT NULL, serial integer NOT NULL, lines json NOT NULL, currency text NOT NULL,
+	"taxRatePct" numeric NOT NULL, subtotal numeric NOT NULL, tax numeric NOT NULL, total numeric NOT NULL,
+	"paymentMethod" text NOT NULL, status text NOT NULL, "issuedAt" timestamptz NOT NULL,
+	"replacesId" uuid REFERENCES invoices, "voidReason" text, "voidedAt" timestamptz,
+	UNIQUE ("companyId", serial)
+);
+CREATE UNIQUE INDEX ON invoices ("jobId") WHERE status = 'issued';
+CREATE INDEX ON invoices ("jobId");
+CREATE INDEX ON invoices ("companyId", "issuedAt", id);
+CREATE INDEX ON invoices ("copyToken");`;
+
+const EVIDENCE = `
+CREATE TABLE "setAside" (
+	id uuid PRIMARY KEY, ${OWNED}, ${AUTHORED}, kind text NOT NULL, reason text NOT NULL, payload json,
+	"jobId" uuid, "copyToken" text, "setAsideAt" timestamptz NOT NULL
+);
+CREATE INDEX ON "setAside" ("companyId", "setAsideAt", id);
+CREATE INDEX ON "setAside" ("copyToken");
+CREATE TABLE files (
+	"companyId" uuid REFERENCES companies, sha256 text, type text NOT NULL, bytes integer NOT NULL,
+	${AUTHORED}, PRIMARY KEY ("companyId", sha256)
+);
+CREATE TABLE "auditEvents" (
+	id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY, "companyId" uuid NOT NULL, "actorId" uuid NOT NULL,
+	action text NOT NULL, "recordId" text NOT NULL, changes json NOT NULL,
+	at timestamptz NOT NULL, "receivedAt" timestamptz NOT NULL
+);
+CREATE INDEX ON "auditEvents" ("companyId", "recordId");
+CREATE TABLE receipts (
+	"userId" uuid, key text, fingerprint text NOT NULL, outcome json NOT NULL, PRIMARY KEY ("userId", key)
+);
+CREATE VIEW documents AS
+	SELECT id, "companyId", 'submission' AS kind, false AS "setAside", "jobId", "authorId", title,
+		facts->'job'->'vehicle'->>'plate' AS plate, "submittedAt" AS at, "receivedAt", "copyToken", "pdfUrl"
+	FROM submissions UNION ALL
+	SELECT id, "companyId", 'inspection', false, NULL::uuid, "authorId", title,
+		facts->>'truckPlate', "submittedAt", "receivedAt", "copyToken", "pdfUrl"
+	FROM inspections UNION ALL
+	SELECT id, "companyId", 'invoice', false, "jobId", "authorId", number,
+		facts->'job'->'vehicle'->>'plate', "issuedAt", "receivedAt", "copyToken", "pdfUrl"
+	FROM invoices UNION ALL
+	SELECT id, "companyId", kind, true, "jobId", "authorId", reason,
+		NULL::text, "setAsideAt", "receivedAt", "copyToken", NULL::text
+	FROM "setAside";`;
+
+// The trigger's arguments name the columns that may be filled in once, from NULL.
+const GUARD = `
+CREATE FUNCTION guard_locked_record() RETURNS trigger LANGUAGE plpgsql AS $guard$
+DECLARE
+	changed text;
+	before jsonb;
+BEGIN
+	IF TG_OP <> 'UPDATE' OR TG_NARGS = 0 THEN
+		RAISE EXCEPTION 'Records in % are locked', TG_TABLE_NAME;
+	END IF;
+	before := to_jsonb(OLD);
+	FOR changed IN SELECT key FROM jsonb_each(to_jsonb(NEW)) WHERE value <> before->key LOOP
+		CONTINUE WHEN changed = 'revision';
+		CONTINUE WHEN changed = 'status' AND before->>'status' = 'issued' AND to_jsonb(NEW)->>'status' = 'void';
+		CONTINUE WHEN changed = ANY (TG_ARGV) AND before->changed = 'null';
+		RAISE EXCEPTION 'Records in % are locked', TG_TABLE_NAME;
+	END LOOP;
+	RETURN NEW;
+END $guard$;`;
+
+const lock = (table, ...fillable) => `
+CREATE TRIGGER locked BEFORE UPDATE OR DELETE ON "${table}"
+	FOR EACH ROW EXECUTE FUNCTION guard_locked_record(${fillable.map(name => `'${name}'`)});
+CREATE TRIGGER kept BEFORE TRUNCATE ON "${table}" EXECUTE FUNCTION guard_locked_record();`;
+
+const LOCKS = [
+	lock("inspections", "pdfUrl"),
+	lock("submissions", "pdfUrl"),
+	lock("invoices", "pdfUrl", "voidReason", "voidedAt"),
+	...["templateVersions", "repairs", "setAside", "files", "auditEvents"].map(table => lock(table)),
+];
+
+export const up = ({ context: sequelize }) =>
+	sequelize.query([PEOPLE, SETTINGS, FLEET, JOBS, EVIDENCE, GUARD, ...LOCKS].join("\n"));

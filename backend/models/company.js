@@ -1,0 +1,40 @@
+import { BOOLEAN, DATE, DECIMAL, INTEGER, JSON, TEXT, UUID, each, key, owned } from "./columns.js";
+
+const definition = {
+	version: INTEGER,
+	...each(TEXT, "kind title"),
+	...each(JSON, "fields authorities"),
+};
+
+export const companyModels = {
+	companies: {
+		id: key(UUID),
+		taxRatePct: DECIMAL,
+		taxRatesUsed: JSON,
+		...each(INTEGER, "revision nextInvoiceNo nextJobNo"),
+		...each(TEXT, "name timeZone currency invoicePrefix primaryColor distanceUnit paperSize"),
+		...each(TEXT, "address phone licenceNumber taxNumber"),
+	},
+	members: {
+		...owned({ userId: key(UUID) }),
+		...each(TEXT, "email displayName role phone"),
+		active: BOOLEAN,
+		deactivatedAt: DATE,
+	},
+	signInCodes: { email: key(TEXT), hash: TEXT, tries: INTEGER, expiresAt: DATE },
+	signIns: { id: key(UUID), userId: UUID, expiresAt: DATE },
+	rates: {
+		...owned(),
+		...each(TEXT, "code description"),
+		...each(BOOLEAN, "prefill active"),
+		unitPrice: DECIMAL,
+		createdAt: DATE,
+	},
+	templates: { ...owned(), ...definition, published: BOOLEAN },
+	templateVersions: {
+		...owned({ id: key(TEXT) }),
+		...definition,
+		...each(UUID, "templateId publishedBy"),
+		publishedAt: DATE,
+	},
+};

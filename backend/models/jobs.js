@@ -1,0 +1,46 @@
+import {
+	BOOLEAN,
+	DATE,
+	DATEONLY,
+	DECIMAL,
+	INTEGER,
+	JSON,
+	TEXT,
+	UUID,
+	each,
+	filled,
+	owned,
+	printable,
+} from "./columns.js";
+
+export const jobModels = {
+	jobs: {
+		...owned(),
+		...each(TEXT, "number trackingToken customerName customerPhone serviceType priority"),
+		...each(TEXT, "windowStart windowEnd step status cancelReason"),
+		...each(JSON, "vehicle pickup dropoff formerDriverIds steps stepTimes statusTimes lockedForms"),
+		...each(UUID, "assignedDriverId invoiceId"),
+		...each(DATEONLY, "runDate closedOn"),
+		sequence: INTEGER,
+		createdAt: DATE,
+	},
+	submissions: {
+		...owned(),
+		...printable,
+		...filled,
+		...each(TEXT, "kind signedAt contentHash signerName signatureUrl"),
+		...each(JSON, "authority photoUrls"),
+		jobId: UUID,
+		locked: BOOLEAN,
+	},
+	invoices: {
+		...owned(),
+		...printable,
+		...each(UUID, "jobId replacesId"),
+		...each(TEXT, "number currency paymentMethod status voidReason"),
+		...each(DECIMAL, "taxRatePct subtotal tax total"),
+		...each(DATE, "issuedAt voidedAt"),
+		serial: INTEGER,
+		lines: JSON,
+	},
+};

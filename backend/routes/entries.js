@@ -1,0 +1,29 @@
+import { reference } from "@towing/core/values/schemas";
+import { WRITES } from "@towing/core/writes/catalogue";
+import { z } from "zod";
+import { answerWith, answerWrite } from "../controllers/json.js";
+
+/** The `roles` of a route that needs no sign-in. */
+export const ANYONE = Symbol("anyone");
+
+export const NO_INPUT = z.object({});
+
+/** A write's path, roles and schema are in `core`, where the app reads them too. */
+export function write(name) {
+	const { route, roles, schema, handsOverEvidence, creates } = WRITES[name];
+	const status = creates && !route.includes(":") ? 201 : 200;
+	return { route, roles, schema, handsOverEvidence, controller: answerWrite(name, status) };
+}
+
+// "?runDate=" means the same as leaving it out.
+const withoutBlanks = input =>
+	Object.fromEntries(Object.entries(input).filter(([, value]) => value !== ""));
+
+export const read = (path, roles, shape, service) => ({
+	route: `GET ${path}`,
+	roles,
+	schema: z.preprocess(withoutBlanks, z.object(shape)),
+	controller: answerWith(service),
+});
+
+export const paged = { cursor: reference("cursor").optional() };

@@ -1,0 +1,72 @@
+import { TZDate } from "@date-fns/tz";
+import { MANAGERS, OFFICE, hasRole } from "@towing/core/company/roles";
+import { setAsideDocument } from "@towing/core/documents/setAsideDocument";
+import { versionKey } from "@towing/core/forms/versions";
+import { maySeeDocument } from "@towing/core/jobs/access";
+import { DOCUMENT_COLLECTIONS, recordsFrom } from "@towing/core/records/collections";
+import { mustExist } from "@towing/core/refusals";
+import { addDays, isoTime } from "@towing/core/values/time";
+import { Op, col, fn, literal, where } from "sequelize";
+import { isUuid } from "../database/companyStore.js";
+
+function startOfDay(day, timeZone) {
+	const [year, month, date] = day.split("-").map(Number);
+	return isoTime(new TZDate(year, month - 1, date, timeZone).getTime());
+}
+
+/** Matches whatever the case, spaces or dashes. */
+function searchFor(words) {
+	const bare = words.toLowerCase().replace(/[\s-]/g, "");
+	const within = column =>
+		where(
+			fn("strpos", fn("translate", fn("lower", col(column)), " -", ""), literal(quoted(bare))),
+			Op.gt,
+			0,
+		);
+	return { [Op.or]: [within("plate"), within("title")] };
+}
+
+// Sequelize doubles a "$" in a function's argument, so the text travels as hex.
+const quoted = text => `convert_from('\\x${Buffer.from(text).toString("hex")}', 'UTF8')`;
+
+const withinJobsOf = ({ userId }) => ({
+	[Op.or]: [
+		{ authorId: userId },
+		{ jobId: { [Op.in]: literal(`(SELECT id FROM jobs WHERE "assignedDriverId" = '${userId}')`) } },
+	],
+});
+
+export function listDocuments({ jobId, from, to, q, setAside, cursor }, { store, actor, company }) {
+	if (jobId) mustExist(isUuid(jobId), "job");
+	const filters = [
+		!hasRole(actor, MANAGERS) && { setAside: false },
+		!hasRole(actor, OFFICE) && withinJobsOf(actor),
+		setAside !== undefined && { setAside },
+		jobId && { jobId },
+		from && { at: { [Op.gte]: startOfDay(from, company.timeZone) } },
+		to && to < "9999" && { at: { [Op.lt]: startOfDay(addDays(to, 1), company.timeZone) } },
+		q && searchFor(q),
+	];
+	const paging = { order: ["at"], newestFirst: true, cursor };
+	return store.page("documents", { [Op.and]: filters.filter(Boolean) }, paging);
+}
+
+export const readLocked =
+	kind =>
+	async ({ id }, { store, actor }) => {
+		const [record] = await store.byKey(DOCUMENT_COLLECTIONS[kind], id);
+		const [job] = await store.byKey("jobs", record?.jobId);
+		return mustExist(record && maySeeDocument(actor, record, job) && record, "document");
+	};
+
+/** A set-aside record, with `document` where its payload can be laid out. */
+export async function readSetAside({ id }, { store }) {
+	const entry = mustExist((await store.byKey("setAside", id))[0], "record");
+	const { templateId, templateVersion } = entry.payload ?? {};
+	const named = isUuid(templateId) && Number.isInteger(templateVersion);
+	const templateVersions = await store.byKey(
+		"templateVersions",
+		named && versionKey({ templateId, templateVersion }),
+	);
+	return { ...entry, document: setAsideDocument(entry, recordsFrom({ templateVersions })) };
+}

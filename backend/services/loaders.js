@@ -1,0 +1,129 @@
+import { versionKey } from "@towing/core/forms/versions";
+import { DOCUMENT_COLLECTIONS } from "@towing/core/records/collections";
+import { Op } from "sequelize";
+
+const LOCK = { lock: true };
+
+// Writes to a job take turns on the job's row, and all others on the company's.
+// One that needs both locks the job first, so two can never wait for each other.
+const inTurn = load => async (input, caller) => ({
+	companies: await caller.store.lockCompany(),
+	...(await load?.(input, caller)),
+});
+
+const everyOne = collection =>
+	inTurn(async (_, { store }) => ({ [collection]: await store.all(collection) }));
+
+const named = (collection, parameter) =>
+	inTurn(async (input, { store }) => ({
+		[collection]: await store.byKey(collection, input[parameter]),
+	}));
+
+const versionsNamed = (store, input) => store.byKey("templateVersions", versionKey(input));
+
+const openShifts = (store, driverId) => store.all("shifts", { driverId, endedAt: null });
+
+/** The job, and what its record would show about the driver, unless the sender brought the facts. */
+async function jobAndDriver({ jobId, facts }, store) {
+	const jobs = await store.byKey("jobs", jobId, LOCK);
+	const driverId = jobs[0]?.assignedDriverId;
+	if (facts || !driverId) return { jobs };
+	const shifts = await openShifts(store, driverId);
+	const members = await store.byKey("members", driverId);
+	return { jobs, members, shifts, trucks: await store.byKey("trucks", shifts[0]?.truckId) };
+}
+
+/** For each write, the rows that `core` needs to decide it. */
+export const LOADERS = {
+	editCompany: inTurn(),
+	addMember: everyOne("members"),
+	editMember: everyOne("members"),
+	addTruck: everyOne("trucks"),
+	editTruck: everyOne("trucks"),
+	addRate: () => ({}),
+	editRate: named("rates", "rateId"),
+	createTemplate: () => ({}),
+	saveTemplateDraft: named("templates", "templateId"),
+	setAside: () => ({}),
+	endShift: named("shifts", "shiftId"),
+
+	publishTemplate: inTurn(async ({ templateId }, { store }) => {
+		const templates = await store.byKey("templates", templateId);
+		const current = { templateId, templateVersion: templates[0]?.version };
+		return { templates, templateVersions: await versionsNamed(store, current) };
+	}),
+
+	submitInspection: inTurn(async (input, { store }) => ({
+		trucks: await store.byKey("trucks", input.truckId),
+		templateVersions: await versionsNamed(store, input),
+		defects: await store.all("defects", { id: input.reviewedDefectIds }),
+	})),
+
+	resolveDefect: inTurn(async ({ defectId }, { store }) => {
+		const [defect] = await store.byKey("defects", defectId);
+		if (!defect) return {};
+		const { truckId } = defect;
+		return {
+			defects: [defect, ...(await store.all("defects", { truckId, state: "open" }))],
+			trucks: await store.byKey("trucks", truckId),
+		};
+	}),
+
+	startShift: inTurn(async ({ inspectionId }, { store, actor }) => {
+		const [inspection] = await store.byKey("inspections", inspectionId);
+		if (!inspection) return {};
+		const { driverId, truckId, date, submittedAt } = inspection;
+		const unresolvedSince = { [Op.or]: [null, { [Op.gt]: submittedAt }] };
+		return {
+			inspections: await store.all("inspections", { driverId, truckId, date }),
+			trucks: await store.byKey("trucks", truckId),
+			defects: await store.all("defects", {
+				truckId,
+				severity: "major",
+				resolvedAt: unresolvedSince,
+			}),
+			shifts: await openShifts(store, actor.userId),
+		};
+	}),
+
+	createJob: async (_, { store }) => ({
+		templateVersions: await store.all("templateVersions", { kind: "consent" }, { limit: 1 }),
+	}),
+
+	async assignJob({ jobId, driverId }, { store }) {
+		const [job] = await store.byKey("jobs", jobId, LOCK);
+		// The driver's row is locked so that two assignments cannot take one place on the sheet.
+		const members = await store.byKey("members", driverId, LOCK);
+		if (!job || members.length === 0) return { jobs: job ? [job] : [] };
+		const sheet = { assignedDriverId: driverId, runDate: job.runDate };
+		const last = await store.all("jobs", sheet, { order: [["sequence", "DESC"]], limit: 1 });
+		return { jobs: [...last, job], members };
+	},
+
+	moveJob: async ({ jobId }, { store }) => ({ jobs: await store.byKey("jobs", jobId, LOCK) }),
+
+	submitForm: async (input, { store }) => ({
+		...(await jobAndDriver(input, store)),
+		templateVersions: await versionsNamed(store, input),
+	}),
+
+	issueInvoice: async (input, { store }) => ({
+		...(await jobAndDriver(input, store)),
+		invoices: await store.byKey("invoices", input.replacesId, LOCK),
+	}),
+
+	async voidInvoice({ invoiceId }, { store }) {
+		const [invoice] = await store.byKey("invoices", invoiceId);
+		return {
+			jobs: await store.byKey("jobs", invoice?.jobId, LOCK),
+			invoices: await store.byKey("invoices", invoiceId, LOCK),
+		};
+	},
+
+	async attachPdf({ documentId }, { store }) {
+		const [entry] = await store.byKey("documents", documentId);
+		if (!entry) return {};
+		const collection = DOCUMENT_COLLECTIONS[entry.kind];
+		return { [collection]: await store.byKey(collection, documentId, LOCK) };
+	},
+};

@@ -1,0 +1,65 @@
+import { versionKey } from "@towing/core/forms/versions";
+import { audienceOf, isInAudience } from "@towing/core/records/audiences";
+import { recordsFrom } from "@towing/core/records/collections";
+import { DAY, addDays, shiftedBy } from "@towing/core/values/time";
+import { Op } from "sequelize";
+import { jobsVisibleTo } from "./jobs.js";
+import { offsetTable, todayIn } from "./timeZones.js";
+
+const SHARED = ["members", "trucks", "rates", "templates"];
+
+async function loadWorkingSet({ store, actor, company, now }) {
+	const today = todayIn(company.timeZone, now);
+	const loaded = { companies: [company] };
+	for (const name of SHARED) loaded[name] = await store.all(name);
+
+	const newest = loaded.templates.map(({ id, version }) =>
+		versionKey({ templateId: id, templateVersion: version }),
+	);
+	loaded.templateVersions = await store.all("templateVersions", { id: newest });
+	loaded.defects = await store.all("defects", { state: ["open", "resolved"] });
+	loaded.shifts = await store.all("shifts", { endedAt: null });
+	loaded.jobs = await store.all("jobs", {
+		...jobsVisibleTo(actor),
+		closedOn: { [Op.or]: [null, { [Op.gte]: today }] },
+	});
+
+	// A record that still lacks its PDF stays a week with its author, whose app prints it.
+	const mine = { authorId: actor.userId };
+	const ofJobs = { jobId: loaded.jobs.map(({ id }) => id) };
+	const unprinted = time => ({
+		...mine,
+		pdfUrl: null,
+		[time]: { [Op.gt]: shiftedBy(now, -7 * DAY) },
+	});
+	const onShift = loaded.shifts.find(({ driverId }) => driverId === actor.userId);
+	const anyOf = (name, ...choices) => store.all(name, { [Op.or]: choices });
+	loaded.invoices = await anyOf("invoices", ofJobs, unprinted("issuedAt"));
+	loaded.submissions = await anyOf("submissions", { ...mine, ...ofJobs }, unprinted("submittedAt"));
+	loaded.inspections = await anyOf(
+		"inspections",
+		{ driverId: actor.userId, date: { [Op.gte]: addDays(today, -1) } },
+		{ id: onShift?.inspectionId ?? null },
+		unprinted("submittedAt"),
+	);
+	return loaded;
+}
+
+/** Everything that this user needs to work offline, and nothing that they may not see. */
+export async function snapshotFor(_input, caller) {
+	const { actor, company, now } = caller;
+	const loaded = await loadWorkingSet(caller);
+	const all = recordsFrom(loaded);
+	const visible = Object.entries(loaded).map(([name, list]) => [
+		name,
+		list.filter(
+			record =>
+				record.authorId === actor.userId || isInAudience(actor, audienceOf(name, record, all)),
+		),
+	]);
+	return {
+		membership: actor,
+		records: Object.fromEntries(visible),
+		utcOffsets: offsetTable(company.timeZone, now),
+	};
+}

@@ -1,0 +1,63 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { keyOf, recordsFrom } from "@towing/core/records/collections";
+import { eventsFor } from "@towing/core/records/events";
+import { Refusal } from "@towing/core/refusals";
+import { timeOfAct } from "@towing/core/values/time";
+import { WRITES } from "@towing/core/writes/catalogue";
+import { perform } from "@towing/core/writes/perform";
+import { UniqueConstraintError } from "sequelize";
+import { audit, changedValues } from "./audit.js";
+import { LOADERS } from "./loaders.js";
+import { mustHaveFiles } from "./media.js";
+import { atMostOnce } from "./receipts.js";
+import { offsetIn } from "./timeZones.js";
+
+async function storeChanges(store, changes, before) {
+	for (const [collection, records] of Object.entries(changes)) {
+		const added = [];
+		for (const record of records) {
+			const previous = before[collection][keyOf(record)];
+			if (previous) await store.update(collection, keyOf(record), changedValues(previous, record));
+			else added.push(record);
+		}
+		await store.insert(collection, added).catch(error => {
+			throw error instanceof UniqueConstraintError ? new Refusal("id_taken") : error;
+		});
+	}
+}
+
+/** Load, ask `core`, store, audit. */
+async function decideAndStore(caller, name, input) {
+	const { store, actor, company, now } = caller;
+	const write = WRITES[name];
+	const before = recordsFrom({ companies: [company], ...(await LOADERS[name](input, caller)) });
+	const server = {
+		serial: write.counter && (await store.takeNumber(write.counter)),
+		randomToken: randomBytes(16).toString("hex"),
+	};
+	const world = { records: before, actor, now, offsetAt: offsetIn(company.timeZone), server };
+	const { files, alreadyDone, ...outcome } = perform(write, input, world);
+	if (alreadyDone) return { outcome, events: [] };
+
+	const { record, changes } = outcome;
+	await mustHaveFiles(store, files, write.fileTypes);
+	await storeChanges(store, changes, before);
+	const at = timeOfAct(input.at, now);
+	await audit(caller, { action: name, recordId: keyOf(record), at, changes, before });
+	return { outcome, events: eventsFor(changes, before) };
+}
+
+/**
+ * The only way that a company's records change: one transaction, then the realtime events.
+ * `input` has passed the write's schema. Returns `{ record, changes, warnings? }`.
+ */
+export async function runWrite(caller, name, input, idempotencyKey) {
+	// A create that brings its own id is safe to repeat without a key.
+	const key = idempotencyKey ?? input.id;
+	const withId = WRITES[name].creates ? { ...input, id: input.id ?? randomUUID() } : input;
+	const { outcome, events } = await atMostOnce(caller, { key, request: { name, input } }, () =>
+		decideAndStore(caller, name, withId),
+	);
+	caller.realtime.announce(caller.company.id, events);
+	return outcome;
+}

@@ -1,0 +1,25 @@
+import { findVersion } from "../forms/versions.js";
+import { Refusal, mustExist } from "../refusals.js";
+import { contentHashOf } from "../signatures/contentHash.js";
+import { parseOrRefuse } from "../values/schemas.js";
+import { isoTime } from "../values/time.js";
+import { WRITES } from "../writes/catalogue.js";
+
+/**
+ * A refused write's body as a document. Nobody has checked that body, so this gives nothing
+ * where it cannot be laid out; the caller then shows it as it is.
+ */
+export function setAsideDocument({ kind, reason, payload }, records) {
+	const write = Object.values(WRITES).find(({ evidence }) => evidence?.kind === kind);
+	try {
+		const input = parseOrRefuse(write.schema, payload);
+		mustExist(input.facts && input.at, "record");
+		const version = input.templateId && mustExist(findVersion(records, input), "form");
+		const record = write.evidence.content(input, { version, at: isoTime(input.at) });
+		if (kind === "submission") record.contentHash = contentHashOf(record);
+		return { kind, record, notice: `Set aside, and not part of the job. ${reason}` };
+	} catch (error) {
+		if (error instanceof Refusal) return undefined;
+		throw error;
+	}
+}

@@ -1,0 +1,50 @@
+import { readableShade } from "../company/brandColours.js";
+
+export const PAGE_MARGIN = 40;
+export const DOCUMENT_INK = "#1B1916";
+export const RULE_COLOUR = "#E2DDD6";
+
+/** Each class's look, in points. The CSS and the browser's PDF engine both read this table. */
+export const documentStyles = ({ primaryColor }) => ({
+	brand: { fontSize: 17, bold: true, color: readableShade(primaryColor, "#FFFFFF") },
+	title: { fontSize: 20, bold: true, marginTop: 14, marginBottom: 6 },
+	heading: { fontSize: 12, bold: true, marginTop: 14, marginBottom: 4 },
+	paragraph: { marginTop: 4, marginBottom: 6 },
+	notice: { bold: true, color: "#B9251C", marginBottom: 8 },
+	quiet: { color: "#6D6359" },
+	small: { fontSize: 8, color: "#6D6359", marginTop: 2 },
+	strong: { bold: true },
+	total: { fontSize: 13, bold: true },
+	good: { bold: true, color: "#0B7B56" },
+	bad: { bold: true, color: "#B9251C" },
+	right: { alignment: "right" },
+});
+
+const CSS_OF = {
+	fontSize: size => `font-size:${size / 10}rem`,
+	bold: () => "font-weight:700",
+	color: colour => `color:${colour}`,
+	alignment: side => `text-align:${side}`,
+	marginTop: space => `margin-top:${space}pt`,
+	marginBottom: space => `margin-bottom:${space}pt`,
+};
+
+export function documentCss(company) {
+	const classes = Object.entries(documentStyles(company)).map(([name, look]) => {
+		const declarations = Object.entries(look).map(([key, value]) => CSS_OF[key](value));
+		return `.${name}{${declarations.join(";")}}`;
+	});
+	return `@page{size:${company.paperSize};margin:${PAGE_MARGIN}pt}
+html{font:10pt/1.4 system-ui,sans-serif;color:${DOCUMENT_INK};background:#fff}
+body,h1,h2,p{margin:0;overflow-wrap:anywhere}
+h2{break-after:avoid}
+table{width:100%;border-collapse:collapse}
+tr,.together{break-inside:avoid}
+td,th{padding:4pt 8pt 4pt 0;border-bottom:.5pt solid ${RULE_COLOUR};vertical-align:top;text-align:left;font-weight:400}
+td:last-child,th:last-child{padding-right:0}
+td.right,th.right{white-space:nowrap}
+img{max-width:100%;width:200pt;max-height:200pt;object-fit:contain;object-position:left;margin:2pt 4pt 2pt 0}
+svg{max-width:100%}
+${classes.join("\n")}
+@media screen{html{font-size:15px}body{max-width:720px;margin:0 auto;padding:16px}}`;
+}

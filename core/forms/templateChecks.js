@@ -1,0 +1,70 @@
+import { z } from "zod";
+import { LIMITS } from "../limits.js";
+import { invalidFields } from "../refusals.js";
+import { authorityKind } from "../signatures/authority.js";
+import { looseText, optionalText, requiredText } from "../values/schemas.js";
+import { conditionSchema, testsIn } from "./conditions.js";
+import { FIELD_TYPES, takesAnswer } from "./fieldTypes.js";
+import { unknownMergeField } from "./mergeFields.js";
+
+export const TEMPLATE_KIND_LABELS = {
+	inspection: "Inspection",
+	consent: "Consent",
+	custom: "Form",
+};
+
+// Strict, so that a setting this release does not know is refused and not quietly lost.
+const fieldSchema = z.discriminatedUnion(
+	"type",
+	Object.entries(FIELD_TYPES).map(([type, { settings }]) =>
+		z.strictObject({
+			key: requiredText("the field's key", 100).refine(key => key !== "__proto__"),
+			label: optionalText("the field's label", 1000),
+			type: z.literal(type),
+			required: z.boolean().optional(),
+			help: looseText("the help text", 1000).optional(),
+			options: z.array(looseText("the option")).max(100).optional(),
+			showIf: conditionSchema.optional(),
+			...settings,
+		}),
+	),
+	{ error: `A field's type is one of: ${Object.keys(FIELD_TYPES).join(", ")}.` },
+);
+
+/** A draft only has to be well formed. Whether it can be filled is checked on publishing. */
+export const draftShape = {
+	kind: z.enum(Object.keys(TEMPLATE_KIND_LABELS)),
+	title: requiredText("the form's title"),
+	fields: z
+		.array(z.unknown())
+		.max(LIMITS.templateFields, `A form can have up to ${LIMITS.templateFields} fields.`)
+		.pipe(z.array(fieldSchema)),
+	authorities: z.array(authorityKind).max(4).default([]),
+};
+
+function problemOfField(field, earlier) {
+	if (earlier.has(field.key)) return "Another field has the same key.";
+	if (!field.label && field.type !== "wording") return "It needs a label.";
+	const unknown = unknownMergeField(field.text);
+	if (unknown) return `${unknown} is not a merge field.`;
+	for (const { field: key, op, value } of testsIn(field.showIf)) {
+		const source = earlier.get(key);
+		if (!source || !takesAnswer(source)) return "Its condition must name an earlier question.";
+		if (op !== "answered" && value === undefined) return "Its condition needs a value.";
+	}
+	return FIELD_TYPES[field.type].settingProblem?.(field);
+}
+
+export function mustBeFillable({ fields }) {
+	if (fields.every(({ type }) => type === "section")) {
+		throw invalidFields({ fields: "Add at least one field before you publish." });
+	}
+	const earlier = new Map();
+	const problems = {};
+	for (const field of fields) {
+		const problem = problemOfField(field, earlier);
+		if (problem) problems[field.key] = `${field.label || field.key}: ${problem}`;
+		earlier.set(field.key, field);
+	}
+	if (Object.keys(problems).length > 0) throw invalidFields(problems);
+}

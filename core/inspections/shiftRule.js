@@ -1,0 +1,52 @@
+import { allOf, ascendingBy } from "../records/collections.js";
+import { Refusal } from "../refusals.js";
+import { DAY, dayOf, shiftedBy } from "../values/time.js";
+
+export const openShiftOf = (records, driverId) =>
+	allOf(records.shifts).find(shift => shift.driverId === driverId && !shift.endedAt);
+
+/** A driver's inspections on the day of `at`, up to that moment, newest first. */
+export const inspectionsToday = (records, driverId, { at, offsetAt }) =>
+	allOf(records.inspections)
+		.filter(({ date, submittedAt }) => date === dayOf(at, offsetAt(at)) && submittedAt <= at)
+		.filter(inspection => inspection.driverId === driverId)
+		.sort(ascendingBy("submittedAt", "receivedAt"))
+		.reverse();
+
+/** A driver who was offline is held only to their own reports and what the server then had. */
+function wasGrounded(records, { truckId, driverId }, at) {
+	return allOf(records.defects).some(defect => {
+		const knownSince = defect.reportedBy === driverId ? defect.reportedAt : defect.receivedAt;
+		const stillOpen = !defect.resolvedAt || defect.resolvedAt > at;
+		return (
+			defect.truckId === truckId && defect.severity === "major" && knownSince <= at && stillOpen
+		);
+	});
+}
+
+/** Why this inspection cannot start a shift at `moment.at`, or nothing if it can. */
+export function shiftRefusal(records, inspection, moment) {
+	if (!inspection) return new Refusal("inspection_needed");
+	const latest = inspectionsToday(records, inspection.driverId, moment).find(
+		({ truckId }) => truckId === inspection.truckId,
+	);
+	if (latest?.id !== inspection.id) {
+		return new Refusal(
+			"inspection_needed",
+			"A shift needs today's latest inspection of the truck.",
+		);
+	}
+	if (inspection.result === "fail") return new Refusal("inspection_failed");
+	const retired = !records.trucks[inspection.truckId]?.active;
+	if (retired || wasGrounded(records, inspection, moment.at)) {
+		return new Refusal("truck_out_of_service");
+	}
+}
+
+/** What the app asks for before a driver begins a job. A job under way can always be finished. */
+export function needBeforeNextJob(records, driverId, at) {
+	const shift = openShiftOf(records, driverId);
+	if (!shift) return "shift";
+	if (records.trucks[shift.truckId]?.outOfService) return "truck";
+	if (shiftedBy(shift.inspectedAt, DAY) <= at) return "inspection";
+}

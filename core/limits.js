@@ -1,0 +1,13 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+	jsonBytes: 2 * MEGABYTE,
+	fileBytes: 15 * MEGABYTE,
+	templateFields: 1500,
+	invoiceLines: 200,
+	amount: 1_000_000,
+	signaturePoints: 20_000,
+	photosPerField: 20,
+	odometer: 9_999_999,
+	pageSize: 100,
+};

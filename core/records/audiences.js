@@ -1,0 +1,26 @@
+import { EVERYONE, MANAGERS, OFFICE } from "../company/roles.js";
+
+const everyone = () => ({ roles: EVERYONE });
+const officeAnd = userId => ({ roles: OFFICE, userId });
+
+/** Who keeps each kind of record on their device. Anything else is fetched when it is opened. */
+const AUDIENCES = {
+	companies: everyone,
+	trucks: everyone,
+	rates: everyone,
+	defects: everyone,
+	templateVersions: everyone,
+	templates: () => ({ roles: MANAGERS }),
+	members: member => officeAnd(member.userId),
+	shifts: shift => officeAnd(shift.driverId),
+	jobs: job => officeAnd(job.assignedDriverId),
+	invoices: (invoice, records) => officeAnd(records.jobs[invoice.jobId]?.assignedDriverId),
+	inspections: inspection => ({ roles: [], userId: inspection.authorId }),
+	submissions: submission => ({ roles: [], userId: submission.authorId }),
+};
+
+export const audienceOf = (collection, record, records) =>
+	AUDIENCES[collection]?.(record, records) ?? { roles: [] };
+
+export const isInAudience = (member, { roles, userId }) =>
+	roles.includes(member.role) || userId === member.userId;

@@ -1,0 +1,41 @@
+import { z } from "zod";
+import { factsSchema } from "../documents/facts.js";
+import { findVersion } from "../forms/versions.js";
+import { mustExist } from "../refusals.js";
+import { signatureSchema } from "../signatures/ink.js";
+import { copyToken, newId, reference, timestamp } from "../values/schemas.js";
+
+/** A write's input is its body together with its path's parameters. */
+export const act = shape => z.object({ ...shape, at: timestamp.optional() });
+
+export const creation = shape => act({ ...shape, id: newId.optional() });
+
+export const documentShape = { facts: factsSchema.optional(), copyToken: copyToken.optional() };
+
+export const filledFormShape = {
+	signature: signatureSchema,
+	templateId: reference("form"),
+	templateVersion: z.int().min(1).max(1_000_000),
+	answers: z.record(z.string(), z.unknown()).default({}),
+	...documentShape,
+};
+
+export const versionNamedBy = (input, records) =>
+	mustExist(findVersion(records, input), "published form");
+
+/** What every locked record that can be printed begins with. */
+export const lockedRecord = (input, { actor, now, server }) => ({
+	id: input.id,
+	authorId: actor.userId,
+	copyToken: input.copyToken ?? server?.randomToken ?? null,
+	pdfUrl: null,
+	receivedAt: now,
+});
+
+/** The settings that an edit carries, without the ids and time that come with them. */
+export const editedValues = (input, shape) =>
+	Object.fromEntries(
+		Object.entries(input).filter(([key, value]) => key in shape && value !== undefined),
+	);
+
+export const optionalEach = shape => z.object(shape).partial().shape;

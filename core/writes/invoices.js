@@ -1,0 +1,99 @@
+import { z } from "zod";
+import { EVERYONE } from "../company/roles.js";
+import { currency, taxRate } from "../company/settings.js";
+import { factsOf } from "../documents/facts.js";
+import { PAYMENT_LABELS, linesSchema } from "../invoices/lines.js";
+import { totalsOf } from "../invoices/totals.js";
+import { jobToChange, mustNotBeCancelled } from "../jobs/access.js";
+import { lookUp } from "../records/collections.js";
+import { Refusal, invalidFields, mustExist } from "../refusals.js";
+import { reference, requiredText } from "../values/schemas.js";
+import { hasReached } from "../workflows/steps.js";
+import { act, creation, documentShape, lockedRecord } from "./inputs.js";
+
+function invoiceContent({ jobId, lines, paymentMethod, taxRatePct, currency, facts }, { at }) {
+	mustExist(currency && taxRatePct !== undefined, "tax rate or currency");
+	return {
+		...{ jobId, lines, paymentMethod, taxRatePct, currency, facts },
+		...totalsOf(lines, taxRatePct),
+		status: "issued",
+		issuedAt: at,
+	};
+}
+
+const voided = (invoice, voidReason, at) => ({
+	...invoice,
+	status: "void",
+	voidReason,
+	voidedAt: at,
+});
+
+/** The live invoice that a reissue voids, if there is one. */
+function invoiceToReplace({ replacesId }, job, records) {
+	if (replacesId) mustExist(lookUp(records.invoices, replacesId)?.jobId === job.id, "invoice");
+	if (job.invoiceId && job.invoiceId !== replacesId) throw new Refusal("invoice_exists");
+	return job.invoiceId && records.invoices[job.invoiceId];
+}
+
+export const issueInvoice = {
+	route: "POST /invoices",
+	roles: EVERYONE,
+	creates: "invoices",
+	counter: "nextInvoiceNo",
+	evidence: { kind: "invoice", content: invoiceContent },
+	schema: creation({
+		jobId: reference("job"),
+		lines: linesSchema,
+		paymentMethod: z.enum(Object.keys(PAYMENT_LABELS), "Choose how the customer pays."),
+		taxRatePct: taxRate.optional(),
+		currency: currency.optional(),
+		replacesId: reference("invoice").optional(),
+		...documentShape,
+	}),
+	describe: () => "Invoice",
+	decide(input, context) {
+		const { records, company, at, server } = context;
+		const job = jobToChange(input.jobId, context);
+		mustNotBeCancelled(job);
+		if (!hasReached(job, "on_scene")) throw new Refusal("invoice_too_early");
+		const replaced = invoiceToReplace(input, job, records);
+		const terms = {
+			taxRatePct: input.taxRatePct ?? company.taxRatePct,
+			currency: input.currency ?? company.currency,
+			facts: input.facts ?? factsOf({ job }, context),
+		};
+		if (!company.taxRatesUsed.includes(terms.taxRatePct)) {
+			throw invalidFields({ taxRatePct: `${terms.taxRatePct}% is not this company's tax rate.` });
+		}
+
+		const record = {
+			...lockedRecord(input, context),
+			...invoiceContent({ ...input, ...terms }, { at }),
+			number: server ? company.invoicePrefix + String(server.serial).padStart(4, "0") : null,
+			serial: server?.serial ?? null,
+			replacesId: input.replacesId ?? null,
+			voidReason: null,
+			voidedAt: null,
+		};
+		const invoices = replaced
+			? [voided(replaced, "Replaced by a new invoice.", at), record]
+			: [record];
+		return { record, changes: { invoices, jobs: [{ ...job, invoiceId: record.id }] } };
+	},
+};
+
+export const voidInvoice = {
+	route: "POST /invoices/:invoiceId/void",
+	roles: EVERYONE,
+	schema: act({ invoiceId: reference("invoice"), reason: requiredText("the reason", 1000) }),
+	describe: () => "Void invoice",
+	decide({ invoiceId, reason }, context) {
+		const invoice = mustExist(lookUp(context.records.invoices, invoiceId), "invoice");
+		const job = jobToChange(invoice.jobId, context);
+		// The office can still void what was billed on a job that it then cancelled.
+		if (context.actor.role === "driver") mustNotBeCancelled(job);
+		if (invoice.status === "void") throw new Refusal("invoice_void");
+		const record = voided(invoice, reason, context.at);
+		return { record, changes: { invoices: [record], jobs: [{ ...job, invoiceId: null }] } };
+	},
+};

@@ -1,0 +1,44 @@
+import { z } from "zod";
+import { MANAGERS } from "../company/roles.js";
+import { unitPrice } from "../invoices/lines.js";
+import { lookUp } from "../records/collections.js";
+import { mustExist } from "../refusals.js";
+import { looseText, reference, requiredText } from "../values/schemas.js";
+import { act, creation, editedValues, optionalEach } from "./inputs.js";
+import { changeTo } from "./perform.js";
+
+const details = {
+	description: requiredText("what the charge is for", 500),
+	unitPrice,
+	code: looseText("the code", 40).optional(),
+	prefill: z.boolean().optional(),
+	active: z.boolean().optional(),
+};
+
+export const addRate = {
+	route: "POST /rates",
+	roles: MANAGERS,
+	creates: "rates",
+	schema: creation(details),
+	describe: ({ description }) => `Add rate: ${description}`,
+	decide: (input, { at }) =>
+		changeTo("rates", {
+			id: input.id,
+			code: "",
+			prefill: true,
+			active: true,
+			createdAt: at,
+			...editedValues(input, details),
+		}),
+};
+
+export const editRate = {
+	route: "PATCH /rates/:rateId",
+	roles: MANAGERS,
+	schema: act({ rateId: reference("rate"), ...optionalEach(details) }),
+	describe: ({ rateId }, records) => `Change rate: ${records.rates[rateId].description}`,
+	decide(input, { records }) {
+		const rate = mustExist(lookUp(records.rates, input.rateId), "rate");
+		return changeTo("rates", { ...rate, ...editedValues(input, details) });
+	},
+};
