@@ -25,7 +25,10 @@ function chargesTable({ lines, subtotal, tax, total, taxRatePct, currency }) {
 }
 
 export const invoiceLayout = {
-	title: ({ number }) => (number ? `Invoice ${number}` : "Invoice (number pending)"),
+	title({ number, setAside }) {
+		if (number) return `Invoice ${number}`;
+		return setAside ? "Invoice (not numbered)" : "Invoice (number pending)";
+	},
 	files: () => [],
 	notice({ status, voidReason, number }) {
 		if (status === "void") return `Void: ${voidReason}`;

@@ -11,13 +11,15 @@ import { WRITES } from "../writes/catalogue.js";
  */
 export function setAsideDocument({ kind, reason, payload }, records) {
 	const write = Object.values(WRITES).find(({ evidence }) => evidence?.kind === kind);
+	if (!write) return undefined;
 	try {
 		const input = parseOrRefuse(write.schema, payload);
 		mustExist(input.facts && input.at, "record");
 		const version = input.templateId && mustExist(findVersion(records, input), "form");
 		const record = write.evidence.content(input, { version, at: isoTime(input.at) });
 		if (kind === "submission") record.contentHash = contentHashOf(record);
-		return { kind, record, notice: `Set aside, and not part of the job. ${reason}` };
+		const notice = `Set aside, and not part of the job. ${reason ?? ""}`.trim();
+		return { kind, record: { ...record, setAside: true }, notice };
 	} catch (error) {
 		if (error instanceof Refusal) return undefined;
 		throw error;

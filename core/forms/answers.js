@@ -1,20 +1,28 @@
 import { lookUp } from "../records/collections.js";
 import { invalidFields } from "../refusals.js";
 import { SIGNATURE_REQUIRED } from "../signatures/ink.js";
-import { holds } from "./conditions.js";
+import { holds, testsIn } from "./conditions.js";
 import { FIELD_TYPES, isAnswered, takesAnswer } from "./fieldTypes.js";
+
+/** Conditions read an answer as it will be stored, so a draft and its record show the same fields. */
+function comparableValue(field, given) {
+	const { answer, comparable = value => value } = FIELD_TYPES[field.type];
+	const parsed = isAnswered(field, given) && answer?.safeParse(given);
+	return parsed?.success ? comparable(parsed.data) : undefined;
+}
 
 /** The fields to show for these answers. A hidden section hides everything under it. */
 export function visibleFields(fields, answers) {
+	const tested = new Set(fields.flatMap(({ showIf }) => testsIn(showIf)).map(test => test.field));
 	const values = new Map();
 	let sectionShown = true;
 	return fields.filter(field => {
 		const shown = holds(field.showIf, values);
 		if (field.type === "section") sectionShown = shown;
 		if (!shown || !sectionShown) return false;
-		const answer = lookUp(answers, field.key);
-		if (isAnswered(field, answer)) {
-			values.set(field.key, FIELD_TYPES[field.type].comparable?.(answer) ?? answer);
+		if (tested.has(field.key)) {
+			const value = comparableValue(field, lookUp(answers, field.key));
+			if (value !== undefined) values.set(field.key, value);
 		}
 		return true;
 	});

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { fileUrl } from "../records/files.js";
-import { filesInSignature, signatureSchema } from "../signatures/ink.js";
+import { SIGNATURE_REQUIRED, filesInSignature, signatureSchema } from "../signatures/ink.js";
 import { day, looseText } from "../values/schemas.js";
 import { formatDay } from "../values/time.js";
 import { readTypedNumber } from "../values/typedNumbers.js";
@@ -19,12 +19,14 @@ const invertedRange = ({ min, max }) => min > max && "Its minimum is above its m
  *   settings       what a template may add to the field
  *   answer         the answer's schema; a type without one only shows words
  *   isBlank        whether a given answer counts as none
+ *   missing        what to say when a required field has none
  *   problem        what is wrong with a well-formed answer
  *   settingProblem why nobody could fill the field
  *   fromTyped      turns what was typed into `{ value }` or `{ problem }`
  *   comparable     the value that conditions read
  *   files          the URLs in an answer
  *   shown          the answer in a document: `{ text?, tone?, notes?, photos?, signature? }`
+ *   blankText      what a document shows for no answer
  */
 export const FIELD_TYPES = {
 	section: { settings: { text: wordingText } },
@@ -119,7 +121,7 @@ export const FIELD_TYPES = {
 		settings: { signer: looseText("the signer").optional() },
 		answer: signatureSchema,
 		isBlank: answer => answer.strokes?.length === 0 && !answer.signerName,
-		missing: "Signature required",
+		missing: SIGNATURE_REQUIRED,
 		files: filesInSignature,
 		shown: signature => ({ signature }),
 	},

@@ -1,4 +1,5 @@
 import { describeVehicle } from "../jobs/vehicle.js";
+import { lookUp } from "../records/collections.js";
 import { formatDay } from "../values/time.js";
 
 const MERGE_FIELDS = {
@@ -23,11 +24,14 @@ const MERGE_FIELDS = {
 
 const PLACEHOLDER = /\{\{([^{}]*)\}\}/g;
 
+const mergeField = name => lookUp(MERGE_FIELDS, name.trim());
+
 export const unknownMergeField = (text = "") =>
-	[...text.matchAll(PLACEHOLDER)].find(
-		([, name]) => !Object.hasOwn(MERGE_FIELDS, name.trim()),
-	)?.[0];
+	[...text.matchAll(PLACEHOLDER)].find(([, name]) => !mergeField(name))?.[0];
 
 /** One pass, so a customer named "{{date}}" stays so. */
 export const fillWording = (text, facts) =>
-	text.replace(PLACEHOLDER, (_, name) => MERGE_FIELDS[name.trim()](facts) || "(not given)");
+	text.replace(PLACEHOLDER, (placeholder, name) => {
+		const read = mergeField(name);
+		return read ? read(facts) || "(not given)" : placeholder;
+	});

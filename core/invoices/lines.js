@@ -1,3 +1,4 @@
+import Big from "big.js";
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { allOf, ascendingBy } from "../records/collections.js";
@@ -31,7 +32,7 @@ export const rateCard = records =>
 
 export const typedLineFrom = ({ description, qty = 1, unitPrice }) => ({
 	description,
-	qty: String(qty),
+	qty: Big(qty).toFixed(),
 	unitPrice: priceAsTyped(unitPrice),
 });
 

@@ -1,3 +1,5 @@
+import Big from "big.js";
+
 const formats = new Map();
 
 /** Two decimals, or more where a unit price has them. */
@@ -14,6 +16,6 @@ export function formatMoney(amount, currency) {
 
 /** A price as it starts out in an input. Three decimals get a fourth, or they read as thousands. */
 export function priceAsTyped(amount) {
-	const decimals = String(amount).split(".")[1]?.length ?? 0;
-	return amount.toFixed(decimals === 3 ? 4 : Math.max(2, decimals));
+	const decimals = Big(amount).toFixed().split(".")[1]?.length ?? 0;
+	return Big(amount).toFixed(decimals === 3 ? 4 : Math.max(2, decimals));
 }

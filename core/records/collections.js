@@ -38,12 +38,12 @@ export const lookUp = (collection, key) =>
 export const eachChange = changes =>
 	Object.entries(changes).flatMap(([name, list]) => list.map(record => [name, record]));
 
-/** A late reply or event never replaces a newer revision. */
+/** A late reply or event never replaces a newer revision. A newer server may add collections. */
 export function withChanges(records, changes) {
 	const merged = { ...records };
 	for (const [name, record] of eachChange(changes)) {
 		const key = keyOf(record);
-		if (records[name][key]?.revision > record.revision) continue;
+		if (merged[name]?.[key]?.revision > record.revision) continue;
 		if (merged[name] === records[name]) merged[name] = { ...records[name] };
 		merged[name][key] = record;
 	}

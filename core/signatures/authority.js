@@ -11,10 +11,16 @@ export const AUTHORITY_LABELS = {
 
 export const authorityKind = z.enum(Object.keys(AUTHORITY_LABELS));
 
+const detailName = requiredText("the detail's name", 100);
+
 export const authoritySchema = z
 	.object({
 		kind: authorityKind,
 		name: requiredText("who authorized the tow"),
 		reference: requiredText("the authority's reference"),
 	})
-	.catchall(looseText("the authority's details", 1000));
+	.catchall(looseText("the authority's details", 1000))
+	.refine(
+		authority => Object.keys(authority).every(name => detailName.safeParse(name).success),
+		"Each of the authority's details needs a short, readable name.",
+	);

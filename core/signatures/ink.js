@@ -37,16 +37,24 @@ export function hasInk(drawing) {
 	return diagonalOf(marks.flat()) >= SMALLEST_SIGNATURE;
 }
 
-/** The same drawing on a pad of another size, shrunk only as far as it must be to stay whole. */
+/**
+ * The visible ink on a pad of another size. It is moved before it is shrunk, since shrinking can
+ * leave too little to count as a signature. A pad that has no size yet changes nothing.
+ */
 export function fitToPad(drawing, { width, height }) {
-	const { right, bottom } = boundsOf(strokesOnPad(drawing).flat());
-	const scale = Math.min(1, width / Math.max(right, 1), height / Math.max(bottom, 1));
-	const shrink = value => Math.floor(value * scale * 10) / 10;
-	const strokes =
-		scale === 1
-			? drawing.strokes
-			: drawing.strokes.map(stroke => stroke.map(([x, y, ms]) => [shrink(x), shrink(y), ms]));
-	return { width, height, strokes };
+	if (!(width > 0 && height > 0)) return drawing;
+	const strokes = strokesOnPad(drawing);
+	const { left, top, right, bottom } = boundsOf(strokes.flat());
+	if (right <= width && bottom <= height) return { width, height, strokes };
+
+	const scale = Math.min(1, width / (right - left), height / (bottom - top));
+	const placeWithin = (side, farthest) => value => {
+		const placed = value * scale - Math.max(0, farthest * scale - side);
+		return Math.min(side, Math.max(0, Math.round(placed * 10) / 10));
+	};
+	const [placeX, placeY] = [placeWithin(width, right), placeWithin(height, bottom)];
+	const fitted = strokes.map(stroke => stroke.map(([x, y, ms]) => [placeX(x), placeY(y), ms]));
+	return { width, height, strokes: fitted };
 }
 
 const required = { error: SIGNATURE_REQUIRED };

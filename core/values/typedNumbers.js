@@ -18,7 +18,8 @@ export function readTypedNumber(typed, { whole = false, money = false, max = Inf
 	const text = String(typed ?? "").trim();
 	if (text === "") return {};
 	const grouped = readAsGrouped(text);
-	const plain = PLAIN.test(text) ? Number(text.replace(",", ".")) : undefined;
+	// "-0" is plain 0, or a price would print as -$0.00.
+	const plain = PLAIN.test(text) ? Number(text.replace(",", ".")) || 0 : undefined;
 
 	if (whole) {
 		const value = grouped ?? plain;
@@ -28,6 +29,7 @@ export function readTypedNumber(typed, { whole = false, money = false, max = Inf
 	if (plain === undefined) return grouped === undefined ? NOT_A_NUMBER : { value: grouped };
 	const ambiguous = grouped !== undefined && grouped <= max && (money || text.includes(","));
 	if (!ambiguous) return { value: plain };
-	const decimal = money ? plain.toFixed(2) : plain;
+	// A price with three decimals would be ambiguous again, so it is offered with two or four.
+	const decimal = money ? plain.toFixed(text.endsWith("0") ? 2 : 4) : plain;
 	return { problem: `“${text}” can be read two ways. Write ${grouped} or ${decimal}.` };
 }

@@ -14,7 +14,7 @@ export const lacksConsentForm = (steps, records) =>
  * `doneBy` is the id of the record that met the need. No workflow can drop the last two types.
  */
 export function needsOfStep(job, step) {
-	const following = job.steps[job.steps.indexOf(step) + 1];
+	const following = job.steps[job.steps.findIndex(({ key }) => key === step.key) + 1];
 	const lockedForm = matches => job.lockedForms.findLast(matches)?.id;
 	const needs = step.requiredTemplateIds.map(templateId => ({
 		type: "form",

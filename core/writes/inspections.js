@@ -107,7 +107,7 @@ export const resolveDefect = {
 		if (defect.state !== "open") throw new Refusal("defect_closed");
 		const record = { ...defect, state: "resolved", resolvedAt: at };
 		const outOfService = allOf(records.defects).some(
-			other => other !== defect && other.truckId === defect.truckId && groundsTruck(other),
+			other => other.id !== defectId && other.truckId === defect.truckId && groundsTruck(other),
 		);
 		const repair = { id, defectId, outcome, note, signature, authorId: actor.userId };
 		return {

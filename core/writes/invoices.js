@@ -8,10 +8,12 @@ import { jobToChange, mustNotBeCancelled } from "../jobs/access.js";
 import { lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
 import { reference, requiredText } from "../values/schemas.js";
+import { laterOf } from "../values/time.js";
 import { hasReached } from "../workflows/steps.js";
 import { act, creation, documentShape, lockedRecord } from "./inputs.js";
 
 function invoiceContent({ jobId, lines, paymentMethod, taxRatePct, currency, facts }, { at }) {
+	// Only the body of a set-aside invoice can lack these.
 	mustExist(currency && taxRatePct !== undefined, "tax rate or currency");
 	return {
 		...{ jobId, lines, paymentMethod, taxRatePct, currency, facts },
@@ -25,7 +27,7 @@ const voided = (invoice, voidReason, at) => ({
 	...invoice,
 	status: "void",
 	voidReason,
-	voidedAt: at,
+	voidedAt: laterOf(at, invoice.issuedAt),
 });
 
 /** The live invoice that a reissue voids, if there is one. */

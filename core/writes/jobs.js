@@ -11,7 +11,7 @@ import {
 	refusalForNeed,
 	unmetNeed,
 } from "../workflows/gates.js";
-import { STANDARD_STEPS, STATUSES, isClosed, nextStep } from "../workflows/steps.js";
+import { STANDARD_STEPS, STATUSES, STATUS_LABELS, isClosed, nextStep } from "../workflows/steps.js";
 import { act, creation } from "./inputs.js";
 import { alreadyDone, changeTo } from "./perform.js";
 
@@ -157,8 +157,11 @@ export const moveJob = {
 		status: z.enum(STATUSES).optional(),
 		reason: optionalText("the reason", 1000),
 	}).refine(({ step, status }) => step || status, { path: ["step"], error: "Name the next step." }),
-	describe: ({ jobId, step }, records) =>
-		records.jobs[jobId].steps.find(({ key }) => key === step)?.label ?? "Cancel job",
+	describe({ jobId, step, status }, records) {
+		if (status === "cancelled") return "Cancel job";
+		const named = records.jobs[jobId].steps.find(({ key }) => key === step);
+		return named?.label ?? STATUS_LABELS[status] ?? "Next step";
+	},
 	decide(input, context) {
 		const job = jobToChange(input.jobId, context);
 		if (input.status !== "cancelled") return advance(job, input, context);

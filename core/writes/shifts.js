@@ -33,9 +33,10 @@ export const startShift = {
 			startedAt: at,
 			endedAt: null,
 		};
-		// A driver has one shift at a time, so a new one ends the last.
-		const previous = openShiftOf(records, actor.userId);
-		return { record, changes: { shifts: previous ? [ended(previous, at), record] : [record] } };
+		// A driver has one shift at a time: the later one ends the earlier, whichever arrives first.
+		const open = openShiftOf(records, actor.userId);
+		if (open?.startedAt > at) return changeTo("shifts", ended(record, open.startedAt));
+		return { record, changes: { shifts: open ? [ended(open, at), record] : [record] } };
 	},
 };
 
