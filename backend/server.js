@@ -21,8 +21,8 @@ async function listen(httpServer, { port, host }) {
 
 /** Migrates and serves. `print` takes what is meant for the person at the console. */
 export async function startServer(settings, { print = console.log, log = createLog() } = {}) {
-	const database = await openDatabase(settings, log);
 	const secret = await loadSecret(settings.dataDir);
+	const database = await openDatabase(settings, log);
 	const server = {
 		settings,
 		database,

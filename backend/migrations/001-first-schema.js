@@ -150,37 +150,41 @@ CREATE VIEW documents AS
 		NULL::text, "setAsideAt", "receivedAt", "copyToken", NULL::text
 	FROM "setAside";`;
 
-// The trigger's arguments name the columns that may be filled in once, from NULL.
-const GUARD = `
-CREATE FUNCTION guard_locked_record() RETURNS trigger LANGUAGE plpgsql AS $guard$
-DECLARE
-	changed text;
-	before jsonb;
+// Rows are compared as text: `json` has no equality, and `jsonb` cannot hold all that `json` can.
+const GUARDS = `
+CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $body$
 BEGIN
-	IF TG_OP <> 'UPDATE' OR TG_NARGS = 0 THEN
+	RAISE EXCEPTION 'Records in % are locked', TG_TABLE_NAME;
+END $body$;
+CREATE FUNCTION allow_only_pdf_or_void() RETURNS trigger LANGUAGE plpgsql AS $body$
+DECLARE
+	allowed record := OLD;
+BEGIN
+	allowed.revision := NEW.revision;
+	allowed."pdfUrl" := coalesce(OLD."pdfUrl", NEW."pdfUrl");
+	IF TG_TABLE_NAME = 'invoices' THEN
+		IF OLD.status = 'issued' AND NEW.status = 'void' THEN
+			allowed.status := NEW.status;
+			allowed."voidReason" := NEW."voidReason";
+			allowed."voidedAt" := NEW."voidedAt";
+		END IF;
+	END IF;
+	IF NEW::text <> allowed::text THEN
 		RAISE EXCEPTION 'Records in % are locked', TG_TABLE_NAME;
 	END IF;
-	before := to_jsonb(OLD);
-	FOR changed IN SELECT key FROM jsonb_each(to_jsonb(NEW)) WHERE value <> before->key LOOP
-		CONTINUE WHEN changed = 'revision';
-		CONTINUE WHEN changed = 'status' AND before->>'status' = 'issued' AND to_jsonb(NEW)->>'status' = 'void';
-		CONTINUE WHEN changed = ANY (TG_ARGV) AND before->changed = 'null';
-		RAISE EXCEPTION 'Records in % are locked', TG_TABLE_NAME;
-	END LOOP;
 	RETURN NEW;
-END $guard$;`;
+END $body$;`;
 
-const lock = (table, ...fillable) => `
-CREATE TRIGGER locked BEFORE UPDATE OR DELETE ON "${table}"
-	FOR EACH ROW EXECUTE FUNCTION guard_locked_record(${fillable.map(name => `'${name}'`)});
-CREATE TRIGGER kept BEFORE TRUNCATE ON "${table}" EXECUTE FUNCTION guard_locked_record();`;
+const lockWith = onUpdate => table => `
+CREATE TRIGGER locked BEFORE UPDATE ON "${table}" FOR EACH ROW EXECUTE FUNCTION ${onUpdate}();
+CREATE TRIGGER kept BEFORE DELETE OR TRUNCATE ON "${table}" EXECUTE FUNCTION refuse_change();`;
 
 const LOCKS = [
-	lock("inspections", "pdfUrl"),
-	lock("submissions", "pdfUrl"),
-	lock("invoices", "pdfUrl", "voidReason", "voidedAt"),
-	...["templateVersions", "repairs", "setAside", "files", "auditEvents"].map(table => lock(table)),
+	...["inspections", "submissions", "invoices"].map(lockWith("allow_only_pdf_or_void")),
+	...["templateVersions", "repairs", "setAside", "files", "auditEvents"].map(
+		lockWith("refuse_change"),
+	),
 ];
 
 export const up = ({ context: sequelize }) =>
-	sequelize.query([PEOPLE, SETTINGS, FLEET, JOBS, EVIDENCE, GUARD, ...LOCKS].join("\n"));
+	sequelize.query([PEOPLE, SETTINGS, FLEET, JOBS, EVIDENCE, GUARDS, ...LOCKS].join("\n"));

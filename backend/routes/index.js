@@ -1,5 +1,4 @@
 import { mustBeAllowed } from "@towing/core/company/roles";
-import { Refusal } from "@towing/core/refusals";
 import { parseOrRefuse } from "@towing/core/values/schemas";
 import { isoTime } from "@towing/core/values/time";
 import { Router } from "express";
@@ -31,7 +30,6 @@ const admit = (server, entry) => async (request, response, next) => {
 };
 
 const parseInput = schema => (request, response, next) => {
-	if (Array.isArray(request.body)) throw new Refusal("invalid", "The body must be a JSON object.");
 	const given = request.method === "GET" ? request.query : request.body;
 	response.locals.input = parseOrRefuse(schema, { ...given, ...request.params });
 	next();

@@ -7,8 +7,9 @@ const PATIENCE = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout
 
 /** A code is sent while its asker waits: it is never stored readably, and is useless late. */
 export function createMailer({ smtpUrl, mailFrom, publicUrl }, { print, log }) {
-	if (!smtpUrl)
+	if (!smtpUrl) {
 		return { sendCode: async (email, code) => print(`Sign-in code for ${email}: ${code}`) };
+	}
 
 	const transport = nodemailer.createTransport({ url: smtpUrl, ...PATIENCE });
 	const from = mailFrom ?? `no-reply@${new URL(publicUrl ?? smtpUrl).hostname}`;

@@ -1,8 +1,14 @@
 import { createHash } from "node:crypto";
 import { Refusal } from "@towing/core/refusals";
-import canonicalize from "canonicalize";
 
-const fingerprintOf = request => createHash("sha256").update(canonicalize(request)).digest("hex");
+const withSortedKeys = (_key, value) =>
+	value && typeof value === "object" && !Array.isArray(value)
+		? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+		: value;
+
+// Not RFC 8785, which throws on some JSON that a client can send, such as 1e999.
+const fingerprintOf = request =>
+	createHash("sha256").update(JSON.stringify(request, withSortedKeys)).digest("hex");
 
 /**
  * Runs `work` in a transaction that also stores its outcome under `key`. A repeat cannot commit,

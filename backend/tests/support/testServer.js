@@ -13,18 +13,26 @@ async function onPostgres(statement) {
 	await client.query(statement).finally(() => client.end());
 }
 
+/** An empty data folder, and so the embedded database. */
+export async function emptyFolder() {
+	const DATA_DIR = await mkdtemp(path.join(os.tmpdir(), "towing-test-"));
+	return {
+		environment: { DATA_DIR },
+		remove: () => rm(DATA_DIR, { recursive: true, force: true }),
+	};
+}
+
 /** An empty data folder, and an empty PostgreSQL database too if TEST_DATABASE_URL names a server. */
 export async function emptyStorage() {
-	const DATA_DIR = await mkdtemp(path.join(os.tmpdir(), "towing-test-"));
-	const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
-	if (!process.env.TEST_DATABASE_URL) return { environment: { DATA_DIR }, remove: removeFolder };
+	const folder = await emptyFolder();
+	if (!process.env.TEST_DATABASE_URL) return folder;
 
 	const name = `towing_test_${randomUUID().replaceAll("-", "")}`;
 	await onPostgres(`CREATE DATABASE ${name}`);
 	const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name });
 	return {
-		environment: { DATA_DIR, DATABASE_URL: url.href },
-		remove: () => Promise.all([removeFolder(), onPostgres(`DROP DATABASE ${name} WITH (FORCE)`)]),
+		environment: { ...folder.environment, DATABASE_URL: url.href },
+		remove: () => Promise.all([folder.remove(), onPostgres(`DROP DATABASE ${name} WITH (FORCE)`)]),
 	};
 }
 
@@ -59,6 +67,7 @@ export async function startTestServer(environment = {}) {
 		lastCodeFor: email =>
 			printed.findLast(line => line.startsWith(`Sign-in code for ${email}: `))?.slice(-6),
 		url: server.url,
+		printed,
 		server,
 		async close() {
 			await server.close();
