@@ -13,6 +13,12 @@ export const answerWith =
 		else response.status(status).json(withCopyLink(result, caller.settings));
 	};
 
+/** Answers with a page of a list, which its service gives as JSON text. */
+export const answerPage = service => async (_request, response) => {
+	const { input, caller } = response.locals;
+	response.type("json").send(Buffer.from(await service(input, caller)));
+};
+
 function idempotencyKeyOf(request) {
 	const key = request.get("Idempotency-Key") || undefined;
 	if (key?.length > 255) {

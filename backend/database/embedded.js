@@ -58,8 +58,13 @@ export async function openEmbedded(dataDir) {
 		}
 	}
 	return {
-		// There is one session, so a second connection would join the first one's transaction.
-		options: { dialectModule: { ...pg, Client }, pool: { min: 1, max: 1 } },
+		options: {
+			dialectModule: { ...pg, Client },
+			// There is one session, so a second connection would join the first one's transaction,
+			pool: { min: 1, max: 1 },
+			// and one that replaces the first would find its prepared statements' names taken.
+			hooks: { afterConnect: client => client.query("DEALLOCATE ALL") },
+		},
 		async close() {
 			await engine.close();
 			unlock();

@@ -1,4 +1,3 @@
-import { AsyncLocalStorage } from "node:async_hooks";
 import { MINUTE } from "@towing/core/values/time";
 import pg from "pg";
 import { ConnectionError, Sequelize } from "sequelize";
@@ -6,15 +5,11 @@ import { StartupError } from "../config/settings.js";
 import { defineModels } from "../models/index.js";
 import { openEmbedded } from "./embedded.js";
 import { migrate } from "./migrate.js";
+import { preparedOn } from "./prepared.js";
+import { transactionScope } from "./transactions.js";
 
 // Every query joins the transaction around it. One that forgot would hang the embedded database.
-const scopes = new AsyncLocalStorage();
-Sequelize.useCLS({
-	run: work => scopes.run(new Map(), work),
-	bind: work => work,
-	get: key => scopes.getStore()?.get(key),
-	set: (key, value) => scopes.getStore()?.set(key, value),
-});
+Sequelize.useCLS(transactionScope);
 
 const OPTIONS = {
 	dialect: "postgres",
@@ -53,5 +48,5 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
 		if (!(error instanceof ConnectionError)) throw error;
 		throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message}`);
 	}
-	return { sequelize, models: defineModels(sequelize), close };
+	return { sequelize, models: defineModels(sequelize), prepared: preparedOn(sequelize), close };
 }

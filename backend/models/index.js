@@ -3,17 +3,16 @@ import { evidenceModels } from "./evidence.js";
 import { fleetModels } from "./fleet.js";
 import { jobModels } from "./jobs.js";
 
-const READERS = { DATE: time => new Date(time).toISOString(), DECIMAL: Number };
+const asIsoTime = column =>
+	`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** Turns a raw row into the plain record that `core` and the API use. */
-function rowReader(model) {
-	const converted = Object.entries(model.getAttributes())
-		.map(([name, { type }]) => [name, READERS[type.key]])
-		.filter(([, read]) => read);
-	return row => {
-		for (const [name, read] of converted) if (row[name] !== null) row[name] = read(row[name]);
-		return row;
-	};
+/** SQL for a row as the JSON text of the plain record that `core` and the API use. */
+function recordSqlOf(model) {
+	const values = Object.entries(model.getAttributes()).map(([name, { type }]) => {
+		const column = `"${model.tableName}"."${name}"`;
+		return `${type.key === "DATE" ? asIsoTime(column) : column} AS "${name}"`;
+	});
+	return `(SELECT row_to_json(record)::text FROM (SELECT ${values}) AS record)`;
 }
 
 /** A model for each table, named after its collection. Migrations alone shape the tables. */
@@ -22,7 +21,7 @@ export function defineModels(sequelize) {
 	return Object.fromEntries(
 		Object.entries(tables).map(([name, columns]) => {
 			const model = sequelize.define(name, columns);
-			return [name, Object.assign(model, { toRecord: rowReader(model) })];
+			return [name, Object.assign(model, { recordSql: recordSqlOf(model) })];
 		}),
 	);
 }

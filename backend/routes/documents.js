@@ -7,7 +7,7 @@ import { download, upload } from "../controllers/media.js";
 import { fileBody } from "../middleware/bodies.js";
 import { limitByAddress } from "../middleware/rateLimits.js";
 import { listDocuments, readLocked, readSetAside } from "../services/documents.js";
-import { ANYONE, NO_INPUT, paged, read, write } from "./entries.js";
+import { ANYONE, NO_INPUT, list, read, write } from "./entries.js";
 
 const oneRecord = { id: reference("document") };
 
@@ -22,7 +22,7 @@ const filters = z
 	.partial().shape;
 
 export const documentRoutes = [
-	read("/documents", EVERYONE, { ...filters, ...paged }, listDocuments),
+	list("/documents", EVERYONE, filters, listDocuments),
 	...Object.entries(DOCUMENT_PATHS).map(([kind, path]) =>
 		read(`${path}/:id`, EVERYONE, oneRecord, readLocked(kind)),
 	),

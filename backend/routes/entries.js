@@ -1,7 +1,7 @@
 import { reference } from "@towing/core/values/schemas";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { z } from "zod";
-import { answerWith, answerWrite } from "../controllers/json.js";
+import { answerPage, answerWith, answerWrite } from "../controllers/json.js";
 
 /** The `roles` of a route that needs no sign-in. */
 export const ANYONE = Symbol("anyone");
@@ -26,4 +26,7 @@ export const read = (path, roles, shape, service) => ({
 	controller: answerWith(service),
 });
 
-export const paged = { cursor: reference("cursor").optional() };
+export const list = (path, roles, filters, service) => ({
+	...read(path, roles, { ...filters, cursor: reference("cursor").optional() }, service),
+	controller: answerPage(service),
+});

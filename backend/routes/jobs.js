@@ -1,10 +1,10 @@
 import { EVERYONE } from "@towing/core/company/roles";
 import { day, reference } from "@towing/core/values/schemas";
 import { listJobs, readJob } from "../services/jobs.js";
-import { paged, read, write } from "./entries.js";
+import { list, read, write } from "./entries.js";
 
 export const jobRoutes = [
-	read("/jobs", EVERYONE, { runDate: day.optional(), ...paged }, listJobs),
+	list("/jobs", EVERYONE, { runDate: day.optional() }, listJobs),
 	read("/jobs/:jobId", EVERYONE, { jobId: reference("job") }, readJob),
 	write("createJob"),
 	write("assignJob"),

@@ -25,7 +25,7 @@ export async function atMostOnce({ store, actor: { userId } }, { key, request },
 			return result;
 		});
 	} catch (error) {
-		const receipt = await store.receipts.find(userId, key);
+		const [receipt] = await store.receipts.find(userId, key);
 		if (!receipt) throw error;
 		if (receipt.fingerprint !== fingerprint) throw new Refusal("key_reused");
 		return { outcome: receipt.outcome, events: [] };

@@ -3,9 +3,9 @@ import { foundCompany } from "@towing/core/company/settings";
 import { SETUP_LINK_LIFETIME } from "@towing/core/company/signIn";
 import { Refusal } from "@towing/core/refusals";
 import jwt from "jsonwebtoken";
-import { UniqueConstraintError } from "sequelize";
 import { publicUrlOf } from "../config/settings.js";
 import { companyStore } from "../database/companyStore.js";
+import { isDuplicate } from "../database/prepared.js";
 import { audit } from "./audit.js";
 import { startSignIn } from "./signIns.js";
 
@@ -35,10 +35,10 @@ export async function setUpCompany(input, { server, now }) {
 	const { company, manager } = foundCompany(input, { companyId, userId: randomUUID() });
 	const store = companyStore(database, companyId);
 	await store.transaction(async () => {
-		await database.models.companies.create(company).catch(error => {
-			throw error instanceof UniqueConstraintError ? new Refusal("setup_link_used") : error;
+		await store.insert("companies", company).catch(error => {
+			throw isDuplicate(error) ? new Refusal("setup_link_used") : error;
 		});
-		await store.insert("members", [manager]);
+		await store.insert("members", manager);
 		await audit({ store, actor: manager, now }, { action: "setUp", recordId: companyId });
 	});
 	return startSignIn(server, manager, now);

@@ -3,6 +3,7 @@ import { CODE_DIGITS, CODE_LIFETIME, CODE_TRIES } from "@towing/core/company/sig
 import { Refusal } from "@towing/core/refusals";
 import { shiftedBy } from "@towing/core/values/time";
 import { Op, literal } from "sequelize";
+import { findRecords } from "../database/records.js";
 import { startSignIn } from "./signIns.js";
 
 const hashOf = (secret, email, code) =>
@@ -22,19 +23,18 @@ export async function sendCode({ email }, { server: { database, secret, mailer }
 	await mailer.sendCode(email, code);
 }
 
-async function chooseMembership({ members, companies }, { email, companyId }) {
-	const rows = await members.findAll({ where: { email, active: true }, raw: true });
-	const choices = rows.filter(row => !companyId || row.companyId === companyId);
+async function chooseMembership(database, { email, companyId }) {
+	const members = await findRecords(database, "members", { where: { email, active: true } });
+	const choices = members.filter(member => !companyId || member.companyId === companyId);
 	if (choices.length === 0) throw new Refusal("no_membership");
-	if (choices.length === 1) return members.toRecord(choices[0]);
-	const where = { id: choices.map(row => row.companyId) };
-	const named = await companies.findAll({
-		where,
+	if (choices.length === 1) return choices[0];
+	const companies = await database.models.companies.findAll({
+		where: { id: choices.map(member => member.companyId) },
 		attributes: ["id", "name"],
 		order: ["name"],
 		raw: true,
 	});
-	throw new Refusal("choose_company", undefined, { companies: named });
+	throw new Refusal("choose_company", undefined, { companies });
 }
 
 export async function enterCode(input, { server, now }) {
@@ -54,7 +54,7 @@ export async function enterCode(input, { server, now }) {
 	);
 	if (judged?.hash !== hash) throw wrongCode;
 
-	const membership = await chooseMembership(models, input);
+	const membership = await chooseMembership(server.database, input);
 	const spent = await models.signInCodes.destroy({ where: { email, hash } });
 	if (spent === 0) throw wrongCode;
 	return startSignIn(server, membership, now);

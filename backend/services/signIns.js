@@ -3,11 +3,15 @@ import { HANDOVER_PERIOD, SIGN_IN_LIFETIME } from "@towing/core/company/signIn";
 import { Refusal } from "@towing/core/refusals";
 import { isoTime, shiftedBy } from "@towing/core/values/time";
 import jwt from "jsonwebtoken";
-import { QueryTypes } from "sequelize";
 import { companyStore } from "../database/companyStore.js";
 import { audit } from "./audit.js";
 
 const TOKEN = { audience: "sign-in" };
+
+const whoIsSignedIn = ({ members, companies }) =>
+	`SELECT ${members.recordSql} AS member, ${companies.recordSql} AS company
+	FROM "signIns" JOIN members USING ("userId") JOIN companies ON companies.id = members."companyId"
+	WHERE "signIns".id = $1 AND "expiresAt" > $2`;
 
 /** The token only names a stored sign-in, so that it can be revoked. */
 export async function startSignIn({ database, secret }, membership, now) {
@@ -39,22 +43,17 @@ export function callerFor({ database, settings, realtime }, { actor, company, no
 }
 
 export async function identify(server, token) {
-	const { sequelize, models } = server.database;
+	const { prepared, models } = server.database;
 	const signInId = signInIdOf(token, server.secret);
 	const now = isoTime(Date.now());
-	const [found] = await sequelize.query(
-		`SELECT to_json(members) AS member, to_json(companies) AS company
-		FROM "signIns" JOIN members USING ("userId") JOIN companies ON companies.id = members."companyId"
-		WHERE "signIns".id = $1 AND "expiresAt" > $2`,
-		{ bind: [signInId, now], type: QueryTypes.SELECT },
-	);
+	const [found] = await prepared({ text: whoIsSignedIn(models), values: [signInId, now] });
 	if (!found) throw new Refusal("not_signed_in");
-	const actor = models.members.toRecord(found.member);
+	const actor = JSON.parse(found.member);
 	if (!actor.active && shiftedBy(actor.deactivatedAt, HANDOVER_PERIOD) < now) {
 		throw new Refusal("not_signed_in");
 	}
 	return {
-		...callerFor(server, { actor, company: models.companies.toRecord(found.company), now }),
+		...callerFor(server, { actor, company: JSON.parse(found.company), now }),
 		signInId,
 		async signOut() {
 			await models.signIns.destroy({ where: { id: signInId } });

@@ -1,28 +1,27 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import { keyOf, recordsFrom } from "@towing/core/records/collections";
+import { eachChange, keyOf, recordsFrom } from "@towing/core/records/collections";
 import { eventsFor } from "@towing/core/records/events";
 import { Refusal } from "@towing/core/refusals";
 import { timeOfAct } from "@towing/core/values/time";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { perform } from "@towing/core/writes/perform";
-import { UniqueConstraintError } from "sequelize";
+import { isDuplicate } from "../database/prepared.js";
 import { audit, changedValues } from "./audit.js";
 import { LOADERS } from "./loaders.js";
 import { mustHaveFiles } from "./media.js";
 import { atMostOnce } from "./receipts.js";
 import { offsetIn } from "./timeZones.js";
 
+function refuseTakenId(error) {
+	throw isDuplicate(error) ? new Refusal("id_taken") : error;
+}
+
+/** In the order that `core` gave, in which an old invoice or shift ends before its successor. */
 async function storeChanges(store, changes, before) {
-	for (const [collection, records] of Object.entries(changes)) {
-		const added = [];
-		for (const record of records) {
-			const previous = before[collection][keyOf(record)];
-			if (previous) await store.update(collection, keyOf(record), changedValues(previous, record));
-			else added.push(record);
-		}
-		await store.insert(collection, added).catch(error => {
-			throw error instanceof UniqueConstraintError ? new Refusal("id_taken") : error;
-		});
+	for (const [collection, record] of eachChange(changes)) {
+		const previous = before[collection][keyOf(record)];
+		if (previous) await store.update(collection, keyOf(record), changedValues(previous, record));
+		else await store.insert(collection, record).catch(refuseTakenId);
 	}
 }
 

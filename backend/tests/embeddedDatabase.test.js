@@ -6,14 +6,22 @@ import { setTimeout as pause } from "node:timers/promises";
 import { A_TOW, callerOf, emptyCompany } from "../../core/tests/support/company.js";
 import { runCommand, serveCommand } from "./support/command.js";
 import { aPdf, upload } from "./support/samples.js";
-import { atOnce, idsOf, pagesOf, withKey } from "./support/scenario.js";
-import { emptyFolder, startTestServer } from "./support/testServer.js";
+import { atOnce, idsOf, pagesOf, serverForFile, withKey } from "./support/scenario.js";
+import { emptyFolder } from "./support/testServer.js";
+
+const inProcess = serverForFile(() => ({ DATABASE_URL: "" }));
+
+test("writes carry on after the pool replaces its connection", async () => {
+	const { manager } = await emptyCompany(inProcess);
+	await manager.ok("POST /jobs", A_TOW);
+	const { connectionManager } = inProcess.server.database.sequelize;
+	await connectionManager.destroyConnection(await connectionManager.getConnection());
+	assert.equal((await manager.ok("POST /jobs", A_TOW)).number, "1002");
+});
 
 test("every commit is synced to disk before its reply", async t => {
-	const api = await startTestServer({ DATABASE_URL: "" });
-	t.after(api.close);
-	const { manager } = await emptyCompany(api);
-	const log = path.join(api.server.settings.dataDir, "database", "pg_wal");
+	const { manager } = await emptyCompany(inProcess);
+	const log = path.join(inProcess.server.settings.dataDir, "database", "pg_wal");
 	const segments = fs.readdirSync(log).map(name => fs.statSync(path.join(log, name)).ino);
 
 	const { fsyncSync } = fs;

@@ -3,7 +3,14 @@ import { describe, test } from "node:test";
 import { HOUR, MINUTE } from "@towing/core/values/time";
 import { ALL_PASS, AN_X, readyCompany } from "../../core/tests/support/company.js";
 import { A_REPAIR, BAD_BRAKES, failing } from "./support/samples.js";
-import { ago, assertRefused, atOnce, serverForFile, statusesOf } from "./support/scenario.js";
+import {
+	ago,
+	assertRefused,
+	atOnce,
+	pagesOf,
+	serverForFile,
+	statusesOf,
+} from "./support/scenario.js";
 
 const api = serverForFile();
 
@@ -76,7 +83,8 @@ describe("an inspection", () => {
 		const form = await publish({ kind: "inspection", title: "Long", fields });
 		const answers = Object.fromEntries(keys.map(key => [key, { result: "fail", note: "Worn" }]));
 		await inspect({ ...form, answers });
-		assert.equal((await manager.ok("GET /sync")).records.defects.length, 1500);
+		const defects = (await pagesOf(manager, "/defects")).flat();
+		assert.deepEqual(defects.map(({ fieldKey }) => fieldKey).sort(), keys.sort());
 	});
 });
 

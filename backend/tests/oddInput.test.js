@@ -128,6 +128,14 @@ test("text that looks like SQL or a placeholder is stored as it is", async () =>
 	}
 });
 
+test("paging goes on from a plate that looks like a placeholder", async () => {
+	const { manager } = await emptyCompany(api);
+	const add = plate => manager.ok("POST /trucks", { plate, type: "heavy" });
+	const [first, second] = [await add("A $1 ' 1"), await add("A $1 ' 2")];
+	assert.deepEqual((await manager.ok(`GET /trucks?cursor=${first.id}`)).items, [second]);
+	assert.deepEqual((await manager.ok(`GET /trucks?cursor=${second.id}`)).items, []);
+});
+
 test("no wrong value in any part of a write is a server fault", async () => {
 	const company = await readyCompany(api);
 	const { manager } = company;
