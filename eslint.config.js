@@ -85,7 +85,12 @@ export default defineConfig([
 		files: ["frontend/**/*.js"],
 		extends: [react.configs.flat["jsx-runtime"], reactHooks.configs.flat.recommended],
 		languageOptions: {
-			globals: { ...globals["shared-node-browser"], __DEV__: "readonly", process: "readonly" },
+			globals: {
+				...globals["shared-node-browser"],
+				__DEV__: "readonly",
+				requestAnimationFrame: "readonly",
+				process: "readonly",
+			},
 		},
 		settings: { react: { version: "19" } },
 		rules: {

@@ -28,7 +28,7 @@ await whenStale({ stamp: "frontend/dist/.built-from", sources }, async () => {
 	const build = path.join(ROOT, "frontend/dist");
 	await generateSW({
 		globDirectory: build,
-		globPatterns: ["**/*.{html,js,ttf,png,ico}"],
+		globPatterns: ["**/*.{html,js,ttf,png,svg}"],
 		// Expo keeps fonts under assets/node_modules, which Workbox skips by default.
 		globIgnores: [],
 		maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

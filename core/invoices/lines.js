@@ -8,6 +8,8 @@ import { priceAsTyped } from "./money.js";
 
 export const PAYMENT_LABELS = { cash: "Cash", card_on_file: "Card on file", account: "Account" };
 
+export const paymentMethod = z.enum(Object.keys(PAYMENT_LABELS), "Choose how the customer pays.");
+
 export const unitPrice = numberBetween("the price", 0, LIMITS.amount);
 
 const lineSchema = z.object({

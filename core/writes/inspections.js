@@ -2,18 +2,15 @@ import { z } from "zod";
 import { DRIVERS, MANAGERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
 import { acceptAnswers, filesInAnswers } from "../forms/answers.js";
+import { odometerSchema } from "../inspections/odometer.js";
 import { groundsTruck, judgeInspection } from "../inspections/results.js";
 import { LIMITS } from "../limits.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
 import { filesInSignature, signatureSchema } from "../signatures/ink.js";
-import { numberBetween, optionalText, reference } from "../values/schemas.js";
+import { optionalText, reference } from "../values/schemas.js";
 import { dayOf } from "../values/time.js";
 import { creation, filledFormShape, lockedRecord, versionNamedBy } from "./inputs.js";
-
-export const odometerSchema = numberBetween("the odometer reading", 0, LIMITS.odometer).int(
-	"Enter the odometer reading as a whole number.",
-);
 
 function inspectionContent(input, { version, at }) {
 	const answers = acceptAnswers(version.fields, input.answers);

@@ -1,8 +1,7 @@
-import { z } from "zod";
 import { EVERYONE } from "../company/roles.js";
 import { currency, taxRate } from "../company/settings.js";
 import { factsOf } from "../documents/facts.js";
-import { PAYMENT_LABELS, linesSchema } from "../invoices/lines.js";
+import { linesSchema, paymentMethod } from "../invoices/lines.js";
 import { totalsOf } from "../invoices/totals.js";
 import { jobToChange, mustNotBeCancelled } from "../jobs/access.js";
 import { lookUp } from "../records/collections.js";
@@ -46,7 +45,7 @@ export const issueInvoice = {
 	schema: creation({
 		jobId: reference("job"),
 		lines: linesSchema,
-		paymentMethod: z.enum(Object.keys(PAYMENT_LABELS), "Choose how the customer pays."),
+		paymentMethod,
 		taxRatePct: taxRate.optional(),
 		currency: currency.optional(),
 		replacesId: reference("invoice").optional(),

@@ -1,0 +1,25 @@
+const BUNDLE_ID = "example.towingdriverworkflow";
+
+export default {
+	name: "Towing Driver Workflow",
+	slug: "towing-driver-workflow",
+	version: "0.1.0",
+	platforms: ["ios", "android", "web"],
+	userInterfaceStyle: "automatic",
+	ios: { bundleIdentifier: BUNDLE_ID, supportsTablet: true },
+	// A restored backup would bring back a queue that has long been sent.
+	android: { package: BUNDLE_ID, allowBackup: false },
+	web: { output: "single" },
+	experiments: { baseUrl: "/app" },
+	plugins: [
+		"expo-secure-store",
+		[
+			"expo-image-picker",
+			{
+				cameraPermission: "Photos of the truck and the vehicle go on your inspections and forms.",
+				photosPermission: "You can add a photo from your library to an inspection or a form.",
+				microphonePermission: false,
+			},
+		],
+	],
+};

@@ -1,0 +1,71 @@
+import { CAPACITY_LABELS, signatureSchema } from "@towing/core/signatures/ink";
+import { useState } from "react";
+import { ScrollView, View, useWindowDimensions } from "react-native";
+import { Choices, optionsFrom } from "./Choices";
+import { Input } from "./Input";
+import { SPACE } from "./scales";
+import { Screen } from "./Screen";
+import { SignaturePad } from "./SignaturePad";
+
+function problemsWith(signature) {
+	const issue = signatureSchema.safeParse(signature).error?.issues[0];
+	return issue && { [issue.path[0] === "signerName" ? "name" : "ink"]: issue.message };
+}
+
+/** A screen that takes a name and a signature. `children` say what is being signed. */
+export function Signing({
+	signature,
+	asksCapacity,
+	label,
+	onChange,
+	onSigned,
+	children,
+	...header
+}) {
+	const [problems, setProblems] = useState();
+	const { width, height } = useWindowDimensions();
+	const sideways = width > height && height < 600;
+
+	function change(part) {
+		setProblems(undefined);
+		onChange({ ...signature, ...part });
+	}
+
+	function sign() {
+		const found = problemsWith(signature);
+		setProblems(found);
+		return found ? undefined : onSigned();
+	}
+
+	return (
+		<Screen fixed action={{ label, onPress: sign }} {...header}>
+			<View style={{ flex: 1, gap: SPACE.m, flexDirection: sideways ? "row" : "column" }}>
+				<ScrollView
+					style={{ flexGrow: 0, flexShrink: 1, ...(sideways && { flexBasis: "38%" }) }}
+					contentContainerStyle={{ gap: SPACE.m }}
+					keyboardShouldPersistTaps="handled"
+				>
+					<Input
+						label="Your full name"
+						autoCapitalize="words"
+						autoComplete="off"
+						autoCorrect={false}
+						value={signature?.signerName}
+						problem={problems?.name}
+						onChange={signerName => change({ signerName })}
+					/>
+					{asksCapacity && (
+						<Choices
+							label="You are signing as"
+							options={optionsFrom(CAPACITY_LABELS)}
+							value={signature?.capacity}
+							onChange={capacity => change({ capacity })}
+						/>
+					)}
+					{children}
+				</ScrollView>
+				<SignaturePad drawing={signature} problem={problems?.ink} onChange={change} />
+			</View>
+		</Screen>
+	);
+}

@@ -1,0 +1,92 @@
+import { RESULT_LABELS } from "@towing/core/forms/fieldTypes";
+import { defectIn } from "@towing/core/inspections/results";
+import { useState } from "react";
+import { IconButton } from "../Button";
+import { Choices, Tick } from "../Choices";
+import { Input } from "../Input";
+import { Inline, Stack } from "../Layout";
+import { Pill } from "../Pill";
+import { SEVERITY_PILLS } from "../records/statusLooks";
+import { Text } from "../Text";
+import { FieldCard } from "./FieldCard";
+import { Photos } from "./Photos";
+
+const RESULTS = [
+	{ value: "pass", icon: "checkmark", tone: "good" },
+	{ value: "fail", icon: "close", tone: "bad" },
+	{ value: "na", tone: "quiet" },
+].map(option => ({ ...option, label: RESULT_LABELS[option.value] }));
+
+function ListedDefects({ field, chosen = [], onChange }) {
+	return (
+		<Stack gap="none">
+			{field.defects.map(({ label, severity }) => (
+				<Tick
+					key={label}
+					label={label}
+					tone="bad"
+					value={chosen.includes(label)}
+					aside={<Pill {...SEVERITY_PILLS[field.critical ? "major" : severity]} />}
+					onChange={ticked =>
+						onChange(ticked ? [...chosen, label] : chosen.filter(other => other !== label))
+					}
+				/>
+			))}
+		</Stack>
+	);
+}
+
+export function PassFailField({ field, answer = {}, problem, facts, onChange, onAddPhoto }) {
+	const [asked, setAsked] = useState(false);
+	const failed = answer.result === "fail";
+	const noting = asked || failed || Boolean(answer.note) || answer.photos?.length > 0;
+	const grounds = !facts.job && defectIn(field, answer)?.severity === "major";
+	const change = part => onChange({ ...answer, ...part });
+	const { defects: _ofAFail, ...withoutDefects } = answer;
+
+	const aside = (
+		<Inline gap="s">
+			{field.critical && <Pill label="Critical" icon="alert-circle" tone="bad" />}
+			{!noting && (
+				<IconButton
+					label="Add a note or photo"
+					icon="camera-outline"
+					onPress={() => setAsked(true)}
+				/>
+			)}
+		</Inline>
+	);
+	return (
+		<FieldCard field={field} problem={problem} alarming={failed} aside={aside}>
+			<Choices
+				label={field.label}
+				options={field.allowNa === false ? RESULTS.slice(0, 2) : RESULTS}
+				value={answer.result}
+				onChange={result => onChange({ ...(result === "fail" ? answer : withoutDefects), result })}
+			/>
+			{failed && field.defects?.length > 0 && (
+				<ListedDefects
+					field={field}
+					chosen={answer.defects}
+					onChange={defects => change({ defects })}
+				/>
+			)}
+			{noting && (
+				<Inline gap="s">
+					<Stack grow>
+						<Input
+							bare
+							label="Note"
+							placeholder="Note"
+							value={answer.note}
+							onChange={note => change({ note })}
+						/>
+					</Stack>
+					<IconButton label="Add a photo" icon="camera" tone="brand" onPress={onAddPhoto} />
+				</Inline>
+			)}
+			<Photos urls={answer.photos} onChange={photos => change({ photos })} />
+			{grounds && <Text tone="bad">This takes {facts.truckPlate} out of service.</Text>}
+		</FieldCard>
+	);
+}

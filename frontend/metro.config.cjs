@@ -1,0 +1,12 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// WebView has no browser build. With this stand-in, the phone's own signature pad runs there.
+config.resolver.resolveRequest = (context, name, platform) =>
+	platform === "web" && name === "react-native-webview"
+		? { type: "sourceFile", filePath: path.join(__dirname, "components/WebView.web.js") }
+		: context.resolveRequest(context, name, platform);
+
+module.exports = config;

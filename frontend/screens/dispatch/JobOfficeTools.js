@@ -1,0 +1,83 @@
+import { canTakeJobs } from "@towing/core/company/roles";
+import { openShiftOf } from "@towing/core/inspections/shiftRule";
+import { allOf, ascendingBy } from "@towing/core/records/collections";
+import { isClosed } from "@towing/core/workflows/steps";
+import { useState } from "react";
+import { Dialog, ReasonDialog } from "../../components/Dialog";
+import { Pill } from "../../components/Pill";
+import { countOf } from "../../components/records/statusLooks";
+import { Row, RowGroup } from "../../components/Row";
+import { useRecords, useSave } from "../../store/hooks";
+
+export function DriverChooser({ job, onClose }) {
+	const records = useRecords();
+	const save = useSave();
+	const openJobs = allOf(records.jobs).filter(each => !isClosed(each));
+	const drivers = allOf(records.members)
+		.filter(canTakeJobs)
+		.map(member => ({ ...member, offShift: !openShiftOf(records, member.userId) }))
+		.sort(ascendingBy("offShift", "role", "displayName"));
+	return (
+		<Dialog title="Assign a driver" closeLabel="Not now" onClose={onClose}>
+			<RowGroup>
+				{drivers.map(({ userId, displayName, offShift }) => (
+					<Row
+						key={userId}
+						title={displayName}
+						detail={countOf(
+							openJobs.filter(each => each.assignedDriverId === userId).length,
+							"open job",
+						)}
+						aside={
+							offShift ? (
+								<Pill label="Off shift" icon="moon-outline" />
+							) : (
+								<Pill label="On shift" icon="checkmark-circle" tone="good" />
+							)
+						}
+						onPress={() => save("assignJob", { jobId: job.id, driverId: userId }).then(onClose)}
+					/>
+				))}
+			</RowGroup>
+		</Dialog>
+	);
+}
+
+export function JobOfficeTools({ job, onChooseDriver }) {
+	const driver = useRecords().members[job.assignedDriverId];
+	const save = useSave();
+	const [cancelling, setCancelling] = useState(false);
+	const open = !isClosed(job);
+	return (
+		<>
+			<RowGroup label="Dispatch">
+				{driver && (
+					<Row
+						icon="person-outline"
+						title={driver.displayName}
+						detail={open ? "Give the job to another driver" : "Driver"}
+						onPress={open ? onChooseDriver : undefined}
+					/>
+				)}
+				{open && (
+					<Row
+						icon="close-circle-outline"
+						tone="bad"
+						title="Cancel job"
+						onPress={() => setCancelling(true)}
+					/>
+				)}
+			</RowGroup>
+			{cancelling && (
+				<ReasonDialog
+					title="Cancel this job?"
+					message="The driver is told, and the job cannot be reopened."
+					label="Cancel job"
+					closeLabel="Keep the job"
+					onConfirm={reason => save("moveJob", { jobId: job.id, status: "cancelled", reason })}
+					onClose={() => setCancelling(false)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,164 @@
+import { readTypedInvoice } from "@towing/core/invoices/draft";
+import { PAYMENT_LABELS, rateCard, typedLineFrom } from "@towing/core/invoices/lines";
+import { formatMoney } from "@towing/core/invoices/money";
+import { describeVehicle } from "@towing/core/jobs/vehicle";
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Choices, optionsFrom } from "../../components/Choices";
+import { Dialog } from "../../components/Dialog";
+import { Labelled, Problem } from "../../components/Input";
+import { Divider, Inline, Stack } from "../../components/Layout";
+import { DraftPill } from "../../components/records/SyncStatus";
+import { Row, RowGroup } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useReveal } from "../../components/useReveal";
+import { leaveDraft } from "../../navigation/leaveDraft";
+import { tell } from "../../services/toasts";
+import { draftChanged, draftDropped } from "../../store/drafts";
+import { useCompany, useDraft, useRecords } from "../../store/hooks";
+import { issueInvoice, keyedLine } from "../../store/invoices";
+import { GoneScreen } from "../shared/WaitingScreens";
+import { InvoiceLine } from "./InvoiceLine";
+
+const BLANK_LINE = { description: "", qty: "1", unitPrice: "" };
+
+function Totals({ totals, taxRatePct, money }) {
+	const figure = (label, amount, kind) => (
+		<Inline role="group" aria-label={label}>
+			<Text grow kind={kind}>
+				{label}
+			</Text>
+			<Text kind={kind}>{totals ? money(amount) : "–"}</Text>
+		</Inline>
+	);
+	return (
+		<Card>
+			{figure("Subtotal", totals?.subtotal)}
+			{figure(`Tax (${taxRatePct}%)`, totals?.tax)}
+			<Divider />
+			{figure("Total", totals?.total, "title")}
+		</Card>
+	);
+}
+
+function ChargeChooser({ money, onChoose, onClose }) {
+	const choose = line => () => {
+		onChoose(keyedLine(line));
+		onClose();
+	};
+	return (
+		<Dialog title="Add a charge" onClose={onClose}>
+			<RowGroup>
+				{rateCard(useRecords()).map(rate => (
+					<Row
+						key={rate.id}
+						title={rate.description}
+						detail={money(rate.unitPrice)}
+						onPress={choose(typedLineFrom(rate))}
+					/>
+				))}
+				<Row title="Something else" onPress={choose(BLANK_LINE)} />
+			</RowGroup>
+		</Dialog>
+	);
+}
+
+function Invoice({ draft, job, navigation }) {
+	const dispatch = useDispatch();
+	const { currency, taxRatePct } = useCompany();
+	const { scrollRef, anchor, show } = useReveal();
+	const [checked, setChecked] = useState(false);
+	const [dialog, setDialog] = useState();
+	const { lines, totals, problems } = readTypedInvoice(draft, taxRatePct);
+	const money = amount => formatMoney(amount, currency);
+	const change = values => void dispatch(draftChanged({ id: draft.id, ...values }));
+	const replaceLine = (old, ...replacement) =>
+		change({ lines: draft.lines.flatMap(line => (line === old ? replacement : line)) });
+
+	function review() {
+		const badLine = draft.lines.find((_, index) => !lines[index].line);
+		const unfinished = badLine?.key ?? Object.keys(problems).find(name => problems[name]);
+		setChecked(true);
+		if (unfinished) show(unfinished);
+		else setDialog("confirm");
+	}
+
+	async function issue() {
+		await dispatch(
+			issueInvoice(
+				draft,
+				lines.map(({ line }) => line),
+			),
+		);
+		leaveDraft(navigation, draft);
+		dispatch(draftDropped(draft.id));
+		tell("Invoice issued.");
+	}
+
+	return (
+		<Screen
+			eyebrow={describeVehicle(job.vehicle) || job.customerName}
+			title="Invoice"
+			aside={<DraftPill />}
+			scrollRef={scrollRef}
+			onBack={navigation.goBack}
+			action={{
+				label: totals ? `Issue invoice · ${money(totals.total)}` : "Issue invoice",
+				onPress: review,
+			}}
+		>
+			{draft.lines.map((typed, index) => (
+				<InvoiceLine
+					key={typed.key}
+					ref={anchor(typed.key)}
+					{...{ typed, checked, money, number: index + 1, ...lines[index] }}
+					onChange={values => replaceLine(typed, { ...typed, ...values })}
+					onRemove={() => replaceLine(typed)}
+				/>
+			))}
+			<Stack ref={anchor("lines")}>
+				<Button label="Add a charge" icon="add" onPress={() => setDialog("charges")} />
+				<Problem>{checked && problems.lines}</Problem>
+			</Stack>
+			<Totals totals={totals} taxRatePct={taxRatePct} money={money} />
+			<Labelled
+				ref={anchor("paymentMethod")}
+				label="Payment"
+				problem={checked && problems.paymentMethod}
+			>
+				<Choices
+					label="Payment"
+					options={optionsFrom(PAYMENT_LABELS)}
+					value={draft.paymentMethod}
+					onChange={paymentMethod => change({ paymentMethod })}
+				/>
+			</Labelled>
+			{dialog === "charges" && (
+				<ChargeChooser
+					money={money}
+					onChoose={line => change({ lines: [...draft.lines, line] })}
+					onClose={() => setDialog(undefined)}
+				/>
+			)}
+			{dialog === "confirm" && (
+				<Dialog
+					title={`Issue for ${money(totals.total)}?`}
+					message={`Payment: ${PAYMENT_LABELS[draft.paymentMethod].toLowerCase()}. An issued invoice cannot be edited, only voided.`}
+					confirm={{ label: "Issue now", onPress: issue }}
+					closeLabel="Keep editing"
+					onClose={() => setDialog(undefined)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+export function InvoiceScreen({ navigation, route }) {
+	const draft = useDraft(route.params.draftId);
+	const job = useRecords().jobs[draft?.jobId];
+	if (!job || !draft.isInvoice) return <GoneScreen title="Invoice" onBack={navigation.goBack} />;
+	return <Invoice draft={draft} job={job} navigation={navigation} />;
+}

@@ -1,0 +1,55 @@
+import { inRunOrder, isOnSheet } from "@towing/core/jobs/runSheet";
+import { allOf } from "@towing/core/records/collections";
+import { formatWeekday } from "@towing/core/values/time";
+import { isClosed } from "@towing/core/workflows/steps";
+import { EmptyState } from "../../components/EmptyState";
+import { JobTicket } from "../../components/records/JobTicket";
+import { countOf } from "../../components/records/statusLooks";
+import { SyncNotices } from "../../components/records/SyncStatus";
+import { Section } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { useTopLevelHeader } from "../../navigation/useTopLevelHeader";
+import { useMe, useMoment, useRecords } from "../../store/hooks";
+import { ShiftCard } from "./ShiftCard";
+
+export function RunSheetScreen({ navigation }) {
+	const records = useRecords();
+	const me = useMe();
+	const { today } = useMoment();
+	const mine = allOf(records.jobs)
+		.filter(job => job.assignedDriverId === me.userId && !job.withdrawn)
+		.sort(inRunOrder);
+	const sheet = mine.filter(job => isOnSheet(job, today, today));
+	const closed = sheet.filter(isClosed);
+	const later = mine.filter(job => job.runDate > today && !isClosed(job));
+
+	const ticket = job => (
+		<JobTicket
+			key={job.id}
+			job={job}
+			position={sheet.includes(job) ? sheet.indexOf(job) + 1 : undefined}
+			note={job.runDate !== today && formatWeekday(job.runDate)}
+			onPress={() => navigation.navigate("Job", { jobId: job.id })}
+		/>
+	);
+
+	return (
+		<Screen title="Run sheet" {...useTopLevelHeader()}>
+			<SyncNotices />
+			<ShiftCard />
+			<Section label={`${formatWeekday(today)} · ${countOf(sheet.length, "job")}`}>
+				{sheet.filter(job => !isClosed(job)).map(ticket)}
+				{closed.length === sheet.length && (
+					<EmptyState
+						icon="clipboard-outline"
+						title={closed.length > 0 ? "All done for now" : "No jobs yet"}
+					>
+						A job appears here as soon as dispatch assigns it to you.
+					</EmptyState>
+				)}
+			</Section>
+			{closed.length > 0 && <Section label="Finished">{closed.map(ticket)}</Section>}
+			{later.length > 0 && <Section label="Coming up">{later.map(ticket)}</Section>}
+		</Screen>
+	);
+}

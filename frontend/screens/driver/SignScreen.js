@@ -1,0 +1,119 @@
+import { describeResult } from "@towing/core/documents/formLayout";
+import { checkTypedAnswers } from "@towing/core/forms/answers";
+import { findVersion } from "@towing/core/forms/versions";
+import { judgeInspection } from "@towing/core/inspections/results";
+import { describeVehicle } from "@towing/core/jobs/vehicle";
+import { lookUp } from "@towing/core/records/collections";
+import { useDispatch } from "react-redux";
+import { IconLine } from "../../components/Row";
+import { Signing } from "../../components/Signing";
+import { Text } from "../../components/Text";
+import { leaveDraft } from "../../navigation/leaveDraft";
+import { tell } from "../../services/toasts";
+import { answerChanged, draftChanged, draftDropped } from "../../store/drafts";
+import { submitDraft } from "../../store/forms";
+import { useDraft, useRecords } from "../../store/hooks";
+import { GoneScreen } from "../shared/WaitingScreens";
+
+function InspectionSummary({ draft, version }) {
+	const outcome = judgeInspection(
+		version.fields,
+		checkTypedAnswers(version.fields, draft.answers).answers,
+	);
+	const failed = outcome.result === "fail";
+	return (
+		<>
+			<IconLine
+				kind="strong"
+				icon={failed ? "warning" : "shield-checkmark"}
+				tone={failed ? "bad" : "good"}
+			>
+				{`${draft.facts.truckPlate}: ${describeResult(outcome).toLowerCase()}`}
+			</IconLine>
+			{outcome.defects.length > 0 && (
+				<Text>{outcome.defects.map(({ label }) => label).join(", ")}</Text>
+			)}
+			<Text kind="caption">
+				By signing you confirm that you checked each item yourself. The report cannot be changed
+				afterwards.
+			</Text>
+		</>
+	);
+}
+
+function FormSummary({ draft, version }) {
+	const { vehicle, dropoff } = draft.facts.job;
+	const towedTo = version.kind === "consent" && dropoff && `to ${dropoff}`;
+	return (
+		<>
+			<IconLine kind="strong" icon="car">
+				{[describeVehicle(vehicle) || "The vehicle", towedTo].filter(Boolean).join(" ")}
+			</IconLine>
+			<Text kind="caption">
+				By signing you agree to this form. It cannot be changed afterwards.
+			</Text>
+		</>
+	);
+}
+
+const CLOSINGS = {
+	inspection: {
+		title: "Sign the inspection",
+		label: "Sign and submit",
+		Summary: InspectionSummary,
+	},
+	consent: {
+		title: "Sign to allow the tow",
+		label: "Agree and sign",
+		asksCapacity: true,
+		Summary: FormSummary,
+	},
+	custom: { title: "Sign the form", label: "Agree and sign", Summary: FormSummary },
+};
+
+/** Takes the signature that closes a draft or, with `fieldKey`, one that is an answer in it. */
+export function SignScreen({ navigation, route }) {
+	const { draftId: id, fieldKey: key } = route.params;
+	const dispatch = useDispatch();
+	const draft = useDraft(id);
+	const records = useRecords();
+	const version = draft && findVersion(records, draft);
+	if (!version) return <GoneScreen title="Signature" onBack={navigation.goBack} />;
+
+	const toForm = () => navigation.popTo("Form", { draftId: id });
+	const header = { eyebrow: draft.facts.company.name, onBack: toForm };
+	const field = version.fields.find(each => each.key === key);
+	if (field) {
+		const onChange = answer => dispatch(answerChanged({ id, key, answer }));
+		return (
+			<Signing
+				{...header}
+				title={field.label}
+				label="Done"
+				signature={lookUp(draft.answers, key)}
+				onChange={onChange}
+				onSigned={toForm}
+			/>
+		);
+	}
+
+	async function submit() {
+		await dispatch(submitDraft(id));
+		leaveDraft(navigation, draft);
+		dispatch(draftDropped(id));
+		tell("Signed and saved.");
+	}
+
+	const { Summary, ...closing } = CLOSINGS[version.kind];
+	return (
+		<Signing
+			{...header}
+			{...closing}
+			signature={draft.signature}
+			onChange={signature => dispatch(draftChanged({ id, signature }))}
+			onSigned={submit}
+		>
+			<Summary draft={draft} version={version} />
+		</Signing>
+	);
+}

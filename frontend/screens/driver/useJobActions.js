@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { DRIVERS, hasRole } from "@towing/core/company/roles";
+import {
+	NO_CONSENT_PUBLISHED,
+	refusalForNeed,
+	unmetNeed,
+	versionForNeed,
+} from "@towing/core/workflows/gates";
+import { isUnderWay, nextStep } from "@towing/core/workflows/steps";
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+import { warn } from "../../services/toasts";
+import { beginForm } from "../../store/forms";
+import { useMe, useRecords, useSave } from "../../store/hooks";
+import { beginInvoice } from "../../store/invoices";
+import { SHIFT_NEEDS, useShift } from "./useShift";
+
+// The button becomes the next step's at once, so a bounce of a gloved thumb would take two steps.
+const pause = () => new Promise(resolve => setTimeout(resolve, 400));
+
+/** The job's main button. When something blocks it, it says why and opens what is missing. */
+export function useJobActions(job) {
+	const navigation = useNavigation();
+	const dispatch = useDispatch();
+	const records = useRecords();
+	const me = useMe();
+	const save = useSave();
+	const shiftNeed = useShift().need;
+	const [choosingDriver, setChoosingDriver] = useState(false);
+	const jobId = job.id;
+	const next = !job.withdrawn && nextStep(job);
+
+	function openNeed(need) {
+		if (need.type === "invoice")
+			return navigation.navigate("Invoice", { draftId: dispatch(beginInvoice(jobId)) });
+		if (!hasRole(me, DRIVERS)) return warn("The driver has this signed, on their own phone.");
+		const version = versionForNeed(records, need);
+		if (!version) return warn(NO_CONSENT_PUBLISHED);
+		navigation.navigate("Form", { draftId: dispatch(beginForm({ jobId }, version)) });
+	}
+
+	function advance() {
+		if (!job.assignedDriverId) return setChoosingDriver(true);
+		if (job.assignedDriverId === me.userId && !isUnderWay(job) && shiftNeed) {
+			warn(SHIFT_NEEDS[shiftNeed]);
+			return navigation.popTo("RunSheet");
+		}
+		const need = unmetNeed(job);
+		if (!need) return Promise.all([save("moveJob", { jobId, step: next.key }), pause()]);
+		warn(refusalForNeed(need).message);
+		openNeed(need);
+	}
+
+	const action = next ? { label: next.button, onPress: advance } : undefined;
+	return { action, openNeed, choosingDriver, setChoosingDriver };
+}

@@ -1,0 +1,59 @@
+import { allOf, ascendingBy } from "@towing/core/records/collections";
+import { TRUCK_TYPE_LABELS } from "@towing/core/writes/trucks";
+import { optionsFrom } from "../../components/Choices";
+import { Pill } from "../../components/Pill";
+import {
+	OUT_OF_SERVICE_PILL,
+	RETIRED_PILL,
+	SEVERITY_PILLS,
+} from "../../components/records/statusLooks";
+import { Row, RowGroup } from "../../components/Row";
+import { useRecords } from "../../store/hooks";
+import { ListEditor } from "./ListEditor";
+
+const TRUCKS = {
+	title: "Trucks",
+	noun: "truck",
+	icon: "bus-outline",
+	purpose: "Add each truck, so that drivers can inspect it and start a shift.",
+	add: "addTruck",
+	edit: "editTruck",
+	idName: "truckId",
+	inputs: [
+		{ key: "plate", label: "Plate", props: { autoCapitalize: "characters", autoCorrect: false } },
+		{ key: "type", label: "Type", kind: "choice", options: optionsFrom(TRUCK_TYPE_LABELS) },
+	],
+	activeInput: {
+		key: "active",
+		label: "In use",
+		kind: "tick",
+		help: "Drivers can choose only trucks that are in use.",
+	},
+};
+
+function rowFor({ plate, type, active, outOfService }) {
+	const pill = (!active && RETIRED_PILL) || (outOfService && OUT_OF_SERVICE_PILL);
+	return { title: plate, detail: TRUCK_TYPE_LABELS[type], aside: pill && <Pill {...pill} /> };
+}
+
+export function TrucksScreen({ navigation }) {
+	const { trucks, defects } = useRecords();
+	const open = allOf(defects).filter(({ state }) => state === "open");
+	return (
+		<ListEditor kind={TRUCKS} records={allOf(trucks).sort(ascendingBy("plate"))} rowFor={rowFor}>
+			<RowGroup label="Open defects">
+				{open
+					.sort(ascendingBy("severity", "reportedAt"))
+					.map(({ id, truckId, label, description, severity }) => (
+						<Row
+							key={id}
+							title={`${trucks[truckId].plate}: ${label}`}
+							detail={description}
+							aside={<Pill {...SEVERITY_PILLS[severity]} />}
+							onPress={() => navigation.navigate("Defect", { defectId: id })}
+						/>
+					))}
+			</RowGroup>
+		</ListEditor>
+	);
+}

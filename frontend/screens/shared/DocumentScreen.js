@@ -1,0 +1,69 @@
+import { DOCUMENT_COLLECTIONS, lookUp } from "@towing/core/records/collections";
+import { useEffect, useMemo, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { Button } from "../../components/Button";
+import { ReasonDialog } from "../../components/Dialog";
+import { LoadFailure, Skeleton } from "../../components/EmptyState";
+import { SyncPill } from "../../components/records/SyncStatus";
+import { Screen } from "../../components/Screen";
+import { fetchDocument, supplyMissingPdf } from "../../store/documents";
+import { useLoaded, useSave } from "../../store/hooks";
+import { selectRecords } from "../../store/selectors";
+import { DocumentView } from "./DocumentView";
+import { GoneScreen } from "./WaitingScreens";
+
+function VoidButton({ invoiceId }) {
+	const save = useSave();
+	const [asking, setAsking] = useState(false);
+	return (
+		<>
+			<Button tone="bad" label="Void invoice" onPress={() => setAsking(true)} />
+			{asking && (
+				<ReasonDialog
+					title="Void this invoice?"
+					message="It stays on record, marked void. You can then issue a new one."
+					label="Void invoice"
+					onConfirm={reason => save("voidInvoice", { invoiceId, reason })}
+					onClose={() => setAsking(false)}
+				/>
+			)}
+		</>
+	);
+}
+
+function Document({ kind, id, onBack }) {
+	const dispatch = useDispatch();
+	const onDevice = useSelector(state => selectRecords(state)[DOCUMENT_COLLECTIONS[kind]][id]);
+	const missing = !onDevice;
+	const fetched = useLoaded(useMemo(() => missing && fetchDocument(kind, id), [missing, kind, id]));
+	const record = onDevice ?? fetched.value;
+	const document = useMemo(() => record && { kind, record }, [kind, record]);
+
+	useEffect(() => {
+		if (document) dispatch(supplyMissingPdf(document));
+	}, [dispatch, document]);
+
+	if (!document) {
+		return (
+			<Screen title="Document" onBack={onBack}>
+				{fetched.error ? <LoadFailure {...fetched} /> : <Skeleton />}
+			</Screen>
+		);
+	}
+	return (
+		<DocumentView
+			document={document}
+			eyebrow={record.status === "void" ? "Void" : "Locked"}
+			onBack={onBack}
+			aside={<SyncPill />}
+		>
+			{record.status === "issued" && <VoidButton invoiceId={id} />}
+		</DocumentView>
+	);
+}
+
+export function DocumentScreen({ navigation, route: { params } }) {
+	if (!lookUp(DOCUMENT_COLLECTIONS, params.kind))
+		return <GoneScreen title="Document" onBack={navigation.goBack} />;
+	return <Document key={params.id} {...params} onBack={navigation.goBack} />;
+}

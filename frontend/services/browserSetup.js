@@ -1,0 +1,2 @@
+// A phone app is installed whole, and needs nothing here. See browserSetup.web.js.
+export {};

@@ -1,0 +1,6 @@
+export function watchNetwork(listener) {
+	const watching = new AbortController();
+	addEventListener("online", () => listener(true), watching);
+	addEventListener("offline", () => listener(false), watching);
+	return () => watching.abort();
+}

@@ -1,0 +1,65 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import {
+	DOCUMENT_INK,
+	PAGE_MARGIN,
+	RULE_COLOUR,
+	documentStyles,
+} from "@towing/core/documents/styles";
+import { Asset } from "expo-asset";
+import htmlToPdfmake from "html-to-pdfmake";
+import pdfMake from "pdfmake/build/pdfmake.min.js";
+import { drawOtherScripts } from "./pdfScripts.web";
+
+const [normal, bold] = [Inter_400Regular, Inter_600SemiBold].map(
+	font => new URL(Asset.fromModule(font).uri, location.href).href,
+);
+pdfMake.setFonts({ Inter: { normal, bold, italics: normal, bolditalics: bold } });
+
+const RULED_ROWS = {
+	hLineWidth: line => (line === 0 ? 0 : 0.5),
+	vLineWidth: () => 0,
+	hLineColor: () => RULE_COLOUR,
+	paddingLeft: column => (column === 0 ? 0 : 8),
+	paddingRight: () => 0,
+	paddingTop: () => 4,
+	paddingBottom: () => 4,
+};
+
+/** Says in pdfmake's terms what the page's CSS says about tables, photos and page breaks. */
+function applyLayout(page) {
+	const setOptions = (selector, optionsFor) => {
+		for (const element of page.querySelectorAll(selector)) {
+			element.dataset.pdfmake = JSON.stringify(optionsFor(element));
+		}
+	};
+	setOptions("table", table => ({ widths: table.dataset.widths.split(" "), layout: "ruled" }));
+	setOptions("img", () => ({ fit: [200, 200], margin: [0, 2, 0, 2] }));
+	setOptions(".together", () => ({ unbreakable: true }));
+}
+
+const NO_TAG_STYLES = { h1: null, h2: null, p: null };
+
+export async function pdfFromHtml(html, company) {
+	const page = new DOMParser().parseFromString(html, "text/html");
+	const styles = documentStyles(company);
+	applyLayout(page);
+	drawOtherScripts(page, styles);
+	const definition = {
+		info: { title: page.title },
+		pageSize: company.paperSize.toUpperCase(),
+		pageMargins: PAGE_MARGIN,
+		// Inter's contextual alternates would change the characters that a reader copies or searches.
+		defaultStyle: {
+			font: "Inter",
+			fontSize: 10,
+			color: DOCUMENT_INK,
+			fontFeatures: { calt: false },
+		},
+		styles,
+		content: htmlToPdfmake(page.body.innerHTML, { defaultStyles: NO_TAG_STYLES }),
+	};
+	return pdfMake.createPdf(definition).getBlob();
+}
+
+pdfMake.addTableLayouts({ ruled: RULED_ROWS });

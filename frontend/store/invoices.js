@@ -1,0 +1,31 @@
+import { factsOf } from "@towing/core/documents/facts";
+import { prefilledLines } from "@towing/core/invoices/lines";
+import { newCopyToken, newId } from "../services/ids";
+import { draftChanged } from "./drafts";
+import { findDraft } from "./forms";
+import { saveWrite } from "./saveWrite";
+import { selectRecords } from "./selectors";
+
+export const keyedLine = line => ({ ...line, key: newId() });
+
+export const findInvoiceDraft = (state, jobId) => findDraft(state, { jobId, isInvoice: true });
+
+/** Returns the id of the job's invoice draft, which starts from the rate card. */
+export const beginInvoice = jobId => (dispatch, getState) => {
+	const begun = findInvoiceDraft(getState(), jobId);
+	if (begun) return begun.id;
+	const id = newId();
+	const lines = prefilledLines(selectRecords(getState())).map(keyedLine);
+	dispatch(draftChanged({ id, jobId, isInvoice: true, lines }));
+	return id;
+};
+
+/** The tax rate and currency travel with it, so the server records what the customer was shown. */
+export const issueInvoice = ({ id, jobId, paymentMethod }, lines) =>
+	saveWrite("issueInvoice", world => ({
+		...{ id, jobId, lines, paymentMethod },
+		taxRatePct: world.company.taxRatePct,
+		currency: world.company.currency,
+		facts: factsOf({ job: world.records.jobs[jobId] }, world),
+		copyToken: newCopyToken(),
+	}));

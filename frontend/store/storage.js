@@ -1,0 +1,50 @@
+import { keyValue } from "../services/keyValue";
+
+/**
+ * Storage for redux-persist, which on its own overwrites what it failed to load and hides failed
+ * writes. Here nothing is written until `unlock`, and `confirm` says what really happened.
+ */
+export function guardedStorage(onResult) {
+	const unwritten = new Map();
+	const turns = new Map();
+	let unlocked = false;
+
+	async function writeLatest(key) {
+		if (!unlocked) throw new Error("This account is closed.");
+		const latest = unwritten.get(key);
+		if (!latest) return;
+		try {
+			await keyValue.set(key, JSON.stringify(latest.state));
+		} catch (error) {
+			onResult(key, false);
+			throw error;
+		}
+		if (unwritten.get(key) === latest) unwritten.delete(key);
+		if (!unwritten.has(key)) onResult(key, true);
+	}
+
+	/** Resolves once everything given for `key` so far is stored. */
+	function confirm(key) {
+		const write = () => writeLatest(key);
+		turns.set(key, (turns.get(key) ?? Promise.resolve()).then(write, write));
+		return turns.get(key);
+	}
+
+	return {
+		async getItem(key) {
+			return JSON.parse((await keyValue.get(key)) ?? "null");
+		},
+		async setItem(key, state) {
+			unwritten.set(key, { state });
+			// A failure is reported through onResult, and again to whoever confirms this key.
+			await confirm(key).catch(() => undefined);
+		},
+		removeItem: keyValue.remove,
+		confirm,
+		unlock: () => (unlocked = true),
+		async lock() {
+			await Promise.allSettled([...unwritten.keys()].map(confirm));
+			unlocked = false;
+		},
+	};
+}
