@@ -30,7 +30,7 @@ export function Touchable({ onPress, style, role = "button", children, ...rest }
 		<Pressable
 			role={role}
 			aria-busy={busy}
-			aria-disabled={busy || undefined}
+			disabled={busy}
 			onPress={press}
 			style={({ pressed }) => [style, (pressed || busy) && { opacity: 0.65 }]}
 			{...rest}

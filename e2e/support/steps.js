@@ -1,0 +1,68 @@
+import { sectionsOf } from "@towing/core/forms/answers";
+import { inspectionStarter } from "@towing/core/starters/inspection";
+import { eventually, openDevice } from "./browser.js";
+
+export const SCRIBBLE = [
+	Array.from({ length: 40 }, (_, step) => [
+		0.15 + step * 0.017 + 0.05 * Math.cos(step / 1.3),
+		0.5 + (0.25 - step * 0.005) * Math.sin(step / 1.3),
+	]),
+];
+
+export async function signIn(device, api, email) {
+	const previousCode = api.lastCodeFor(email);
+	await device.fill({ "E-mail": email });
+	await device.tap("E-mail me a code");
+	await device.seeScreen("Enter your code");
+	await eventually(() => api.lastCodeFor(email) !== previousCode, "a new code");
+	await device.fill({ Code: api.lastCodeFor(email) });
+	await device.control(/^Sync:/).waitFor();
+}
+
+export async function openAs(browser, api, { email }, options) {
+	const device = await openDevice(browser, `${api.url}/app/`, options);
+	await signIn(device, api, email);
+	return device;
+}
+
+/** From the list of trucks to the run sheet. `failing` maps an item to the defect to tick. */
+export async function inspect(device, plate, failing = {}) {
+	await device.tap(plate);
+	await device.fill({ Odometer: "84,210" });
+	for (const { fields } of sectionsOf(inspectionStarter.fields)) {
+		for (const { label } of fields) {
+			await device.choose(failing[label] ? "Fail" : "Pass", device.group(label));
+			if (failing[label]) await device.tick(failing[label], device.group(label));
+		}
+		await device.tap(/^Next:/);
+	}
+	await device.draw(SCRIBBLE);
+	await device.tap("Sign and submit");
+	await device.seeScreen("Run sheet");
+}
+
+/** From the starter consent's first page to its signature pad. */
+export async function fillConsent(device) {
+	await device.tick("Keys handed to the driver");
+	await device.tap("Next: Customer's consent");
+	await device.tick("I have read this and agree");
+	await device.tap("Next: Signature");
+	await device.seeScreen("Sign to allow the tow");
+}
+
+export async function signConsent(device, name = "Sample Customer") {
+	await device.fill({ "Your full name": name });
+	await device.choose("Owner");
+	await device.draw(SCRIBBLE);
+	await device.tap("Agree and sign");
+	await device.control("Start tow").waitFor();
+}
+
+export async function issueInvoice(device) {
+	await device.choose("Cash");
+	await device.tap("Issue invoice");
+	await device.tap("Issue now");
+	await device.control(/^Invoice.*Issued/).waitFor();
+}
+
+export const synced = device => device.control("Sync: Synced").waitFor();
