@@ -8,10 +8,19 @@ const FILLED = `"templateId" uuid NOT NULL, "templateVersion" integer NOT NULL, 
 const DEFINITION = `kind text NOT NULL, title text NOT NULL, fields json NOT NULL,
 	authorities json NOT NULL, version integer NOT NULL`;
 
+const JOB_PLATE = `facts->'job'->'vehicle'->>'plate'`;
+const TRUCK_PLATE = `facts->>'truckPlate'`;
+
+// Lower case, with no spaces or dashes. A space then parts the texts, so no match spans two.
+const searchTextOf = (...texts) =>
+	texts.map(text => `translate(lower(coalesce(${text}, '')), ' -', '')`).join(" || ' ' || ");
+const searchableBy = (...texts) =>
+	`"searchText" text GENERATED ALWAYS AS (${searchTextOf(...texts)}) STORED`;
+
 const PEOPLE = `
 CREATE TABLE companies (
 	id uuid PRIMARY KEY, revision integer NOT NULL,
-	name text NOT NULL, "timeZone" text NOT NULL, currency text NOT NULL,
+	name text NOT NULL, "timeZone" text NOT NULL, currency text NOT NULL, "currenciesUsed" json NOT NULL,
 	"taxRatePct" numeric NOT NULL, "taxRatesUsed" json NOT NULL, "invoicePrefix" text NOT NULL,
 	"nextInvoiceNo" integer NOT NULL, "nextJobNo" integer NOT NULL,
 	"primaryColor" text NOT NULL, "distanceUnit" text NOT NULL, "paperSize" text NOT NULL,
@@ -56,7 +65,7 @@ CREATE TABLE inspections (
 	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, ${FILLED},
 	"driverId" uuid NOT NULL REFERENCES members, "truckId" uuid NOT NULL REFERENCES trucks,
 	date date NOT NULL, odometer integer NOT NULL, "failedCount" integer NOT NULL,
-	result text NOT NULL, "reviewedDefectIds" json NOT NULL
+	result text NOT NULL, "reviewedDefectIds" json NOT NULL, ${searchableBy("title", TRUCK_PLATE)}
 );
 CREATE INDEX ON inspections ("driverId", date);
 CREATE INDEX ON inspections ("companyId", "submittedAt", id);
@@ -98,7 +107,8 @@ CREATE INDEX ON jobs ("companyId", "closedOn");
 CREATE TABLE submissions (
 	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, ${FILLED}, "jobId" uuid NOT NULL REFERENCES jobs,
 	kind text NOT NULL, authority json, "signedAt" text NOT NULL, "contentHash" text NOT NULL,
-	"signerName" text NOT NULL, "signatureUrl" text, "photoUrls" json NOT NULL, locked boolean NOT NULL
+	"signerName" text NOT NULL, "signatureUrl" text, "photoUrls" json NOT NULL, locked boolean NOT NULL,
+	${searchableBy("title", JOB_PLATE)}
 );
 CREATE INDEX ON submissions ("jobId");
 CREATE INDEX ON submissions ("companyId", "submittedAt", id);
@@ -109,7 +119,7 @@ CREATE TABLE invoices (
 	"taxRatePct" numeric NOT NULL, subtotal numeric NOT NULL, tax numeric NOT NULL, total numeric NOT NULL,
 	"paymentMethod" text NOT NULL, status text NOT NULL, "issuedAt" timestamptz NOT NULL,
 	"replacesId" uuid REFERENCES invoices, "voidReason" text, "voidedAt" timestamptz,
-	UNIQUE ("companyId", serial)
+	${searchableBy("number", JOB_PLATE)}, UNIQUE ("companyId", serial)
 );
 CREATE UNIQUE INDEX ON invoices ("jobId") WHERE status = 'issued';
 CREATE INDEX ON invoices ("jobId");
@@ -138,16 +148,16 @@ CREATE TABLE receipts (
 );
 CREATE VIEW documents AS
 	SELECT id, "companyId", 'submission' AS kind, false AS "setAside", "jobId", "authorId", title,
-		facts->'job'->'vehicle'->>'plate' AS plate, "submittedAt" AS at, "receivedAt", "copyToken", "pdfUrl"
+		${JOB_PLATE} AS plate, "searchText", "submittedAt" AS at, "receivedAt", "copyToken", "pdfUrl"
 	FROM submissions UNION ALL
 	SELECT id, "companyId", 'inspection', false, NULL::uuid, "authorId", title,
-		facts->>'truckPlate', "submittedAt", "receivedAt", "copyToken", "pdfUrl"
+		${TRUCK_PLATE}, "searchText", "submittedAt", "receivedAt", "copyToken", "pdfUrl"
 	FROM inspections UNION ALL
 	SELECT id, "companyId", 'invoice', false, "jobId", "authorId", number,
-		facts->'job'->'vehicle'->>'plate', "issuedAt", "receivedAt", "copyToken", "pdfUrl"
+		${JOB_PLATE}, "searchText", "issuedAt", "receivedAt", "copyToken", "pdfUrl"
 	FROM invoices UNION ALL
 	SELECT id, "companyId", kind, true, "jobId", "authorId", reason,
-		NULL::text, "setAsideAt", "receivedAt", "copyToken", NULL::text
+		NULL::text, ${searchTextOf("reason")}, "setAsideAt", "receivedAt", "copyToken", NULL::text
 	FROM "setAside";`;
 
 // Rows are compared as text: `json` has no equality, and `jsonb` cannot hold all that `json` can.
@@ -161,6 +171,7 @@ DECLARE
 	allowed record := OLD;
 BEGIN
 	allowed.revision := NEW.revision;
+	allowed."searchText" := NEW."searchText"; -- Generated only after this trigger has run.
 	allowed."pdfUrl" := coalesce(OLD."pdfUrl", NEW."pdfUrl");
 	IF TG_TABLE_NAME = 'invoices' THEN
 		IF OLD.status = 'issued' AND NEW.status = 'void' THEN

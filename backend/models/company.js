@@ -10,7 +10,7 @@ export const companyModels = {
 	companies: {
 		id: key(UUID),
 		taxRatePct: DECIMAL,
-		taxRatesUsed: JSON,
+		...each(JSON, "taxRatesUsed currenciesUsed"),
 		...each(INTEGER, "revision nextInvoiceNo nextJobNo"),
 		...each(TEXT, "name timeZone currency invoicePrefix primaryColor distanceUnit paperSize"),
 		...each(TEXT, "address phone licenceNumber taxNumber"),

@@ -17,13 +17,7 @@ function startOfDay(day, timeZone) {
 /** Matches whatever the case, spaces or dashes. */
 function searchFor(words) {
 	const bare = words.toLowerCase().replace(/[\s-]/g, "");
-	const within = column =>
-		where(
-			fn("strpos", fn("translate", fn("lower", col(column)), " -", ""), literal(quoted(bare))),
-			Op.gt,
-			0,
-		);
-	return { [Op.or]: [within("plate"), within("title")] };
+	return where(fn("strpos", col("searchText"), literal(quoted(bare))), Op.gt, 0);
 }
 
 // Sequelize doubles a "$" in a function's argument, so the text travels as hex.

@@ -124,6 +124,10 @@ export const LOADERS = {
 		const [entry] = await store.byKey("documents", documentId);
 		if (!entry) return {};
 		const collection = DOCUMENT_COLLECTIONS[entry.kind];
-		return { [collection]: await store.byKey(collection, documentId, LOCK) };
+		return {
+			// The job says which driver hears of the change.
+			jobs: await store.byKey("jobs", entry.jobId, LOCK),
+			[collection]: await store.byKey(collection, documentId, LOCK),
+		};
 	},
 };

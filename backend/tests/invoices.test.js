@@ -90,6 +90,16 @@ test("a completed job stays completed through a void and a new invoice", async (
 	assert.equal((await dispatcher.ok(`GET /jobs/${job.id}`)).status, "completed");
 });
 
+test("an invoice's currency is one that the company has had", async () => {
+	const { manager, issue } = await onScene();
+	const { fields } = assertRefused(await issue({ currency: "JPY" }), 422, "invalid");
+	assert.deepEqual(Object.keys(fields), ["currency"]);
+	await manager.ok("PATCH /company", { currency: "CAD" });
+	const { body: offline } = await issue({ currency: "USD" });
+	assert.equal(offline.currency, "USD");
+	assert.equal((await issue({ replacesId: offline.id })).body.currency, "CAD");
+});
+
 test("an invoice made offline keeps its time and a tax rate that the company has had", async () => {
 	const { manager, issue } = await onScene();
 	await manager.ok("PATCH /company", { taxRatePct: 13 });

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { io } from "socket.io-client";
 import { A_TOW, emptyCompany, readyCompany, signIn } from "../../core/tests/support/company.js";
-import { BAD_BRAKES } from "./support/samples.js";
+import { BAD_BRAKES, aPdf, invoiceBody, upload } from "./support/samples.js";
 import { serverForFile, withKey } from "./support/scenario.js";
 
 const api = serverForFile();
@@ -89,6 +89,26 @@ test("a former driver hears that the job was withdrawn, and no more of it", asyn
 	await manager.ok(`POST /jobs/${id}/assign`, { driverId: manager.userId });
 	await manager.ok(`PATCH /jobs/${id}/status`, { step: "en_route" });
 	assert.deepEqual(await heard(), [{ name: "job.withdrawn", payload: { id, number } }]);
+});
+
+test("a job's driver, and no other, hears when the office attaches its invoice's PDF", async t => {
+	const company = await readyCompany(api);
+	const { dispatcher, driver } = company;
+	const job = await company.jobAt("on_scene");
+	const { id } = await driver.ok("POST /invoices", invoiceBody(job.id));
+	const byOtherDriver = await listen(t, await company.hire("driver"), company);
+	const byDriver = await listen(t, driver, company);
+	const url = await upload(dispatcher, aPdf());
+	await dispatcher.ok(`PUT /documents/${id}/pdf`, { url });
+	assert.deepEqual(
+		(await byDriver()).map(({ name, payload: { invoices } }) => [
+			name,
+			invoices[0].id,
+			invoices[0].pdfUrl,
+		]),
+		[["records.changed", id, url]],
+	);
+	assert.deepEqual(await byOtherDriver(), []);
 });
 
 test("a failed inspection reaches managers alone, and a pass alerts nobody", async t => {

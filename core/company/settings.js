@@ -60,6 +60,7 @@ export function foundCompany({ company, manager }, { companyId, userId }) {
 			taxNumber: "",
 			...company,
 			taxRatesUsed: [company.taxRatePct],
+			currenciesUsed: [company.currency],
 			nextInvoiceNo: 1,
 			nextJobNo: 1001,
 			revision: 1,

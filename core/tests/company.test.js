@@ -10,6 +10,7 @@ test("an edit changes only the settings that it carries, and never a counter", (
 	assert.deepEqual(write(manager, "editCompany", { currency: " cad", nextInvoiceNo: 500 }), {
 		...records.companies[manager.companyId],
 		currency: "CAD",
+		currenciesUsed: ["USD", "CAD"],
 		revision: 2,
 	});
 });

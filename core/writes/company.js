@@ -11,6 +11,7 @@ export const editCompany = {
 	decide(input, { company }) {
 		const edited = { ...company, ...editedValues(input, companySettings.shape) };
 		edited.taxRatesUsed = [...new Set([...company.taxRatesUsed, edited.taxRatePct])];
+		edited.currenciesUsed = [...new Set([...company.currenciesUsed, edited.currency])];
 		return changeTo("companies", edited);
 	},
 };

@@ -36,6 +36,16 @@ function invoiceToReplace({ replacesId }, job, records) {
 	return job.invoiceId && records.invoices[job.invoiceId];
 }
 
+/** Earlier terms count too, since a phone that is offline has not heard of a change. */
+function mustBeCompanyTerms({ taxRatePct, currency }, { taxRatesUsed, currenciesUsed }) {
+	if (!taxRatesUsed.includes(taxRatePct)) {
+		throw invalidFields({ taxRatePct: `${taxRatePct}% is not this company's tax rate.` });
+	}
+	if (!currenciesUsed.includes(currency)) {
+		throw invalidFields({ currency: `${currency} is not this company's currency.` });
+	}
+}
+
 export const issueInvoice = {
 	route: "POST /invoices",
 	roles: EVERYONE,
@@ -63,9 +73,7 @@ export const issueInvoice = {
 			currency: input.currency ?? company.currency,
 			facts: input.facts ?? factsOf({ job }, context),
 		};
-		if (!company.taxRatesUsed.includes(terms.taxRatePct)) {
-			throw invalidFields({ taxRatePct: `${terms.taxRatePct}% is not this company's tax rate.` });
-		}
+		mustBeCompanyTerms(terms, company);
 
 		const record = {
 			...lockedRecord(input, context),
