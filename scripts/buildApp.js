@@ -38,5 +38,6 @@ await whenStale({ stamp: "frontend/dist/.built-from", sources }, async () => {
 		inlineWorkboxRuntime: true,
 		sourcemap: false,
 		clientsClaim: true,
+		skipWaiting: true,
 	});
 });

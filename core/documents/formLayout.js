@@ -47,7 +47,7 @@ function filledFields({ fields, answers, facts }, images) {
 			});
 		}
 	}
-	return blocks.map(({ rows, words }) => words ?? table(["50%", "*"], rows));
+	return blocks.map(({ rows, words }) => words ?? table(["50%", "50%"], rows));
 }
 
 function authorityDetails({ kind, name, reference, ...details }) {
@@ -57,12 +57,15 @@ function authorityDetails({ kind, name, reference, ...details }) {
 	];
 }
 
-function closingSignature({ signature, facts, authority, contentHash, templateVersion }, time) {
+function closingSignature(
+	{ signature, facts, authority, contentHash, title, templateVersion },
+	time,
+) {
 	return markup`<div class="together">${[
 		heading(authority ? "Driver's attestation" : "Signature"),
 		signatureBlock(signature),
 		paragraph(`Signed ${momentIn(facts, time)}`, "quiet"),
-		paragraph(`Form version ${templateVersion}`, "small"),
+		paragraph(`${title}, version ${templateVersion}`, "small"),
 		contentHash && paragraph(`SHA-256 ${contentHash}`, "small"),
 	]}</div>`;
 }

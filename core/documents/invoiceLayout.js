@@ -11,7 +11,7 @@ function chargesTable({ lines, subtotal, tax, total, taxRatePct, currency }) {
 			figure => markup`<td class="right ${style}">${figure}</td>`,
 		)}</tr>`;
 	return table(
-		["*", "auto", "auto", "auto"],
+		["48%", "13%", "18%", "21%"],
 		[
 			row("quiet", ["Description", "Qty", "Price", "Amount"]),
 			lines.map(line =>

@@ -27,7 +27,7 @@ export function detailsTable(pairs) {
 			([label, value]) =>
 				markup`<tr><td class="quiet" width="28%">${label}</td><td>${withLineBreaks(value)}</td></tr>`,
 		);
-	return table(["28%", "*"], rows);
+	return table(["28%", "72%"], rows);
 }
 
 export const jobDetails = ({ job, driverName, truckPlate }) => [

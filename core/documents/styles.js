@@ -46,5 +46,5 @@ td.right,th.right{white-space:nowrap}
 img{max-width:100%;width:200pt;max-height:200pt;object-fit:contain;object-position:left;margin:2pt 4pt 2pt 0}
 svg{max-width:100%}
 ${classes.join("\n")}
-@media screen{html{font-size:15px}body{max-width:720px;margin:0 auto;padding:16px}}`;
+@media screen{html{font-size:14px}body{max-width:720px;margin:0 auto;padding:16px}}`;
 }

@@ -1,6 +1,6 @@
 import { sectionsOf } from "@towing/core/forms/answers";
 import { inspectionStarter } from "@towing/core/starters/inspection";
-import { eventually, openDevice } from "./browser.js";
+import { eventually } from "./browser.js";
 
 export const SCRIBBLE = [
 	Array.from({ length: 40 }, (_, step) => [
@@ -17,12 +17,6 @@ export async function signIn(device, api, email) {
 	await eventually(() => api.lastCodeFor(email) !== previousCode, "a new code");
 	await device.fill({ Code: api.lastCodeFor(email) });
 	await device.control(/^Sync:/).waitFor();
-}
-
-export async function openAs(browser, api, { email }, options) {
-	const device = await openDevice(browser, `${api.url}/app/`, options);
-	await signIn(device, api, email);
-	return device;
 }
 
 /** From the list of trucks to the run sheet. `failing` maps an item to the defect to tick. */
@@ -66,3 +60,24 @@ export async function issueInvoice(device) {
 }
 
 export const synced = device => device.control("Sync: Synced").waitFor();
+
+/** A noisy JPEG of a camera's size, drawn by the browser, handed to the next file chooser. */
+export async function addPhoto(device, within) {
+	const base64 = await device.page.evaluate(() => {
+		const canvas = Object.assign(document.createElement("canvas"), { width: 3000, height: 2000 });
+		const pen = canvas.getContext("2d");
+		for (let blot = 0; blot < 20_000; blot++) {
+			pen.fillStyle = `hsl(${Math.random() * 360} 30% ${30 + Math.random() * 40}%)`;
+			pen.fillRect(Math.random() * 3000 - 40, Math.random() * 2000 - 40, 80, 80);
+		}
+		return canvas.toDataURL("image/jpeg").split(",")[1];
+	});
+	const photos = (within ?? device.page).getByRole("button", { name: /^Photo \d/ });
+	const before = await photos.count();
+	const chooser = device.page.waitForEvent("filechooser");
+	await device.tap("Add a photo", "button", within);
+	await (
+		await chooser
+	).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer: Buffer.from(base64, "base64") });
+	await photos.nth(before).waitFor();
+}

@@ -9,6 +9,7 @@ import { Inline, Spread } from "./Layout";
 import { Screen } from "./Screen";
 import { Text } from "./Text";
 import { useReveal } from "./useReveal";
+import { useWork } from "./useWork";
 import { WhenInput } from "./WhenInput";
 
 const CONTROLS = {
@@ -16,8 +17,8 @@ const CONTROLS = {
 	number: shared => <Input inputMode="decimal" {...shared} />,
 	date: shared => <WhenInput mode="date" {...shared} />,
 	time: shared => <WhenInput mode="time" {...shared} />,
-	tick: ({ label, value, onChange, ...notes }) => (
-		<Labelled {...notes}>
+	tick: ({ label, value, onChange, help, problem }) => (
+		<Labelled help={help} problem={problem}>
 			<Tick label={label} value={value} onChange={onChange} />
 		</Labelled>
 	),
@@ -67,7 +68,7 @@ export function EntryForm({
 	const { scrollRef, anchor, show } = useReveal();
 	const inputs = groups.flatMap(group => group.inputs);
 
-	async function submit() {
+	const [submit] = useWork(async () => {
 		try {
 			await onSubmit(bodyFrom(inputs, values));
 		} catch (error) {
@@ -77,7 +78,9 @@ export function EntryForm({
 			setProblems(named);
 			show(first.key);
 		}
-	}
+	});
+	// At a desk, Enter submits. On a phone the same key only puts the keyboard away.
+	const onSubmitEditing = process.env.EXPO_OS === "web" ? submit : undefined;
 
 	function control({ key, kind = "text", half, reading: _reading, ...settings }) {
 		const Control = CONTROLS[kind];
@@ -88,7 +91,13 @@ export function EntryForm({
 		return (
 			<Spread key={key} least={half ? 132 : "100%"}>
 				<View ref={anchor(key)} collapsable={false}>
-					<Control {...settings} value={values[key]} problem={problems[key]} onChange={change} />
+					<Control
+						{...settings}
+						onSubmitEditing={onSubmitEditing}
+						value={values[key]}
+						problem={problems[key]}
+						onChange={change}
+					/>
 				</View>
 			</Spread>
 		);

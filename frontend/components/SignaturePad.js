@@ -1,10 +1,9 @@
 import { fitToPad } from "@towing/core/signatures/ink";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from "react";
 import { View } from "react-native";
 import SignatureCanvas from "react-native-signature-canvas";
 import { PAPER } from "../context/palettes";
 import { Button } from "./Button";
-import { Problem } from "./Input";
 import { Inline, Stack } from "./Layout";
 import { Paper } from "./Paper";
 import { SPACE } from "./scales";
@@ -49,26 +48,33 @@ const GUIDE = {
 
 /**
  * `drawing` is `{ width, height, strokes }` and is the only copy of the ink that counts. The pad
- * reports each stroke as it ends, and is redrawn from `drawing` when it loads or changes size.
+ * reports each stroke as it ends, and is redrawn from `drawing` when it loads or shrinks.
  * It must not be inside a ScrollView, which would take its touches.
  */
 export function SignaturePad({ drawing, problem, onChange }) {
 	const pad = useRef(null);
 	const [size, setSize] = useState();
-	const [loads, setLoads] = useState(0);
+	const [loaded, setLoaded] = useState(false);
+	const [redraws, countRedraw] = useReducer(count => count + 1, 0);
 
 	const strokesToShow = () => (drawing?.strokes ? fitToPad(drawing, size).strokes : []);
 	const show = strokes => pad.current.fromData(groupsFrom(strokes));
 	const restore = useEffectEvent(() => show(strokesToShow()));
+	const ready = Boolean(size) && loaded;
 	useEffect(() => {
-		if (size && loads > 0) restore();
-	}, [size, loads]);
+		if (ready) restore();
+	}, [ready, redraws]);
 
 	function report(json) {
 		const groups = JSON.parse(json);
 		// The pad also echoes whatever it is asked to restore.
 		if (groups.some(({ restored }) => !restored))
 			onChange({ ...size, strokes: strokesFrom(groups) });
+	}
+
+	function noteLoad() {
+		setLoaded(true);
+		countRedraw();
 	}
 
 	function replaceInk(strokes) {
@@ -78,8 +84,10 @@ export function SignaturePad({ drawing, problem, onChange }) {
 
 	function measure({ nativeEvent: { layout } }) {
 		const [width, height] = [Math.round(layout.width), Math.round(layout.height)];
-		if (width > 0 && height > 0 && (width !== size?.width || height !== size.height))
-			setSize({ width, height });
+		if (width === 0 || height === 0) return;
+		// A restore in mid-stroke would join two strokes, so a pad that only grows is left alone.
+		if (width < size?.width || height < size?.height) countRedraw();
+		setSize({ width, height });
 	}
 
 	return (
@@ -93,18 +101,22 @@ export function SignaturePad({ drawing, problem, onChange }) {
 						penColor={PAPER.ink}
 						customHtml={padPage}
 						webviewProps={WEB_VIEW}
-						onLoadEnd={() => setLoads(count => count + 1)}
+						onLoadEnd={noteLoad}
 						onEnd={() => pad.current.getData()}
 						onGetData={report}
 					/>
 				</View>
 				<View style={GUIDE}>
-					<Text kind="caption" colour={PAPER.quiet}>
-						Sign above the line
-					</Text>
+					{/* The error is on the pad, so that the pad does not move under a finger as it clears. */}
+					{problem ? (
+						<Text kind="strong" role="alert" colour={PAPER.bad}>
+							{problem}
+						</Text>
+					) : (
+						<Text colour={PAPER.quiet}>Sign above the line</Text>
+					)}
 				</View>
 			</Paper>
-			<Problem>{problem}</Problem>
 			<Inline gap="s">
 				<Button
 					grow

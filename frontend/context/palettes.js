@@ -38,7 +38,12 @@ const PALETTES = {
 };
 
 /** Signatures and documents are dark ink on white in both themes. */
-export const PAPER = { ground: "#FFFFFF", ink: DOCUMENT_INK, quiet: PALETTES.light.quiet };
+export const PAPER = {
+	ground: "#FFFFFF",
+	ink: DOCUMENT_INK,
+	quiet: PALETTES.light.quiet,
+	bad: PALETTES.light.bad,
+};
 
 /** A meaning: its ink for text, a tint and an edge for surfaces, and a solid with its own ink. */
 const toneOf = (ink, solid = ink) => ({

@@ -8,6 +8,7 @@ import { openAccount } from "../store/account";
 import { signOut } from "../store/device";
 import { useDevice, useDeviceDispatch } from "../store/hooks";
 import { selectCompany, selectHasSynced, selectMe } from "../store/selectors";
+import { CrashGuard } from "./CrashGuard";
 import { RoleNavigator } from "./RoleNavigator";
 
 // An account must finish saving before the next one opens, which may be the same person's.
@@ -79,7 +80,9 @@ export function AccountGate({ signIn }) {
 	if (!account) return <LoadingScreen />;
 	return (
 		<Provider store={account.store}>
-			<SignedIn />
+			<CrashGuard>
+				<SignedIn />
+			</CrashGuard>
 		</Provider>
 	);
 }

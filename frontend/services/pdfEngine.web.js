@@ -57,6 +57,12 @@ export async function pdfFromHtml(html, company) {
 			fontFeatures: { calt: false },
 		},
 		styles,
+		footer: (number, count) =>
+			count > 1 && {
+				text: `Page ${number} of ${count}`,
+				style: ["small", "right"],
+				marginRight: PAGE_MARGIN,
+			},
 		content: htmlToPdfmake(page.body.innerHTML, { defaultStyles: NO_TAG_STYLES }),
 	};
 	return pdfMake.createPdf(definition).getBlob();

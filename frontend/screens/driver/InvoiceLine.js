@@ -2,8 +2,9 @@ import { amountOfLine } from "@towing/core/invoices/totals";
 import { useState } from "react";
 import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Input } from "../../components/Input";
+import { Input, Labelled, Problem } from "../../components/Input";
 import { Inline, Spread, Stack } from "../../components/Layout";
+import { SPACE } from "../../components/scales";
 import { Text } from "../../components/Text";
 
 /** An input's problem shows once the driver has left it, or has tried to issue. */
@@ -19,11 +20,13 @@ export function InvoiceLine({
 	onRemove,
 }) {
 	const [left, setLeft] = useState({});
+	const shownProblem = key => (checked || left[key]) && problems[key];
 	const input = (key, label, props) => (
 		<Input
+			bare
 			label={label}
 			value={typed[key]}
-			problem={(checked || left[key]) && problems[key]}
+			problem={shownProblem(key)}
 			onChange={value => onChange({ [key]: value })}
 			onBlur={() => setLeft({ ...left, [key]: true })}
 			{...props}
@@ -32,17 +35,29 @@ export function InvoiceLine({
 	const numeric = { inputMode: "decimal", selectTextOnFocus: true };
 	return (
 		<Card ref={ref} role="group" aria-label={`Line ${number}`}>
-			{input("description", "Charge")}
-			<Inline wrap top gap="s">
-				<Spread least={72}>{input("qty", "Quantity", numeric)}</Spread>
-				<Spread least={96}>{input("unitPrice", "Price", numeric)}</Spread>
-			</Inline>
-			<Inline>
-				<Stack grow>
-					<Text kind="heading">{line ? money(amountOfLine(line)) : "–"}</Text>
-				</Stack>
+			<Inline top gap="s">
+				<Stack grow>{input("description", "Charge", { placeholder: "What it is for" })}</Stack>
 				<IconButton label={`Remove line ${number}`} icon="trash-outline" onPress={onRemove} />
 			</Inline>
+			<Inline wrap top gap="s">
+				<Spread least={64}>
+					<Labelled label="Quantity">{input("qty", "Quantity", numeric)}</Labelled>
+				</Spread>
+				<Spread least={80}>
+					<Labelled label="Price">{input("unitPrice", "Price", numeric)}</Labelled>
+				</Spread>
+				<Labelled
+					label="Amount"
+					style={{ alignItems: "flex-end", marginLeft: "auto", minWidth: 88 }}
+				>
+					<Text kind="heading" style={{ paddingVertical: SPACE.m }}>
+						{line ? money(amountOfLine(line)) : "–"}
+					</Text>
+				</Labelled>
+			</Inline>
+			{Object.keys(problems).map(key => (
+				<Problem key={key}>{shownProblem(key)}</Problem>
+			))}
 		</Card>
 	);
 }

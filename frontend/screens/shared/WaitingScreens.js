@@ -1,11 +1,10 @@
 import { EmptyState, Skeleton } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
 
-export function LoadingScreen({ title = "Opening…", children, ...header }) {
+export function LoadingScreen({ title = "Opening…" }) {
 	return (
-		<Screen title={title} {...header}>
+		<Screen title={title}>
 			<Skeleton />
-			{children}
 		</Screen>
 	);
 }

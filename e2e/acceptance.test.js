@@ -1,0 +1,87 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { readyCompany } from "@towing/core/tests/support/company";
+import { pdfsOfJob } from "./support/pdfs.js";
+import { useProduct } from "./support/product.js";
+import { SCRIBBLE, fillConsent, issueInvoice, signConsent, synced } from "./support/steps.js";
+
+const product = useProduct();
+
+test("acceptance check 1: with no inspection today, Start shift is blocked and opens the inspection", async () => {
+	const company = await readyCompany(product.api);
+	const driver = await product.openAs(company.driver);
+	await driver.see("No inspection today");
+	await driver.tap("Start shift");
+	await driver.seeScreen("Pre-trip inspection");
+	await driver.see("Inspect your truck before you start a shift.");
+	assert.deepEqual((await company.driver.ok("GET /sync")).records.shifts, []);
+});
+
+test("acceptance check 3: on scene with no consent, Start tow is refused and opens the consent", async () => {
+	const { driver, company, job } = await product.driverOnScene();
+	await driver.tap("Start tow");
+	await driver.see("The customer must sign a consent before the tow.");
+	await driver.see("1 of 2 · Consent to tow");
+	assert.equal((await company.driver.ok(`GET /jobs/${job.id}`)).status, "on_scene");
+});
+
+test("acceptance check 4: a blank signature gets “Signature required”, and nothing locks", async () => {
+	const { driver, company, job } = await product.driverOnScene();
+	await driver.tap("Start tow");
+	await fillConsent(driver);
+	await driver.fill({ "Your full name": "Sample Customer" });
+
+	const threeTaps = [[[0.2, 0.2]], [[0.5, 0.7]], [[0.8, 0.3]]];
+	for (const spoil of [
+		() => undefined,
+		() => driver.draw(threeTaps),
+		() => driver.draw(SCRIBBLE).then(() => driver.tap("Undo")),
+		() => driver.draw(SCRIBBLE).then(() => driver.tap("Clear")),
+	]) {
+		await spoil();
+		await driver.page.getByText("Signature required").waitFor({ state: "hidden" });
+		await driver.tap("Agree and sign");
+		await driver.see("Signature required");
+	}
+	await driver.tap("Back");
+	await driver.tap("Back");
+	await driver.tap("Back");
+	await driver.control(/Consent to tow.*In progress/).waitFor();
+	await synced(driver);
+	assert.deepEqual((await company.driver.ok(`GET /documents?jobId=${job.id}`)).items, []);
+});
+
+test("acceptance check 5: 1 × 95.00 and 2 × 10.00 at 10% tax total 115.00, 11.50 and 126.50", async () => {
+	const { driver } = await product.driverOnScene();
+	await driver.tap(/^Invoice/);
+	await driver.fill({ Quantity: "2" }, driver.group("Line 2"));
+	const figures = ["Subtotal", "Tax (10%)", "Total"].map(name => driver.group(name).textContent());
+	assert.deepEqual(await Promise.all(figures), [
+		"Subtotal$115.00",
+		"Tax (10%)$11.50",
+		"Total$126.50",
+	]);
+});
+
+test("acceptance check 6: a form and an invoice made offline are queued, then numbered and uploaded", async () => {
+	const { driver, company, job } = await product.driverOnScene();
+	await driver.installed();
+	await driver.context.setOffline(true);
+	await driver.tap("Start tow");
+	await fillConsent(driver);
+	await signConsent(driver);
+	await driver.tap(/^Invoice/);
+	await issueInvoice(driver);
+	await driver.see("Invoice number pending");
+	await driver.tap(/^Sync: \d waiting/);
+	for (const waiting of [/^Consent to tow$/, /^Invoice$/, /^PDF of Consent to tow$/])
+		await driver.see(waiting);
+	assert.equal(await driver.shows("PDF of Invoice"), false, "a provisional PDF is never sent");
+	await driver.tap("Back");
+	assert.deepEqual((await company.driver.ok(`GET /documents?jobId=${job.id}`)).items, []);
+
+	await driver.context.setOffline(false);
+	await driver.see("Invoice ST-0001");
+	const pdfs = await pdfsOfJob(company.dispatcher, job.id, 2);
+	assert.match(pdfs.find(({ kind }) => kind === "invoice").text, /Invoice ST-0001/);
+});

@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import AxeBuilder from "@axe-core/playwright";
+import { readyCompany } from "@towing/core/tests/support/company";
+import { DESK, PHONE } from "./support/browser.js";
+import { useProduct } from "./support/product.js";
+import { fillConsent } from "./support/steps.js";
+
+const product = useProduct();
+
+/** No serious finding from axe, and nothing past the right edge. */
+async function assertUsable({ page }) {
+	await page.locator("[aria-busy=true]").waitFor({ state: "detached" });
+	const { violations } = await new AxeBuilder({ page })
+		.setLegacyMode()
+		.options({ iframes: false })
+		.analyze();
+	const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
+	assert.deepEqual(
+		serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+		[],
+		page.url(),
+	);
+
+	const clipped = await page.evaluate(() =>
+		[...document.querySelectorAll("[role=main] :is(button, input, [role=radio], [dir=auto])")]
+			.filter(element => element.getBoundingClientRect().right > innerWidth)
+			.map(element => element.outerHTML),
+	);
+	assert.deepEqual(clipped, [], page.url());
+}
+
+for (const colorScheme of ["light", "dark"]) {
+	test(`the driver's screens are usable at 320 points, in the ${colorScheme} theme`, async () => {
+		const small = { ...PHONE, viewport: { width: 320, height: 568 }, colorScheme };
+		const { driver } = await product.driverOnScene(small);
+		await assertUsable(driver);
+		await driver.tap(/^Invoice/);
+		await assertUsable(driver);
+		await driver.tap("Back");
+		await driver.tap(/^Consent to tow/);
+		await assertUsable(driver);
+		await fillConsent(driver);
+		await assertUsable(driver);
+		for (const path of ["run-sheet", "sync", "settings", "inspection"]) {
+			await driver.page.goto(`${product.api.url}/app/${path}`);
+			await driver.page.getByRole("main").waitFor();
+			await assertUsable(driver);
+		}
+		await driver.tap("FLAT 12");
+		await driver.choose("Fail", driver.group("Service brakes"));
+		await assertUsable(driver);
+	});
+}
+
+test("the office's screens are usable on a desk, with a pale yellow brand colour", async () => {
+	const company = await readyCompany(product.api, { primaryColor: "#FFF3A3" });
+	const job = await company.jobAt("on_scene");
+	const manager = await product.openAs(company.manager, DESK);
+	const paths = [
+		"home",
+		`dispatch?jobId=${job.id}`,
+		"new-job",
+		"trucks?edit=new",
+		"rates",
+		"people",
+		"forms",
+		"company",
+		"set-aside",
+	];
+	for (const path of paths) {
+		await manager.page.goto(`${product.api.url}/app/${path}`);
+		await manager.page.getByRole("navigation").waitFor();
+		await assertUsable(manager);
+	}
+});
+
+test("a link to another role's screen opens the driver's own home", async () => {
+	const company = await readyCompany(product.api);
+	const driver = await product.openAs(company.driver);
+	await driver.page.goto(`${product.api.url}/app/people`);
+	await driver.seeScreen("Run sheet");
+	assert.equal(await driver.shows("Sample Manager"), false);
+});

@@ -1,0 +1,122 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { boundsOf } from "@towing/core/signatures/ink";
+import { readyCompany } from "@towing/core/tests/support/company";
+import { DESK, PHONE } from "./support/browser.js";
+import { pdfsOfJob } from "./support/pdfs.js";
+import { useProduct } from "./support/product.js";
+import { SCRIBBLE, addPhoto, fillConsent, inspect } from "./support/steps.js";
+
+const product = useProduct();
+
+const EVERY_TYPE = {
+	kind: "custom",
+	title: "Damage report",
+	fields: ["text", "number", "checkbox", "passfail", "photo", "signature", "date"].map(type => ({
+		key: type,
+		label: `A ${type} field`,
+		type,
+		required: true,
+	})),
+};
+
+async function submissionOf(company, job) {
+	const [pdf] = await pdfsOfJob(company.dispatcher, job.id, 1);
+	return { ...(await company.dispatcher.ok(`GET /form-submissions/${pdf.id}`)), pdf };
+}
+
+test("a form with all seven field types locks, and its PDF shows each answer as typed", async () => {
+	const { driver, company, job } = await product.driverOnScene();
+	await company.publish(EVERY_TYPE);
+	await driver.tap("Add a form");
+	await driver.tap("Damage report");
+	await driver.fill({ "A text field": "<b>Dent</b> {{date}}", "A number field": "12,5" });
+	await driver.tick("A checkbox field");
+	await driver.choose("Fail");
+	await driver.fill({ Note: "Cracked lamp" });
+	await addPhoto(driver, driver.group("A photo field"));
+	await driver.tap(/^Sign$/);
+	await driver.fill({ "Your full name": "Sample Witness" });
+	await driver.draw(SCRIBBLE);
+	await driver.tap("Done");
+
+	await driver.page.mouse.wheel(0, -5000);
+	await driver.tap("Next: Signature");
+	await driver.page.waitForFunction(() => {
+		const { top, bottom } = document.querySelector("[role=alert]").getBoundingClientRect();
+		return top > 0 && bottom < innerHeight - 80;
+	});
+	await driver.see("Choose a date.");
+	await driver.fill({ "A date field": "2027-01-15" });
+	await driver.tap("Next: Signature");
+	await driver.fill({ "Your full name": "<script>Sample</script>" });
+	await driver.draw(SCRIBBLE);
+	await driver.tap("Agree and sign");
+	await driver.control(/Damage report.*Locked/).waitFor();
+
+	const { answers, pdf } = await submissionOf(company, job);
+	assert.equal(answers.number, 12.5);
+	const photo = await company.dispatcher.ok(`GET ${answers.photo[0]}`);
+	assert.ok(photo.length < 400_000, "the photo was resized");
+	assert.ok(pdf.bytes.includes(photo), "the PDF holds the photo");
+	for (const words of [
+		"<b>Dent</b> {{date}}",
+		"12.5",
+		"Cracked lamp",
+		"Sample Witness",
+		"15 January 2027",
+		"<script>Sample</script>",
+	]) {
+		assert.ok(pdf.text.includes(words), `${words} in ${pdf.text}`);
+	}
+});
+
+test("ink survives turning the phone and reloading, and stays whole", async () => {
+	const { driver, company, job } = await product.driverOnScene();
+	await driver.tap("Start tow");
+	await fillConsent(driver);
+	await driver.fill({ "Your full name": "Sample Customer" });
+	await driver.draw(SCRIBBLE);
+	const { width, height } = PHONE.viewport;
+	await driver.page.setViewportSize({ width: height, height: width });
+	await driver.tap("Back");
+	await driver.see(/^Saved$/);
+	await driver.page.reload();
+	await driver.tap("Next: Signature");
+	await driver.draw([
+		[
+			[0.7, 0.3],
+			[0.9, 0.6],
+		],
+	]);
+	await driver.tap("Agree and sign");
+
+	const { signature } = await submissionOf(company, job);
+	assert.equal(signature.strokes.length, 2);
+	assert.ok(signature.strokes[0].length > SCRIBBLE[0].length / 2);
+	const { right, bottom } = boundsOf(signature.strokes.flat());
+	assert.ok(right <= signature.width && bottom <= signature.height, "no ink is off the pad");
+});
+
+test("a failed critical item grounds the truck until a manager signs the repair off", async () => {
+	const company = await readyCompany(product.api);
+	const manager = await product.openAs(company.manager, { ...DESK, hasTouch: true });
+	const driver = await product.openAs(company.driver);
+	await driver.tap("Inspect");
+	await inspect(driver, "FLAT 12", { "Service brakes": "Weak or pulling" });
+	await driver.see("FLAT 12 failed its inspection");
+	await driver.tap("Start shift");
+	await driver.control(/FLAT 12.*Out of service/).waitFor();
+
+	await manager.tap("See the defects");
+	await manager.tap("FLAT 12: Service brakes");
+	await manager.tap("Next: Signature");
+	await manager.draw(SCRIBBLE);
+	await manager.tap("Sign off the defect");
+	await driver.page.getByText("Out of service", { exact: true }).waitFor({ state: "hidden" });
+
+	await inspect(driver, "FLAT 12");
+	await driver.tap("Start shift");
+	await driver.see("On shift since");
+	assert.equal((await company.manager.ok("GET /trucks")).items[0].outOfService, false);
+});
