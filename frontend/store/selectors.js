@@ -1,9 +1,10 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { withChanges } from "@towing/core/records/collections";
 import { Refusal } from "@towing/core/refusals";
 import { isoTime, offsetFromTable } from "@towing/core/values/time";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { perform } from "@towing/core/writes/perform";
+import { shallowEqual } from "react-redux";
 
 export const selectUserId = state => state.link.userId;
 
@@ -15,6 +16,8 @@ export const selectPendingWrites = createSelector(
 	[state => state.queue.writes, state => state.link.unconfirmedId],
 	(writes, unconfirmedId) =>
 		unconfirmedId ? writes.filter(({ id }) => id !== unconfirmedId) : writes,
+	// Keeps the same list while a write is being stored, so that nothing redraws until it is.
+	{ memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** What screens show: the server's last state, with the pending writes replayed over it. */
