@@ -9,4 +9,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
 		? { type: "sourceFile", filePath: path.join(__dirname, "components/WebView.web.js") }
 		: context.resolveRequest(context, name, platform);
 
+// Modules run when first used, and not all at launch.
+config.transformer.getTransformOptions = async () => ({
+	transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

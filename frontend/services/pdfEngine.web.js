@@ -1,30 +1,30 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import {
-	DOCUMENT_INK,
-	PAGE_MARGIN,
-	RULE_COLOUR,
-	documentStyles,
-} from "@towing/core/documents/styles";
+import { DOCUMENT_INK, PAGE_MARGIN, documentStyles } from "@towing/core/documents/styles";
 import { Asset } from "expo-asset";
 import htmlToPdfmake from "html-to-pdfmake";
-import pdfMake from "pdfmake/build/pdfmake.min.js";
 import { drawOtherScripts } from "./pdfScripts.web";
 
 const [normal, bold] = [Inter_400Regular, Inter_600SemiBold].map(
 	font => new URL(Asset.fromModule(font).uri, location.href).href,
 );
-pdfMake.setFonts({ Inter: { normal, bold, italics: normal, bolditalics: bold } });
+const FONTS = { Inter: { normal, bold, italics: normal, bolditalics: bold } };
 
-const RULED_ROWS = {
-	hLineWidth: line => (line === 0 ? 0 : 0.5),
-	vLineWidth: () => 0,
-	hLineColor: () => RULE_COLOUR,
-	paddingLeft: column => (column === 0 ? 0 : 8),
-	paddingRight: () => 0,
-	paddingTop: () => 4,
-	paddingBottom: () => 4,
-};
+let worker;
+
+function layOut(definition) {
+	worker ??= new Worker(new URL("./pdfWorker.web", window.location.href));
+	const { port1, port2 } = new MessageChannel();
+	return new Promise((resolve, reject) => {
+		port1.onmessage = ({ data: { pdf, failure } }) =>
+			pdf ? resolve(pdf) : reject(new Error(failure));
+		worker.addEventListener("error", () => {
+			worker = undefined;
+			reject(new Error("The PDF could not be made. Reload the page, then try again."));
+		});
+		worker.postMessage({ definition, fonts: FONTS }, [port2]);
+	});
+}
 
 /** Says in pdfmake's terms what the page's CSS says about tables, photos and page breaks. */
 function applyLayout(page) {
@@ -57,15 +57,7 @@ export async function pdfFromHtml(html, company) {
 			fontFeatures: { calt: false },
 		},
 		styles,
-		footer: (number, count) =>
-			count > 1 && {
-				text: `Page ${number} of ${count}`,
-				style: ["small", "right"],
-				marginRight: PAGE_MARGIN,
-			},
 		content: htmlToPdfmake(page.body.innerHTML, { defaultStyles: NO_TAG_STYLES }),
 	};
-	return pdfMake.createPdf(definition).getBlob();
+	return layOut(definition);
 }
-
-pdfMake.addTableLayouts({ ruled: RULED_ROWS });

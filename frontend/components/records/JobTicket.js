@@ -1,6 +1,7 @@
 import { describeWindow, serviceName } from "@towing/core/jobs/runSheet";
 import { vehicleName } from "@towing/core/jobs/vehicle";
 import { isClosed, isUnderWay } from "@towing/core/workflows/steps";
+import { memo } from "react";
 import { useSelector } from "react-redux";
 import { selectPendingWrites } from "../../store/selectors";
 import { Card } from "../Card";
@@ -21,14 +22,14 @@ export function Addresses({ job }) {
 }
 
 /** `position` is the job's place on a run sheet; `note` adds to the line under its name. */
-export function JobTicket({ job, position, note, chosen, onPress }) {
+export const JobTicket = memo(function JobTicket({ job, position, note, chosen, onOpen }) {
 	const unsent = useSelector(state =>
 		selectPendingWrites(state).some(({ lane }) => lane === job.id),
 	);
 	const urgent = job.priority === "urgent" && !isClosed(job);
 	const tone = isUnderWay(job) ? "brand" : "quiet";
 	return (
-		<Card onPress={onPress} outline={chosen && "brand"}>
+		<Card onPress={() => onOpen(job.id)} outline={chosen && "brand"}>
 			<Inline>
 				{position && (
 					<Tile tone={tone}>
@@ -57,4 +58,4 @@ export function JobTicket({ job, position, note, chosen, onPress }) {
 			</Inline>
 		</Card>
 	);
-}
+});

@@ -2,7 +2,7 @@ import { inRunOrder } from "@towing/core/jobs/runSheet";
 import { allOf } from "@towing/core/records/collections";
 import { formatWeekday } from "@towing/core/values/time";
 import { isClosed, isUnderWay } from "@towing/core/workflows/steps";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { JobTicket } from "../../components/records/JobTicket";
@@ -45,6 +45,11 @@ export function DispatchScreen({ navigation, route }) {
 		.filter(job => !job.withdrawn)
 		.sort(inRunOrder);
 
+	const open = useCallback(
+		jobId => (desk ? navigation.setParams({ jobId }) : navigation.navigate("Job", { jobId })),
+		[desk, navigation],
+	);
+
 	const ticket = job => (
 		<JobTicket
 			key={job.id}
@@ -56,11 +61,7 @@ export function DispatchScreen({ navigation, route }) {
 			]
 				.filter(Boolean)
 				.join(" · ")}
-			onPress={() =>
-				desk
-					? navigation.setParams({ jobId: job.id })
-					: navigation.navigate("Job", { jobId: job.id })
-			}
+			onOpen={open}
 		/>
 	);
 

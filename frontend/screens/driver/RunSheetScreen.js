@@ -2,6 +2,7 @@ import { inRunOrder, isOnSheet } from "@towing/core/jobs/runSheet";
 import { allOf } from "@towing/core/records/collections";
 import { formatWeekday } from "@towing/core/values/time";
 import { isClosed } from "@towing/core/workflows/steps";
+import { useCallback, useDeferredValue } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { JobTicket } from "../../components/records/JobTicket";
 import { countOf } from "../../components/records/statusLooks";
@@ -23,22 +24,29 @@ export function RunSheetScreen({ navigation }) {
 	const closed = sheet.filter(isClosed);
 	const later = mine.filter(job => job.runDate > today && !isClosed(job));
 
-	const ticket = job => (
-		<JobTicket
-			key={job.id}
-			job={job}
-			position={sheet.includes(job) ? sheet.indexOf(job) + 1 : undefined}
-			note={job.runDate !== today && formatWeekday(job.runDate)}
-			onPress={() => navigation.navigate("Job", { jobId: job.id })}
-		/>
-	);
+	const open = useCallback(jobId => navigation.navigate("Job", { jobId }), [navigation]);
+	// What fits on the screen is drawn first, and the rest straight after.
+	const drawn = useDeferredValue(Infinity, 4);
+
+	const tickets = jobs =>
+		jobs
+			.slice(0, drawn)
+			.map(job => (
+				<JobTicket
+					key={job.id}
+					job={job}
+					position={sheet.includes(job) ? sheet.indexOf(job) + 1 : undefined}
+					note={job.runDate !== today && formatWeekday(job.runDate)}
+					onOpen={open}
+				/>
+			));
 
 	return (
 		<Screen title="Run sheet" {...useTopLevelHeader()}>
 			<SyncNotices />
 			<ShiftCard />
 			<Section label={`${formatWeekday(today)} · ${countOf(sheet.length, "job")}`}>
-				{sheet.filter(job => !isClosed(job)).map(ticket)}
+				{tickets(sheet.filter(job => !isClosed(job)))}
 				{closed.length === sheet.length && (
 					<EmptyState
 						icon="clipboard-outline"
@@ -48,8 +56,8 @@ export function RunSheetScreen({ navigation }) {
 					</EmptyState>
 				)}
 			</Section>
-			{closed.length > 0 && <Section label="Finished">{closed.map(ticket)}</Section>}
-			{later.length > 0 && <Section label="Coming up">{later.map(ticket)}</Section>}
+			{closed.length > 0 && <Section label="Finished">{tickets(closed)}</Section>}
+			{later.length > 0 && <Section label="Coming up">{tickets(later)}</Section>}
 		</Screen>
 	);
 }
