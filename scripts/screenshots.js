@@ -1,0 +1,55 @@
+// Redraws the README's picture from the demo: npm run screenshots
+import { mkdtemp, rm } from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+import { demoSettings } from "../backend/config/settings.js";
+import { startServer } from "../backend/server.js";
+import { PHONE, launchBrowser, openDevice } from "../e2e/support/browser.js";
+import { SCRIBBLE, fillConsent, synced } from "../e2e/support/steps.js";
+import { ROOT } from "./steps.js";
+
+const dataDir = await mkdtemp(path.join(os.tmpdir(), "towing-screenshots-"));
+const server = await startServer(demoSettings({ port: 0, dataDir }));
+const browser = await launchBrowser();
+const driver = await openDevice(browser, `${server.url}/app/`, PHONE);
+const shots = [];
+
+async function shoot() {
+	await driver.page.waitForTimeout(1500);
+	shots.push((await driver.page.screenshot()).toString("base64"));
+}
+
+await driver.tap("Driver");
+await driver.page.waitForTimeout(4000);
+await synced(driver);
+await shoot();
+await driver.tap("Honda Civic");
+await shoot();
+await driver.tap("Consent to tow");
+await fillConsent(driver);
+await driver.fill({ "Your full name": "Sample Customer" });
+await driver.choose("Owner");
+await driver.draw(SCRIBBLE);
+await shoot();
+
+await driver.page.emulateMedia({ colorScheme: "dark" });
+await driver.page.goto(`${server.url}/app/inspection`);
+await driver.tap("LIFT 7");
+await driver.fill({ Odometer: "84,210" });
+await driver.choose("Pass", driver.group("Service brakes"));
+await driver.choose("Fail", driver.group("Parking brake"));
+await driver.tick("Does not hold");
+await shoot();
+
+const sheet = await browser.newPage({ viewport: { width: 1660, height: 884 } });
+const pictures = shots.map(
+	shot => `<img style="border-radius:24px" src="data:image/png;base64,${shot}">`,
+);
+await sheet.setContent(
+	`<body style="margin:20px;display:flex;gap:20px;background:#cfcac2">${pictures.join("")}`,
+);
+await sheet.screenshot({ path: path.join(ROOT, "docs/screens.png") });
+
+await browser.close();
+await server.close();
+await rm(dataDir, { recursive: true });
