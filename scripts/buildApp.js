@@ -29,8 +29,6 @@ await whenStale({ stamp: "frontend/dist/.built-from", sources }, async () => {
 	await generateSW({
 		globDirectory: build,
 		globPatterns: ["**/*.{html,js,ttf,png,svg}"],
-		// Expo keeps fonts under assets/node_modules, which Workbox skips by default.
-		globIgnores: [],
 		maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
 		dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
 		navigateFallback: "index.html",

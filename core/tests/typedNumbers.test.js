@@ -75,3 +75,16 @@ test("a typed line names each of its problems, and a price of 0 is not one", () 
 	assert.equal(readTypedLine({ ...line, unitPrice: "0" }).line.unitPrice, 0);
 	assert.match(readTypedLine({ ...line, unitPrice: "-1" }).problems.unitPrice, /from 0 to/);
 });
+
+test("a price may carry its currency sign, and a rate its percent sign", () => {
+	assert.deepEqual(readTypedNumber("$ 1,095.50", { money: true }), { value: 1095.5 });
+	assert.deepEqual(readTypedNumber("12,50 €", { money: true }), { value: 12.5 });
+	assert.deepEqual(readTypedNumber("9,975 %", { percent: true, max: 100 }), { value: 9.975 });
+	for (const [typed, reading] of [
+		["$", { money: true }],
+		["13%", { money: true }],
+		["$2", {}],
+	]) {
+		assert.match(readTypedNumber(typed, reading).problem, /Enter a number/);
+	}
+});

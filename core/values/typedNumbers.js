@@ -1,5 +1,6 @@
 const NOT_A_NUMBER = { problem: "Enter a number, using digits only." };
 
+const CURRENCY_SIGN = /^[$€£¥]\s*|\s*[$€£¥]$/;
 const PLAIN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 // One separator between groups of three, then perhaps a different one before the decimals.
 const GROUPED = /^(-?[1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
@@ -14,9 +15,13 @@ function readAsGrouped(text) {
  * "1,234" has two readings, so it is accepted only where `whole` or `max` rules one out.
  * "1.234" is a decimal, except in `money`, where three decimals are as likely to be thousands.
  */
-export function readTypedNumber(typed, { whole = false, money = false, max = Infinity } = {}) {
-	const text = String(typed ?? "").trim();
-	if (text === "") return {};
+export function readTypedNumber(
+	typed,
+	{ whole = false, money = false, percent = false, max = Infinity } = {},
+) {
+	const given = String(typed ?? "").trim();
+	if (given === "") return {};
+	const text = given.replace(money ? CURRENCY_SIGN : "", "").replace(percent ? /\s*%$/ : "", "");
 	const grouped = readAsGrouped(text);
 	// "-0" is plain 0, or a price would print as -$0.00.
 	const plain = PLAIN.test(text) ? Number(text.replace(",", ".")) || 0 : undefined;

@@ -1,6 +1,7 @@
 import { CAPACITY_LABELS, signatureSchema } from "@towing/core/signatures/ink";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
+import { clearToasts } from "../services/toasts";
 import { Choices, optionsFrom } from "./Choices";
 import { Input } from "./Input";
 import { SPACE } from "./scales";
@@ -25,6 +26,9 @@ export function Signing({
 	const [problems, setProblems] = useState();
 	const { width, height } = useWindowDimensions();
 	const sideways = width > height && height < 600;
+
+	// What was said to the driver would cover the pad, and is not for the customer.
+	useEffect(clearToasts, []);
 
 	function change(part) {
 		setProblems(undefined);

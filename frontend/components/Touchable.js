@@ -9,16 +9,16 @@ const onSpaceBar = press => event => {
 };
 
 /** Everything that can be tapped. It shows the press, and stays dim until its work is done. */
-export function Touchable({ onPress, style, role = "button", children, ...rest }) {
+export function Touchable({ onPress, style, role = "button", disabled, children, ...rest }) {
 	const [press, busy] = useWork(onPress);
 	return (
 		<Pressable
 			role={role}
 			aria-busy={busy}
-			disabled={busy}
+			disabled={busy || disabled}
 			onPress={press}
 			onKeyDown={role === "button" ? undefined : onSpaceBar(press)}
-			style={({ pressed }) => [style, (pressed || busy) && { opacity: 0.65 }]}
+			style={({ pressed }) => [style, (pressed || busy || disabled) && { opacity: 0.65 }]}
 			{...rest}
 		>
 			{children}

@@ -7,7 +7,7 @@ import {
 	versionForNeed,
 } from "@towing/core/workflows/gates";
 import { isUnderWay, nextStep } from "@towing/core/workflows/steps";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 import { warn } from "../../services/toasts";
 import { beginForm } from "../../store/forms";
@@ -15,8 +15,20 @@ import { useMe, useRecords, useSave } from "../../store/hooks";
 import { beginInvoice } from "../../store/invoices";
 import { SHIFT_NEEDS, useShift } from "./useShift";
 
-// The button becomes the next step's at once, so a bounce of a gloved thumb would take two steps.
-const pause = () => new Promise(resolve => setTimeout(resolve, 400));
+const SETTLING_TIME = 400;
+
+/**
+ * True for a moment after `stage` changes. The next step's button appears where the last tap
+ * landed, so the bounce of a gloved thumb would otherwise take a step that cannot be undone.
+ */
+function useSettling(stage) {
+	const [settled, setSettled] = useState(stage);
+	useEffect(() => {
+		const timer = setTimeout(setSettled, SETTLING_TIME, stage);
+		return () => clearTimeout(timer);
+	}, [stage]);
+	return settled !== stage;
+}
 
 /** The job's main button. When something blocks it, it says why and opens what is missing. */
 export function useJobActions(job) {
@@ -27,6 +39,7 @@ export function useJobActions(job) {
 	const save = useSave();
 	const shiftNeed = useShift().need;
 	const [choosingDriver, setChoosingDriver] = useState(false);
+	const settling = useSettling([job.step, job.lockedForms.length, job.invoiceId].join());
 	const jobId = job.id;
 	const next = !job.withdrawn && nextStep(job);
 
@@ -46,11 +59,11 @@ export function useJobActions(job) {
 			return navigation.popTo("RunSheet");
 		}
 		const need = unmetNeed(job);
-		if (!need) return Promise.all([save("moveJob", { jobId, step: next.key }), pause()]);
+		if (!need) return save("moveJob", { jobId, step: next.key });
 		warn(refusalForNeed(need).message);
 		openNeed(need);
 	}
 
-	const action = next ? { label: next.button, onPress: advance } : undefined;
+	const action = next ? { label: next.button, onPress: advance, disabled: settling } : undefined;
 	return { action, openNeed, choosingDriver, setChoosingDriver };
 }

@@ -14,7 +14,13 @@ export const BILLING_INPUTS = [
 		half: true,
 		props: { autoCapitalize: "characters", autoCorrect: false },
 	},
-	{ key: "taxRatePct", label: "Tax rate (%)", half: true, kind: "number", reading: { max: 100 } },
+	{
+		key: "taxRatePct",
+		label: "Tax rate (%)",
+		half: true,
+		kind: "number",
+		reading: { percent: true, max: 100 },
+	},
 	{
 		key: "invoicePrefix",
 		label: "Invoice prefix",
