@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useReducer, useRef, useState } from "react";
 import { View } from "react-native";
 import SignatureCanvas from "react-native-signature-canvas";
 import { PAPER } from "../context/palettes";
-import { Button } from "./Button";
+import { Button, IconButton } from "./Button";
 import { Inline, Stack } from "./Layout";
 import { Paper } from "./Paper";
 import { SPACE } from "./scales";
@@ -51,7 +51,7 @@ const GUIDE = {
  * reports each stroke as it ends, and is redrawn from `drawing` when it loads or shrinks.
  * It must not be inside a ScrollView, which would take its touches.
  */
-export function SignaturePad({ drawing, problem, onChange }) {
+export function SignaturePad({ drawing, problem, sideways, onChange }) {
 	const pad = useRef(null);
 	const [size, setSize] = useState();
 	const [loaded, setLoaded] = useState(false);
@@ -90,8 +90,13 @@ export function SignaturePad({ drawing, problem, onChange }) {
 		setSize({ width, height });
 	}
 
+	const Tools = sideways ? Stack : Inline;
+	const tools = [
+		{ label: "Undo", icon: "arrow-undo", onPress: () => replaceInk(strokesToShow().slice(0, -1)) },
+		{ label: "Clear", icon: "trash-outline", onPress: () => replaceInk([]) },
+	];
 	return (
-		<Stack gap="s" style={{ flex: 1, minHeight: 200 }}>
+		<Stack gap="s" style={[{ flex: 1 }, sideways ? { flexDirection: "row" } : { minHeight: 200 }]}>
 			<Paper problem={problem} style={{ flex: 1 }}>
 				<View testID="signature-pad" style={{ flex: 1 }} onLayout={measure}>
 					<SignatureCanvas
@@ -117,15 +122,15 @@ export function SignaturePad({ drawing, problem, onChange }) {
 					)}
 				</View>
 			</Paper>
-			<Inline gap="s">
-				<Button
-					grow
-					label="Undo"
-					icon="arrow-undo"
-					onPress={() => replaceInk(strokesToShow().slice(0, -1))}
-				/>
-				<Button grow label="Clear" icon="trash-outline" onPress={() => replaceInk([])} />
-			</Inline>
+			<Tools gap="s">
+				{tools.map(tool =>
+					sideways ? (
+						<IconButton key={tool.label} {...tool} />
+					) : (
+						<Button key={tool.label} grow {...tool} />
+					),
+				)}
+			</Tools>
 		</Stack>
 	);
 }

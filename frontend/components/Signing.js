@@ -68,7 +68,12 @@ export function Signing({
 					)}
 					{children}
 				</ScrollView>
-				<SignaturePad drawing={signature} problem={problems?.ink} onChange={change} />
+				<SignaturePad
+					sideways={sideways}
+					drawing={signature}
+					problem={problems?.ink}
+					onChange={change}
+				/>
 			</View>
 		</Screen>
 	);

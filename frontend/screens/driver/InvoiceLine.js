@@ -40,7 +40,7 @@ export function InvoiceLine({
 				<IconButton label={`Remove line ${number}`} icon="trash-outline" onPress={onRemove} />
 			</Inline>
 			<Inline wrap top gap="s">
-				<Spread least={64}>
+				<Spread least={78}>
 					<Labelled label="Quantity">{input("qty", "Quantity", numeric)}</Labelled>
 				</Spread>
 				<Spread least={80}>
@@ -48,7 +48,7 @@ export function InvoiceLine({
 				</Spread>
 				<Labelled
 					label="Amount"
-					style={{ alignItems: "flex-end", marginLeft: "auto", minWidth: 88 }}
+					style={{ alignItems: "flex-end", marginLeft: "auto", minWidth: 76 }}
 				>
 					<Text kind="heading" style={{ paddingVertical: SPACE.m }}>
 						{line ? money(amountOfLine(line)) : "–"}
