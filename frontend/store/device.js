@@ -55,7 +55,8 @@ const signInWith = (server, path, body) => async dispatch => {
 	const { userId, email } = membership;
 	const signIn = { serverUrl: serverUrlFrom(server), token, userId, email };
 	await keepSignIn(signIn);
-	await dispatch(prefer({ server }));
+	// The code is spent by now, and remembering the address only saves typing it next time.
+	await dispatch(prefer({ server })).catch(() => undefined);
 	dispatch(changed({ signIn, renewing: false, farewell: null }));
 };
 

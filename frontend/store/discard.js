@@ -5,6 +5,9 @@ import { writesDiscarded } from "./queue";
 
 export const isHandover = write => write.name === "setAside";
 
+/** A PDF can always be printed again, so its loss is not worth anyone's attention. */
+export const isWorthReporting = write => write.name !== "attachPdf";
+
 function handoverFor({ name, input, label, about, files }, reason) {
 	const id = newId();
 	return {
@@ -26,8 +29,7 @@ function discardEach(pairs) {
 	for (const [write, reason] of pairs) {
 		const handover = WRITES[write.name].evidence && handoverFor(write, reason);
 		if (handover) handovers.push(handover);
-		// A PDF can always be printed again, so its loss is not worth anyone's attention.
-		if (write.name !== "attachPdf") discarded.push({ ...write, reason, handoverId: handover?.id });
+		if (isWorthReporting(write)) discarded.push({ ...write, reason, handoverId: handover?.id });
 	}
 	return writesDiscarded({ ids: pairs.map(([write]) => write.id), discarded, handovers });
 }

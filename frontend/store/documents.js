@@ -52,8 +52,11 @@ async function printAndAttach(account, document) {
 /** Prints each of the user's locked records that has no PDF yet, whenever one appears. */
 export function startPrinter(account) {
 	const { store } = account;
-	// Each is tried once between snapshots, so that one which cannot be printed does not spin.
-	const tried = new Set();
+	// A print that fails is tried again after the next snapshot. One that the server then refuses
+	// waits for the next launch, or it would be printed and uploaded without end.
+	const failed = new Set();
+	const printed = new Set();
+	const isUntried = ({ id }) => !failed.has(id) && !printed.has(id);
 	let timer;
 	let printing = false;
 
@@ -62,7 +65,7 @@ export function startPrinter(account) {
 		const records = selectRecords(state);
 		return Object.entries(DOCUMENT_COLLECTIONS)
 			.flatMap(([kind, name]) => allOf(records[name]).map(record => ({ kind, record })))
-			.filter(({ record }) => record.authorId === selectUserId(state) && !tried.has(record.id))
+			.filter(({ record }) => record.authorId === selectUserId(state) && isUntried(record))
 			.find(awaitsPdf);
 	}
 
@@ -70,14 +73,19 @@ export function startPrinter(account) {
 		timer = undefined;
 		printing = true;
 		for (let next = nextToPrint(); next && !account.closed; next = nextToPrint()) {
-			tried.add(next.record.id);
-			await printAndAttach(account, next).catch(noteDelay);
+			try {
+				await printAndAttach(account, next);
+				printed.add(next.record.id);
+			} catch (error) {
+				failed.add(next.record.id);
+				noteDelay(error);
+			}
 		}
 		printing = false;
 	}
 
 	const stops = [
-		account.watch([state => state.cache.utcOffsets], () => tried.clear()),
+		account.watch([state => state.cache.utcOffsets], () => failed.clear()),
 		account.watch([selectRecords], () => {
 			if (!printing && !timer && nextToPrint()) timer = setTimeout(printAll, PRINT_DELAY);
 		}),

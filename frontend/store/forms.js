@@ -10,6 +10,7 @@ import { WRITES } from "@towing/core/writes/catalogue";
 import { photoTakenBeforeRestart, takePhoto } from "../services/camera";
 import { newCopyToken, newId } from "../services/ids";
 import { answerChanged, draftChanged, draftDropped } from "./drafts";
+import { holdsRecord } from "./queue";
 import { NOT_SAVED, saveWrite } from "./saveWrite";
 import { selectRecords, worldOf } from "./selectors";
 
@@ -114,41 +115,43 @@ export const submitDraft = id => (dispatch, getState) => {
 	return dispatch(saveWrite("submitInspection", inspection));
 };
 
-const landPhoto = (id, uri) => async (dispatch, getState, account) => {
-	const url = uri && (await account.files.keep(uri));
-	const draft = getState().drafts.byId[id];
+const notSaved = cause => Promise.reject(new Error(NOT_SAVED, { cause }));
+
+function photoAdded(state, id, url) {
+	const draft = state.drafts.byId[id];
 	const key = draft.awaitingPhoto;
-	const { type } = findVersion(selectRecords(getState()), draft).fields.find(
-		field => field.key === key,
-	);
-	const answer = draft.answers[key];
+	const { fields } = findVersion(selectRecords(state), draft);
+	const { type } = fields.find(field => field.key === key);
+	const old = draft.answers[key];
 	const added = (photos = []) => [...new Set([...photos, url])];
-	if (url) {
-		dispatch(
-			answerChanged({
-				id,
-				key,
-				answer: type === "photo" ? added(answer) : { ...answer, photos: added(answer?.photos) },
-			}),
-		);
+	const answer = type === "photo" ? added(old) : { ...old, photos: added(old?.photos) };
+	return answerChanged({ id, key, answer });
+}
+
+/** The draft stops waiting whatever happens, or it would claim the next photo that is recovered. */
+const landPhoto = (id, getPhoto) => async (dispatch, getState, account) => {
+	const stillWaits = () => getState().drafts.byId[id]?.awaitingPhoto;
+	try {
+		const uri = await getPhoto();
+		const url = uri && (await account.files.keep(uri).catch(notSaved));
+		if (url && stillWaits()) dispatch(photoAdded(getState(), id, url));
+	} finally {
+		if (stillWaits()) dispatch(draftChanged({ id, awaitingPhoto: null }));
 	}
-	dispatch(draftChanged({ id, awaitingPhoto: null }));
 };
 
 /** The draft is stored first, with where the photo belongs, in case the app dies behind the camera. */
-export const addPhoto = (id, key) => async (dispatch, _getState, account) => {
+export const addPhoto = (id, key) => (dispatch, _getState, account) => {
 	dispatch(draftChanged({ id, awaitingPhoto: key }));
-	await account.confirmStored("drafts").catch(cause => {
-		throw new Error(NOT_SAVED, { cause });
-	});
-	await dispatch(landPhoto(id, await takePhoto()));
+	return dispatch(landPhoto(id, () => account.confirmStored("drafts").then(takePhoto, notSaved)));
 };
 
 /** Finishes what the last run of the app was doing when it ended. */
 export const recoverDrafts = () => async (dispatch, getState) => {
 	const { submissions, inspections, invoices } = selectRecords(getState());
 	for (const { id, awaitingPhoto } of allOf(getState().drafts.byId)) {
-		if (submissions[id] ?? inspections[id] ?? invoices[id]) dispatch(draftDropped(id));
-		else if (awaitingPhoto) await dispatch(landPhoto(id, await photoTakenBeforeRestart()));
+		const locked = submissions[id] ?? inspections[id] ?? invoices[id];
+		if (locked || holdsRecord(getState().queue, id)) dispatch(draftDropped(id));
+		else if (awaitingPhoto) await dispatch(landPhoto(id, photoTakenBeforeRestart));
 	}
 };

@@ -6,7 +6,10 @@ import { correctedNow, selectCompany, selectMe, selectOffsetAt, selectRecords } 
 
 /** The device's store sits outside the account's, under a Redux context of its own. */
 export const DeviceStoreContext = createContext(null);
-export const useDevice = createSelectorHook(DeviceStoreContext);
+const useDeviceSelector = createSelectorHook(DeviceStoreContext);
+// That store is small and seldom changes, so a screen may select the whole of it.
+export const useDevice = selector =>
+	useDeviceSelector(selector, { devModeChecks: { identityFunctionCheck: "never" } });
 export const useDeviceDispatch = createDispatchHook(DeviceStoreContext);
 
 export const useRecords = () => useSelector(selectRecords);

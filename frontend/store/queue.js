@@ -5,6 +5,10 @@ const without = (list, ids) => list.filter(({ id }) => !ids.includes(id));
 export const isHandedOver = (queue, entry) =>
 	!queue.writes.some(({ id }) => id === entry.handoverId);
 
+/** Whether a write for this record was ever saved here, even one that the server has overtaken. */
+export const holdsRecord = ({ writes, discarded }, id) =>
+	[...writes, ...discarded].some(({ input }) => input.id === id);
+
 /**
  * A PendingWrite is `{ id, name, input, label, about, lane, files, creates }`.
  * A discarded one adds `reason`, and `handoverId` if it is evidence on its way to the office.

@@ -6,7 +6,7 @@ import { perform } from "@towing/core/writes/perform";
 import { newId } from "../services/ids";
 import { laneFor } from "./lanes";
 import { linkChanged } from "./link";
-import { writeQueued, writeRemoved } from "./queue";
+import { holdsRecord, writeQueued, writeRemoved } from "./queue";
 import { worldOf } from "./selectors";
 
 export const NOT_SAVED = "Not saved. This device is out of space. Free some, then try again.";
@@ -55,7 +55,8 @@ export const saveWrite = (name, body) => (dispatch, getState, account) =>
 		const id = write.creates && { id: given.id ?? newId() };
 		const input = parseOrRefuse(write.schema, { ...given, ...id, at: world.now });
 		const outcome = perform(write, input, write.evidence ? asIfStillOpen(world, input) : world);
-		if (outcome.alreadyDone) return outcome.record;
+		const heldAlready = write.creates && holdsRecord(getState().queue, input.id);
+		if (outcome.alreadyDone || heldAlready) return outcome.record;
 
 		const pending = pendingWriteFor(name, input, outcome, world.records);
 		dispatch(writeQueued(pending));

@@ -3,7 +3,7 @@ import { MINUTE } from "@towing/core/values/time";
 import { requestFor } from "@towing/core/writes/catalogue";
 import { Unreachable } from "../services/http";
 import { warn } from "../services/toasts";
-import { discardRefused, isHandover } from "./discard";
+import { discardRefused, isHandover, isWorthReporting } from "./discard";
 import { blockersOf } from "./lanes";
 import { sendFailed } from "./link";
 import { writeRemoved } from "./queue";
@@ -19,6 +19,13 @@ export const waitAfter = attempts =>
 	Math.min(LONGEST_WAIT, 1000 * 2 ** (attempts - 1)) * (0.5 + Math.random() / 2);
 
 const isRefusal = error => REFUSALS.includes(error.status);
+
+/** A reply can be older than the news that its job was taken away, and must not bring it back. */
+function keepingWithdrawals(changes, cached) {
+	if (!changes.jobs) return changes;
+	const marked = job => (cached.jobs[job.id]?.withdrawn ? { ...job, withdrawn: true } : job);
+	return { ...changes, jobs: changes.jobs.map(marked) };
+}
 
 /** Sends the queue for as long as the account is open. Returns a function that stops it. */
 export function startSender(account) {
@@ -47,7 +54,7 @@ export function startSender(account) {
 		});
 		if (!changes) throw new Unreachable();
 		if (account.closed) return;
-		account.receive(changes);
+		account.receive(keepingWithdrawals(changes, store.getState().cache.records));
 		await account.confirmStored("cache");
 		store.dispatch(writeRemoved(id));
 	}
@@ -59,7 +66,7 @@ export function startSender(account) {
 		if (isRefusal(error) && !isHandover(write)) {
 			const reason = error.code === "file_missing" ? FILE_LOST : error.message;
 			store.dispatch(discardRefused(write, reason, state.queue.writes));
-			warn(`${reason} See Sync for what was discarded.`);
+			if (isWorthReporting(write)) warn(`${reason} See Sync for what was discarded.`);
 			account.refresh();
 			return;
 		}
@@ -89,7 +96,8 @@ export function startSender(account) {
 		for (const write of writes) {
 			if (inFlight.has(write.id) || blockers.has(write.id)) continue;
 			const wait = (setbacks[write.id]?.retryAt ?? 0) - Date.now();
-			if (wait > 0) soonest = Math.min(soonest, wait);
+			// A wait longer than any that is given means that the phone's clock was put back.
+			if (wait > 0 && wait <= LONGEST_WAIT) soonest = Math.min(soonest, wait);
 			else if (inFlight.size < AT_ONCE) send(write);
 		}
 		if (soonest < Infinity) timer = setTimeout(sendWhatIsDue, soonest);

@@ -1,5 +1,7 @@
 import { keyValue } from "../services/keyValue";
 
+const RETRY_AFTER = 10_000;
+
 /**
  * Storage for redux-persist, which on its own overwrites what it failed to load and hides failed
  * writes. Here nothing is written until `unlock`, and `confirm` says what really happened.
@@ -8,6 +10,9 @@ export function guardedStorage(onResult) {
 	const unwritten = new Map();
 	const turns = new Map();
 	let unlocked = false;
+	let retry;
+
+	const writeTheRest = () => Promise.allSettled([...unwritten.keys()].map(confirm));
 
 	async function writeLatest(key) {
 		if (!unlocked) throw new Error("This account is closed.");
@@ -16,6 +21,9 @@ export function guardedStorage(onResult) {
 		try {
 			await keyValue.set(key, JSON.stringify(latest.state));
 		} catch (error) {
+			// Space may be freed without anything changing here to prompt another write.
+			clearTimeout(retry);
+			retry = setTimeout(writeTheRest, RETRY_AFTER);
 			onResult(key, false);
 			throw error;
 		}
@@ -43,7 +51,8 @@ export function guardedStorage(onResult) {
 		confirm,
 		unlock: () => (unlocked = true),
 		async lock() {
-			await Promise.allSettled([...unwritten.keys()].map(confirm));
+			await writeTheRest();
+			clearTimeout(retry);
 			unlocked = false;
 		},
 	};
