@@ -5,7 +5,7 @@ import { readyCompany } from "@towing/core/tests/support/company";
 import { DESK, PHONE } from "./support/browser.js";
 import { pdfsOfJob } from "./support/pdfs.js";
 import { useProduct } from "./support/product.js";
-import { SCRIBBLE, addPhoto, fillConsent, inspect } from "./support/steps.js";
+import { SCRIBBLE, addPhoto, fillConsent, inspect, issueInvoice } from "./support/steps.js";
 
 const product = useProduct();
 
@@ -119,4 +119,24 @@ test("a failed critical item grounds the truck until a manager signs the repair 
 	await driver.tap("Start shift");
 	await driver.see("On shift since");
 	assert.equal((await company.manager.ok("GET /trucks")).items[0].outOfService, false);
+});
+
+test("an issued invoice offers only Void, and its reissue starts from its lines", async () => {
+	const { driver, company, job } = await product.driverOnScene();
+	await driver.tap(/^Invoice/);
+	await driver.fill({ Quantity: "2" }, driver.group("Line 2"));
+	await issueInvoice(driver);
+	await driver.tap("Invoice ST-0001");
+	await driver.tap("Void invoice");
+	assert.equal(await driver.page.getByRole("textbox").count(), 1, "only the reason can be typed");
+	await driver.fill({ Reason: "Wrong payment method" });
+	await driver.tap("Void invoice");
+	await driver.page.frameLocator("iframe").getByText("Void: Wrong payment method").waitFor();
+	await driver.tap("Back");
+	await driver.tap(/^Invoice.*Needed/);
+	await issueInvoice(driver);
+	await driver.see("Invoice ST-0002");
+
+	const { invoiceId } = await company.driver.ok(`GET /jobs/${job.id}`);
+	assert.equal((await company.driver.ok(`GET /invoices/${invoiceId}`)).total, 126.5);
 });

@@ -38,10 +38,12 @@ export const typedLineFrom = ({ description, qty = 1, unitPrice }) => ({
 	unitPrice: priceAsTyped(unitPrice),
 });
 
-export const prefilledLines = records =>
-	rateCard(records)
-		.filter(({ prefill }) => prefill)
-		.map(typedLineFrom);
+/** A job's invoice starts from the rate card or, after a void, from the invoice it replaces. */
+export function prefilledLines(records, jobId) {
+	const earlier = allOf(records.invoices).filter(invoice => invoice.jobId === jobId);
+	const voided = earlier.sort(ascendingBy("issuedAt")).at(-1);
+	return (voided?.lines ?? rateCard(records).filter(({ prefill }) => prefill)).map(typedLineFrom);
+}
 
 /** A draft's line, whose numbers are still text: `{ line?, problems }`. */
 export function readTypedLine(typed) {

@@ -46,6 +46,22 @@ const GUIDE = {
 	pointerEvents: "none",
 };
 
+function InkTools({ sideways, onUndo, onClear }) {
+	const undo = { label: "Undo", icon: "arrow-undo", onPress: onUndo };
+	const clear = { label: "Clear", icon: "trash-outline", onPress: onClear };
+	return sideways ? (
+		<Stack gap="s">
+			<IconButton {...undo} />
+			<IconButton {...clear} />
+		</Stack>
+	) : (
+		<Inline gap="s">
+			<Button grow {...undo} />
+			<Button grow {...clear} />
+		</Inline>
+	);
+}
+
 /**
  * `drawing` is `{ width, height, strokes }` and is the only copy of the ink that counts. The pad
  * reports each stroke as it ends, and is redrawn from `drawing` when it loads or shrinks.
@@ -90,11 +106,6 @@ export function SignaturePad({ drawing, problem, sideways, onChange }) {
 		setSize({ width, height });
 	}
 
-	const Tools = sideways ? Stack : Inline;
-	const tools = [
-		{ label: "Undo", icon: "arrow-undo", onPress: () => replaceInk(strokesToShow().slice(0, -1)) },
-		{ label: "Clear", icon: "trash-outline", onPress: () => replaceInk([]) },
-	];
 	return (
 		<Stack gap="s" style={[{ flex: 1 }, sideways ? { flexDirection: "row" } : { minHeight: 200 }]}>
 			<Paper problem={problem} style={{ flex: 1 }}>
@@ -122,15 +133,11 @@ export function SignaturePad({ drawing, problem, sideways, onChange }) {
 					)}
 				</View>
 			</Paper>
-			<Tools gap="s">
-				{tools.map(tool =>
-					sideways ? (
-						<IconButton key={tool.label} {...tool} />
-					) : (
-						<Button key={tool.label} grow {...tool} />
-					),
-				)}
-			</Tools>
+			<InkTools
+				sideways={sideways}
+				onUndo={() => replaceInk(strokesToShow().slice(0, -1))}
+				onClear={() => replaceInk([])}
+			/>
 		</Stack>
 	);
 }

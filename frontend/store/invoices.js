@@ -10,12 +10,12 @@ export const keyedLine = line => ({ ...line, key: newId() });
 
 export const findInvoiceDraft = (state, jobId) => findDraft(state, { jobId, isInvoice: true });
 
-/** Returns the id of the job's invoice draft, which starts from the rate card. */
+/** Returns the id of the job's invoice draft, beginning one if need be. */
 export const beginInvoice = jobId => (dispatch, getState) => {
 	const begun = findInvoiceDraft(getState(), jobId);
 	if (begun) return begun.id;
 	const id = newId();
-	const lines = prefilledLines(selectRecords(getState())).map(keyedLine);
+	const lines = prefilledLines(selectRecords(getState()), jobId).map(keyedLine);
 	dispatch(draftChanged({ id, jobId, isInvoice: true, lines }));
 	return id;
 };
