@@ -8,7 +8,7 @@ import { FONT_ASSETS } from "./components/fonts";
 import { ToastHost } from "./components/ToastHost";
 import { Look, useLook } from "./context/Look";
 import { AccountGate } from "./navigation/AccountGate";
-import { LoadingScreen, StoppedScreen } from "./screens/shared/WaitingScreens";
+import { LoadingScreen, StoppedScreen } from "./screens/common/WaitingScreens";
 import { SetupScreen } from "./screens/signIn/SetupScreen";
 import { SignInScreen } from "./screens/signIn/SignInScreen";
 import { LAUNCH_PROBLEM } from "./services/address";

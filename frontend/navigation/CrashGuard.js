@@ -1,5 +1,5 @@
 import { Component } from "react";
-import { StoppedScreen } from "../screens/shared/WaitingScreens";
+import { StoppedScreen } from "../screens/common/WaitingScreens";
 import { forgetScreenAddress } from "../services/address";
 
 /** A screen that fails to draw must not leave a blank page, or stop the queue. */

@@ -15,10 +15,10 @@ import { PeopleScreen } from "../screens/manage/PeopleScreen";
 import { RatesScreen } from "../screens/manage/RatesScreen";
 import { SetAsideListScreen, SetAsideRecordScreen } from "../screens/manage/SetAsideScreens";
 import { TrucksScreen } from "../screens/manage/TrucksScreen";
-import { DiscardedScreen } from "../screens/shared/DiscardedScreen";
-import { DocumentScreen } from "../screens/shared/DocumentScreen";
-import { SettingsScreen } from "../screens/shared/SettingsScreen";
-import { SyncScreen } from "../screens/shared/SyncScreen";
+import { DiscardedScreen } from "../screens/common/DiscardedScreen";
+import { DocumentScreen } from "../screens/common/DocumentScreen";
+import { SettingsScreen } from "../screens/common/SettingsScreen";
+import { SyncScreen } from "../screens/common/SyncScreen";
 
 // A stroke that starts at the edge must not swipe the signature pad away.
 const NO_SWIPE = { gestureEnabled: false };

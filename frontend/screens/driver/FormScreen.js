@@ -12,7 +12,7 @@ import { useReveal } from "../../components/useReveal";
 import { answerChanged, draftChanged } from "../../store/drafts";
 import { addPhoto } from "../../store/forms";
 import { useDraft, useRecords } from "../../store/hooks";
-import { GoneScreen } from "../shared/WaitingScreens";
+import { GoneScreen } from "../common/WaitingScreens";
 
 // Not a template's field: every inspection asks for it. No real key can be empty.
 const ODOMETER = {

@@ -20,7 +20,7 @@ import { tell } from "../../services/toasts";
 import { draftChanged, draftDropped } from "../../store/drafts";
 import { useCompany, useDraft, useRecords } from "../../store/hooks";
 import { issueInvoice, keyedLine } from "../../store/invoices";
-import { GoneScreen } from "../shared/WaitingScreens";
+import { GoneScreen } from "../common/WaitingScreens";
 import { InvoiceLine } from "./InvoiceLine";
 
 const BLANK_LINE = { description: "", qty: "1", unitPrice: "" };

@@ -17,7 +17,7 @@ import { Text } from "../../components/Text";
 import { CAN_NAVIGATE, dial, navigateTo } from "../../services/handOff";
 import { useMe, useRecords } from "../../store/hooks";
 import { DriverChooser, JobOfficeTools } from "../dispatch/JobOfficeTools";
-import { GoneScreen } from "../shared/WaitingScreens";
+import { GoneScreen } from "../common/WaitingScreens";
 import { JobSteps } from "./JobSteps";
 import { useJobActions } from "./useJobActions";
 

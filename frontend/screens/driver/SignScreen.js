@@ -13,7 +13,7 @@ import { tell } from "../../services/toasts";
 import { answerChanged, draftChanged, draftDropped } from "../../store/drafts";
 import { submitDraft } from "../../store/forms";
 import { useDraft, useRecords } from "../../store/hooks";
-import { GoneScreen } from "../shared/WaitingScreens";
+import { GoneScreen } from "../common/WaitingScreens";
 
 function InspectionSummary({ draft, version }) {
 	const outcome = judgeInspection(

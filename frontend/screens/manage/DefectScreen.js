@@ -10,7 +10,7 @@ import { Signing } from "../../components/Signing";
 import { Text } from "../../components/Text";
 import { draftChanged, draftDropped } from "../../store/drafts";
 import { useDraft, useMe, useRecords, useSave } from "../../store/hooks";
-import { GoneScreen } from "../shared/WaitingScreens";
+import { GoneScreen } from "../common/WaitingScreens";
 
 const INPUTS = [
 	{

@@ -11,7 +11,7 @@ import { Text } from "../../components/Text";
 import { useTopLevelHeader } from "../../navigation/useTopLevelHeader";
 import { readFromServer } from "../../store/documents";
 import { useLoaded, useMoment, useRecords } from "../../store/hooks";
-import { DocumentView } from "../shared/DocumentView";
+import { DocumentView } from "../common/DocumentView";
 
 const KIND_LABELS = { submission: "Signed form", inspection: "Inspection", invoice: "Invoice" };
 
