@@ -5,6 +5,7 @@ import { newId } from "@towing/core/values/schemas";
 import { Op, literal } from "sequelize";
 import { findRecordTexts, findRecords } from "./records.js";
 import * as sql from "./statements.js";
+import { enqueue } from "./transactions.js";
 
 // Not FOR UPDATE, which would also hold up every insert that refers to the locked row.
 const ROW_LOCK = "NO KEY UPDATE";
@@ -20,7 +21,7 @@ function beyond({ sequelize }, last, columns, comparison) {
 
 /** The database as one company sees it. Signed-in routes are given this and nothing wider. */
 export function companyStore(database, companyId) {
-	const { sequelize, models, prepared } = database;
+	const { models, prepared, transaction } = database;
 	const scoped = (name, where) => ({
 		...where,
 		[name === "companies" ? "id" : "companyId"]: companyId,
@@ -60,12 +61,13 @@ export function companyStore(database, companyId) {
 		return `{"items":[${items}],"next":${JSON.stringify(next)}}`;
 	}
 
+	// Changes are made only in a transaction, and it is the transaction that reports their failure.
 	const insert = (name, record, options) =>
-		prepared(sql.insert(models[name], scoped(name, record), options));
+		enqueue(sql.insert(models[name], scoped(name, record), options));
 
 	function update(name, key, changes) {
 		const where = scoped(name, { [models[name].primaryKeyAttribute]: key });
-		return prepared(sql.update(models[name], where, changes));
+		enqueue(sql.update(models[name], where, changes));
 	}
 
 	/** Gapless: the row stays locked until the transaction ends, and a rollback returns the number. */
@@ -82,10 +84,10 @@ export function companyStore(database, companyId) {
 		update,
 		takeNumber,
 		lockCompany: () => all("companies", {}, { lock: true }),
-		transaction: work => sequelize.transaction(work),
+		transaction,
 		receipts: {
 			find: (userId, key) => findRecords(database, "receipts", { where: { userId, key } }),
-			add: receipt => prepared(sql.insert(models.receipts, receipt)),
+			add: receipt => enqueue(sql.insert(models.receipts, receipt)),
 		},
 	};
 }

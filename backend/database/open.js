@@ -5,8 +5,9 @@ import { StartupError } from "../config/settings.js";
 import { defineModels } from "../models/index.js";
 import { openEmbedded } from "./embedded.js";
 import { migrate } from "./migrate.js";
+import { PipelinedClient } from "./pipelined.js";
 import { preparedOn } from "./prepared.js";
-import { transactionScope } from "./transactions.js";
+import { transactionOn, transactionScope } from "./transactions.js";
 
 // Every query joins the transaction around it. One that forgot would hang the embedded database.
 Sequelize.useCLS(transactionScope);
@@ -32,7 +33,11 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
 	const embedded = databaseUrl ? undefined : await openEmbedded(dataDir);
 	const sequelize = embedded
 		? new Sequelize({ ...OPTIONS, ...embedded.options })
-		: new Sequelize(databaseUrl, { ...OPTIONS, dialectModule: pg, pool: { max: 10 } });
+		: new Sequelize(databaseUrl, {
+				...OPTIONS,
+				dialectModule: { ...pg, Client: PipelinedClient },
+				pool: { max: 10 },
+			});
 	const stopUpkeep = embedded && scheduleUpkeep(sequelize, log);
 
 	async function close() {
@@ -48,5 +53,11 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
 		if (!(error instanceof ConnectionError)) throw error;
 		throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message}`);
 	}
-	return { sequelize, models: defineModels(sequelize), prepared: preparedOn(sequelize), close };
+	return {
+		sequelize,
+		models: defineModels(sequelize),
+		prepared: preparedOn(sequelize),
+		transaction: transactionOn(sequelize),
+		close,
+	};
 }

@@ -1,24 +1,14 @@
+import { runPrepared } from "./pipelined.js";
 import { currentTransaction } from "./transactions.js";
 
-const names = new Map();
-
-function nameOf(text) {
-	if (!names.has(text)) names.set(text, `statement_${names.size}`);
-	return names.get(text);
-}
-
-/**
- * Runs `{ text, values }` on Sequelize's pool, in the surrounding transaction, and gives its rows.
- * Each connection plans a text once and keeps it, which Sequelize cannot do, so a text must never
- * hold a value.
- */
+/** Runs `{ text, values }` on Sequelize's pool, in the surrounding transaction, and gives its rows. */
 export const preparedOn =
 	({ connectionManager }) =>
-	async ({ text, values }) => {
+	async statement => {
 		const transaction = currentTransaction();
 		const connection = transaction?.connection ?? (await connectionManager.getConnection());
 		try {
-			return (await connection.query({ name: nameOf(text), text, values })).rows;
+			return (await runPrepared(connection, statement)).rows;
 		} finally {
 			if (!transaction) connectionManager.releaseConnection(connection);
 		}

@@ -12,5 +12,5 @@ export function audit({ store, actor, now }, { action, recordId, at = now, chang
 		return { collection, id: keyOf(record), ...change };
 	});
 	const event = { actorId: actor.userId, action, recordId, changes: summary, at, receivedAt: now };
-	return store.insert("auditEvents", event);
+	store.insert("auditEvents", event);
 }

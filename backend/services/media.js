@@ -22,7 +22,7 @@ export async function storeFile({ store, settings, actor, now }, bytes) {
 	const sha256 = createHash("sha256").update(bytes).digest("hex");
 	await writeOnce(pathOf(settings, sha256), bytes);
 	const file = { sha256, type, bytes: bytes.length, authorId: actor.userId, receivedAt: now };
-	await store.insert("files", file, { ignoreDuplicates: true });
+	await store.transaction(() => store.insert("files", file, { ignoreDuplicates: true }));
 	return { url: fileUrlOf(sha256) };
 }
 

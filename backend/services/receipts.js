@@ -21,7 +21,7 @@ export async function atMostOnce({ store, actor: { userId } }, { key, request },
 	try {
 		return await store.transaction(async () => {
 			const result = await work();
-			await store.receipts.add({ userId, key, fingerprint, outcome: result.outcome });
+			store.receipts.add({ userId, key, fingerprint, outcome: result.outcome });
 			return result;
 		});
 	} catch (error) {

@@ -34,12 +34,14 @@ export async function setUpCompany(input, { server, now }) {
 	const companyId = companyIdIn(input.token, secret);
 	const { company, manager } = foundCompany(input, { companyId, userId: randomUUID() });
 	const store = companyStore(database, companyId);
-	await store.transaction(async () => {
-		await store.insert("companies", company).catch(error => {
-			throw isDuplicate(error) ? new Refusal("setup_link_used") : error;
+	try {
+		await store.transaction(() => {
+			store.insert("companies", company);
+			store.insert("members", manager);
+			audit({ store, actor: manager, now }, { action: "setUp", recordId: companyId });
 		});
-		await store.insert("members", manager);
-		await audit({ store, actor: manager, now }, { action: "setUp", recordId: companyId });
-	});
+	} catch (error) {
+		throw isDuplicate(error) ? new Refusal("setup_link_used") : error;
+	}
 	return startSignIn(server, manager, now);
 }

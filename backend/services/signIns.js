@@ -17,14 +17,14 @@ const whoIsSignedIn = ({ members, companies }) =>
 export async function startSignIn({ database, secret }, membership, now) {
 	const { userId, companyId } = membership;
 	const id = randomUUID();
-	await database.sequelize.transaction(async () => {
+	await database.transaction(async () => {
 		await database.models.signIns.create({
 			id,
 			userId,
 			expiresAt: shiftedBy(now, SIGN_IN_LIFETIME),
 		});
 		const caller = { store: companyStore(database, companyId), actor: membership, now };
-		await audit(caller, { action: "signIn", recordId: userId });
+		audit(caller, { action: "signIn", recordId: userId });
 	});
 	return { token: jwt.sign({}, secret, { ...TOKEN, jwtid: id }), membership };
 }

@@ -17,11 +17,11 @@ function refuseTakenId(error) {
 }
 
 /** In the order that `core` gave, in which an old invoice or shift ends before its successor. */
-async function storeChanges(store, changes, before) {
+function storeChanges(store, changes, before) {
 	for (const [collection, record] of eachChange(changes)) {
 		const previous = before[collection][keyOf(record)];
-		if (previous) await store.update(collection, keyOf(record), changedValues(previous, record));
-		else await store.insert(collection, record).catch(refuseTakenId);
+		if (previous) store.update(collection, keyOf(record), changedValues(previous, record));
+		else store.insert(collection, record);
 	}
 }
 
@@ -40,9 +40,9 @@ async function decideAndStore(caller, name, input) {
 
 	const { record, changes } = outcome;
 	await mustHaveFiles(store, files, write.fileTypes);
-	await storeChanges(store, changes, before);
+	storeChanges(store, changes, before);
 	const at = timeOfAct(input.at, now);
-	await audit(caller, { action: name, recordId: keyOf(record), at, changes, before });
+	audit(caller, { action: name, recordId: keyOf(record), at, changes, before });
 	return { outcome, events: eventsFor(changes, before) };
 }
 
@@ -56,7 +56,7 @@ export async function runWrite(caller, name, input, idempotencyKey) {
 	const withId = WRITES[name].creates ? { ...input, id: input.id ?? randomUUID() } : input;
 	const { outcome, events } = await atMostOnce(caller, { key, request: { name, input } }, () =>
 		decideAndStore(caller, name, withId),
-	);
+	).catch(refuseTakenId);
 	caller.realtime.announce(caller.company.id, events);
 	return outcome;
 }
