@@ -75,6 +75,15 @@ test("the office's screens are usable on a desk, with a pale yellow brand colour
 	}
 });
 
+test("a link pasted into an address wraps, and hides none of it", async () => {
+	const company = await readyCompany(product.api);
+	const address = `Under the second overpass https://maps.example/${"x".repeat(70)}`;
+	await company.jobAt("assigned", { pickup: { address } });
+	const driver = await product.openAs(company.driver);
+	await driver.see("Under the second overpass");
+	await assertUsable(driver);
+});
+
 test("a link to another role's screen opens the driver's own home", async () => {
 	const company = await readyCompany(product.api);
 	const driver = await product.openAs(company.driver);

@@ -5,7 +5,14 @@ import { readyCompany } from "@towing/core/tests/support/company";
 import { DESK, PHONE } from "./support/browser.js";
 import { pdfsOfJob } from "./support/pdfs.js";
 import { useProduct } from "./support/product.js";
-import { SCRIBBLE, addPhoto, fillConsent, inspect, issueInvoice } from "./support/steps.js";
+import {
+	SCRIBBLE,
+	addPhoto,
+	fillConsent,
+	inspect,
+	issueInvoice,
+	signConsent,
+} from "./support/steps.js";
 
 const product = useProduct();
 
@@ -139,4 +146,19 @@ test("an issued invoice offers only Void, and its reissue starts from its lines"
 
 	const { invoiceId } = await company.driver.ok(`GET /jobs/${job.id}`);
 	assert.equal((await company.driver.ok(`GET /invoices/${invoiceId}`)).total, 126.5);
+});
+
+test("returning to a form's address after signing says that it is saved", async () => {
+	const { driver } = await product.driverOnScene();
+	await driver.tap("Start tow");
+	await driver.seeScreen("The vehicle");
+	await driver.page.waitForURL(/form/);
+	const formAddress = driver.page.url();
+	await fillConsent(driver);
+	await signConsent(driver);
+	await driver.page.goto(formAddress);
+	await driver.see("This is finished and saved");
+	await driver.tap("Read it");
+	await driver.page.frameLocator("iframe").getByText("Sample Customer (Owner)").waitFor();
+	assert.match(driver.page.url(), /document\/submission/);
 });

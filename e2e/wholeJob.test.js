@@ -16,6 +16,8 @@ const product = useProduct();
 
 async function setUpCompany() {
 	const owner = await product.open(`/app/setup?token=${product.api.newSetupToken()}`);
+	await owner.tap("Create company");
+	await owner.see("Enter the company's name.");
 	await owner.fill({
 		"Company name": "Sample Towing",
 		"Tax rate (%)": "10",

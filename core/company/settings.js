@@ -36,12 +36,14 @@ export const companySettings = z.object({
 
 export const setupSchema = z.object({
 	token: requiredText("the set-up link's token", 1000),
-	company: companySettings.partial().required({
-		name: true,
-		timeZone: true,
-		currency: true,
-		taxRatePct: true,
-		invoicePrefix: true,
+	company: companySettings.partial({
+		primaryColor: true,
+		distanceUnit: true,
+		paperSize: true,
+		address: true,
+		phone: true,
+		licenceNumber: true,
+		taxNumber: true,
 	}),
 	manager: z.object({ displayName: requiredText("your name"), email }),
 });

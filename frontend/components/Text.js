@@ -10,6 +10,8 @@ export function Text({ kind = "body", tone, colour, centred, grow, style, ...res
 	const color = colour ?? tones[tone ?? (QUIET_KINDS.includes(kind) ? "quiet" : "text")].ink;
 	const layout = {
 		flexShrink: 1,
+		// Lets a browser break a long word, such as a pasted link, as a phone does.
+		minWidth: 0,
 		...(centred && { textAlign: "center" }),
 		...(grow && { flex: 1 }),
 	};

@@ -17,6 +17,8 @@ export function ToastHost() {
 			extraInsets={{ bottom: TARGET.main + SPACE.l }}
 			defaultStyle={{
 				pressable: {
+					// A tap goes through to whatever the message covers.
+					pointerEvents: "none",
 					backgroundColor: ground,
 					borderWidth: 1,
 					borderColor: colours.quiet,

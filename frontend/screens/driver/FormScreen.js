@@ -12,7 +12,7 @@ import { useReveal } from "../../components/useReveal";
 import { answerChanged, draftChanged } from "../../store/drafts";
 import { addPhoto } from "../../store/forms";
 import { useDraft, useRecords } from "../../store/hooks";
-import { GoneScreen } from "../common/WaitingScreens";
+import { FinishedDraftScreen } from "./FinishedDraftScreen";
 
 // Not a template's field: every inspection asks for it. No real key can be empty.
 const ODOMETER = {
@@ -116,6 +116,6 @@ export function FormScreen({ navigation, route }) {
 	const draft = useDraft(route.params.draftId);
 	const records = useRecords();
 	const version = draft && findVersion(records, draft);
-	if (!version) return <GoneScreen title="Form" onBack={navigation.goBack} />;
+	if (!version) return <FinishedDraftScreen title="Form" navigation={navigation} route={route} />;
 	return <Form draft={draft} version={version} navigation={navigation} />;
 }

@@ -20,7 +20,7 @@ import { tell } from "../../services/toasts";
 import { draftChanged, draftDropped } from "../../store/drafts";
 import { useCompany, useDraft, useRecords } from "../../store/hooks";
 import { issueInvoice, keyedLine } from "../../store/invoices";
-import { GoneScreen } from "../common/WaitingScreens";
+import { FinishedDraftScreen } from "./FinishedDraftScreen";
 import { InvoiceLine } from "./InvoiceLine";
 
 const BLANK_LINE = { description: "", qty: "1", unitPrice: "" };
@@ -159,6 +159,7 @@ function Invoice({ draft, job, navigation }) {
 export function InvoiceScreen({ navigation, route }) {
 	const draft = useDraft(route.params.draftId);
 	const job = useRecords().jobs[draft?.jobId];
-	if (!job || !draft.isInvoice) return <GoneScreen title="Invoice" onBack={navigation.goBack} />;
+	if (!job || !draft.isInvoice)
+		return <FinishedDraftScreen title="Invoice" navigation={navigation} route={route} />;
 	return <Invoice draft={draft} job={job} navigation={navigation} />;
 }

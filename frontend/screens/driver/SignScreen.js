@@ -13,7 +13,7 @@ import { tell } from "../../services/toasts";
 import { answerChanged, draftChanged, draftDropped } from "../../store/drafts";
 import { submitDraft } from "../../store/forms";
 import { useDraft, useRecords } from "../../store/hooks";
-import { GoneScreen } from "../common/WaitingScreens";
+import { FinishedDraftScreen } from "./FinishedDraftScreen";
 
 function InspectionSummary({ draft, version }) {
 	const outcome = judgeInspection(
@@ -78,7 +78,8 @@ export function SignScreen({ navigation, route }) {
 	const draft = useDraft(id);
 	const records = useRecords();
 	const version = draft && findVersion(records, draft);
-	if (!version) return <GoneScreen title="Signature" onBack={navigation.goBack} />;
+	if (!version)
+		return <FinishedDraftScreen title="Signature" navigation={navigation} route={route} />;
 
 	const toForm = () => navigation.popTo("Form", { draftId: id });
 	const header = { eyebrow: draft.facts.company.name, onBack: toForm };

@@ -86,6 +86,9 @@ export function SignInScreen() {
 				</>
 			}
 		>
+			{Boolean(values.email) && (
+				<Button kind="link" label="I already have a code" onPress={() => setCodeSent(true)} />
+			)}
 			{failure && <Notice tone="bad" title={failure} />}
 			{signIn && (
 				<Button label="Keep working without syncing" onPress={() => dispatch(setRenewing(false))} />
