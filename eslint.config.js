@@ -65,7 +65,7 @@ export default defineConfig([
 		ignores: TESTS,
 		rules: {
 			...ban([
-				"^(?!\\.|zod$|big\\.js$|canonicalize$|escape-html$|colord|@noble/hashes/)|(^|/)(backend|frontend)/",
+				"^(?!\\.|zod$|big\\.js$|canonicalize$|dequal$|papaparse$|escape-html$|colord|@noble/hashes/)|(^|/)(backend|frontend)/",
 				"core is pure: no React, no Node and no I/O.",
 			]),
 			...syntax(...HERMES, ...NO_CLOCK),

@@ -3,7 +3,12 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
 	jsonBytes: 2 * MEGABYTE,
 	fileBytes: 15 * MEGABYTE,
+	importBytes: 2 * MEGABYTE,
 	templateFields: 1500,
+	optionsPerField: 100,
+	damageMarks: 60,
+	workflowSteps: 30,
+	formsPerStep: 10,
 	invoiceLines: 200,
 	amount: 1_000_000,
 	signaturePoints: 20_000,

@@ -3,10 +3,11 @@ const OWNED = `"companyId" uuid NOT NULL REFERENCES companies, revision integer 
 const AUTHORED = `"authorId" uuid NOT NULL REFERENCES members, "receivedAt" timestamptz NOT NULL`;
 const PRINTABLE = `${AUTHORED}, facts json NOT NULL, "copyToken" text NOT NULL, "pdfUrl" text`;
 const FILLED = `"templateId" uuid NOT NULL, "templateVersion" integer NOT NULL, title text NOT NULL,
-	fields json NOT NULL, answers json NOT NULL, signature json NOT NULL,
-	"submittedAt" timestamptz NOT NULL`;
+	fields json NOT NULL, answers json NOT NULL, "libraryPhotos" json NOT NULL,
+	signature json NOT NULL, "submittedAt" timestamptz NOT NULL`;
 const DEFINITION = `kind text NOT NULL, title text NOT NULL, fields json NOT NULL,
 	authorities json NOT NULL, version integer NOT NULL`;
+const PUBLISHED = `"publishedAt" timestamptz NOT NULL, "publishedBy" uuid NOT NULL REFERENCES members`;
 
 const JOB_PLATE = `facts->'job'->'vehicle'->>'plate'`;
 const TRUCK_PLATE = `facts->>'truckPlate'`;
@@ -24,12 +25,13 @@ CREATE TABLE companies (
 	"taxRatePct" numeric NOT NULL, "taxRatesUsed" json NOT NULL, "invoicePrefix" text NOT NULL,
 	"nextInvoiceNo" integer NOT NULL, "nextJobNo" integer NOT NULL,
 	"primaryColor" text NOT NULL, "distanceUnit" text NOT NULL, "paperSize" text NOT NULL,
-	address text NOT NULL, phone text NOT NULL, "licenceNumber" text NOT NULL, "taxNumber" text NOT NULL
+	address text NOT NULL, phone text NOT NULL, "licenceNumber" text NOT NULL, "taxNumber" text NOT NULL,
+	features json NOT NULL, "formerFeatures" json NOT NULL, "archivedTemplateIds" json NOT NULL
 );
 CREATE TABLE members (
 	"userId" uuid PRIMARY KEY, ${OWNED}, email text NOT NULL, "displayName" text NOT NULL,
 	role text NOT NULL, phone text NOT NULL, active boolean NOT NULL, "deactivatedAt" timestamptz,
-	UNIQUE ("companyId", email)
+	"certificateNumber" text NOT NULL, UNIQUE ("companyId", email)
 );
 CREATE INDEX ON members (email);
 CREATE TABLE "signInCodes" (
@@ -49,14 +51,22 @@ CREATE INDEX ON trucks ("companyId");
 CREATE TABLE rates (
 	id uuid PRIMARY KEY, ${OWNED}, code text NOT NULL, description text NOT NULL,
 	"unitPrice" numeric NOT NULL, prefill boolean NOT NULL, active boolean NOT NULL,
-	"createdAt" timestamptz NOT NULL
+	"formerTerms" json NOT NULL, "createdAt" timestamptz NOT NULL
 );
 CREATE INDEX ON rates ("companyId");
-CREATE TABLE templates (id uuid PRIMARY KEY, ${OWNED}, ${DEFINITION}, published boolean NOT NULL);
+CREATE TABLE templates (
+	id uuid PRIMARY KEY, ${OWNED}, ${DEFINITION}, published boolean NOT NULL, stamp text NOT NULL,
+	"editedAt" timestamptz NOT NULL, "editedBy" uuid NOT NULL REFERENCES members
+);
 CREATE INDEX ON templates ("companyId");
 CREATE TABLE "templateVersions" (
 	id text PRIMARY KEY, ${OWNED}, "templateId" uuid NOT NULL REFERENCES templates, ${DEFINITION},
-	"publishedAt" timestamptz NOT NULL, "publishedBy" uuid NOT NULL REFERENCES members
+	${PUBLISHED}, UNIQUE ("templateId", version)
+);
+CREATE TABLE workflows (
+	id uuid PRIMARY KEY, ${OWNED}, "serviceType" text NOT NULL, "serviceKey" text NOT NULL,
+	version integer NOT NULL, steps json NOT NULL, "rateIds" json, retired boolean NOT NULL,
+	${PUBLISHED}, UNIQUE ("companyId", "serviceKey", version)
 );
 CREATE INDEX ON "templateVersions" ("companyId", kind);`;
 
@@ -86,17 +96,19 @@ CREATE TABLE repairs (
 CREATE TABLE shifts (
 	id uuid PRIMARY KEY, ${OWNED}, "driverId" uuid NOT NULL REFERENCES members,
 	"truckId" uuid NOT NULL REFERENCES trucks, "inspectionId" uuid NOT NULL REFERENCES inspections,
-	"inspectedAt" timestamptz NOT NULL, "startedAt" timestamptz NOT NULL, "endedAt" timestamptz
+	"inspectedAt" timestamptz NOT NULL, "startedAt" timestamptz NOT NULL, "endedAt" timestamptz,
+	"postTripId" uuid REFERENCES inspections
 );
 CREATE UNIQUE INDEX ON shifts ("companyId", "driverId") WHERE "endedAt" IS NULL;`;
 
 const JOBS = `
 CREATE TABLE jobs (
-	id uuid PRIMARY KEY, ${OWNED}, number text NOT NULL, "trackingToken" text NOT NULL,
+	id uuid PRIMARY KEY, ${OWNED}, number text NOT NULL, "trackingToken" text,
 	"customerName" text NOT NULL, "customerPhone" text NOT NULL, vehicle json NOT NULL,
 	pickup json NOT NULL, dropoff json, "serviceType" text NOT NULL, priority text NOT NULL,
 	"runDate" date NOT NULL, "windowStart" text, "windowEnd" text, sequence integer NOT NULL,
 	"assignedDriverId" uuid REFERENCES members, "formerDriverIds" json NOT NULL,
+	"workflowId" uuid REFERENCES workflows, "rateIds" json, ending json,
 	steps json NOT NULL, step text NOT NULL, "stepTimes" json NOT NULL,
 	status text NOT NULL, "statusTimes" json NOT NULL, "lockedForms" json NOT NULL, "invoiceId" uuid,
 	"cancelReason" text, "createdAt" timestamptz NOT NULL, "closedOn" date
@@ -192,7 +204,7 @@ CREATE TRIGGER kept BEFORE DELETE OR TRUNCATE ON "${table}" EXECUTE FUNCTION ref
 
 const LOCKS = [
 	...["inspections", "submissions", "invoices"].map(lockWith("allow_only_pdf_or_void")),
-	...["templateVersions", "repairs", "setAside", "files", "auditEvents"].map(
+	...["templateVersions", "workflows", "repairs", "setAside", "files", "auditEvents"].map(
 		lockWith("refuse_change"),
 	),
 ];

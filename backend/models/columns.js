@@ -18,5 +18,5 @@ export const filled = {
 	templateVersion: INTEGER,
 	title: TEXT,
 	submittedAt: DATE,
-	...each(JSON, "fields answers signature"),
+	...each(JSON, "fields answers libraryPhotos signature"),
 };

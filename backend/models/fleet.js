@@ -41,7 +41,7 @@ export const fleetModels = {
 	},
 	shifts: {
 		...owned(),
-		...each(UUID, "driverId truckId inspectionId"),
+		...each(UUID, "driverId truckId inspectionId postTripId"),
 		...each(DATE, "inspectedAt startedAt endedAt"),
 	},
 };

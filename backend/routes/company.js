@@ -9,7 +9,4 @@ export const companyRoutes = [
 	write("editMember"),
 	write("addRate"),
 	write("editRate"),
-	write("createTemplate"),
-	write("saveTemplateDraft"),
-	write("publishTemplate"),
 ];

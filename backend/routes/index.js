@@ -8,12 +8,14 @@ import { companyRoutes } from "./company.js";
 import { documentRoutes } from "./documents.js";
 import { ANYONE } from "./entries.js";
 import { fleetRoutes } from "./fleet.js";
+import { formRoutes } from "./forms.js";
 import { jobRoutes } from "./jobs.js";
 import { signInRoutes } from "./signIn.js";
 
 export const ROUTES = [
 	...jobRoutes,
 	...companyRoutes,
+	...formRoutes,
 	...fleetRoutes,
 	...documentRoutes,
 	...signInRoutes,

@@ -9,6 +9,8 @@ export const jobRoutes = [
 	write("createJob"),
 	write("assignJob"),
 	write("moveJob"),
+	write("endJob"),
+	write("resumeJob"),
 	write("submitForm"),
 	write("issueInvoice"),
 	write("voidInvoice"),

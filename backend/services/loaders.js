@@ -1,6 +1,8 @@
 import { versionKey } from "@towing/core/forms/versions";
 import { DOCUMENT_COLLECTIONS } from "@towing/core/records/collections";
+import { serviceKeyOf } from "@towing/core/workflows/versions";
 import { Op } from "sequelize";
+import { newestVersionsOf, newestWorkflows } from "./forms.js";
 
 const LOCK = { lock: true };
 
@@ -27,11 +29,29 @@ const openShifts = (store, driverId) => store.all("shifts", { driverId, endedAt:
 async function jobAndDriver({ jobId, facts }, store) {
 	const jobs = await store.byKey("jobs", jobId, LOCK);
 	const driverId = jobs[0]?.assignedDriverId;
-	if (facts || !driverId) return { jobs };
+	if (facts) return { jobs };
+	const rates = await store.all("rates");
+	if (!driverId) return { jobs, rates };
 	const shifts = await openShifts(store, driverId);
 	const members = await store.byKey("members", driverId);
-	return { jobs, members, shifts, trucks: await store.byKey("trucks", shifts[0]?.truckId) };
+	return { jobs, rates, members, shifts, trucks: await store.byKey("trucks", shifts[0]?.truckId) };
 }
+
+const lockedJob = async ({ jobId }, { store }) => ({
+	jobs: await store.byKey("jobs", jobId, LOCK),
+});
+
+async function allForms(store) {
+	const templates = await store.all("templates");
+	return { templates, templateVersions: await newestVersionsOf(templates, store) };
+}
+
+const notAmong = ids => ids.length > 0 && { templateId: { [Op.notIn]: ids } };
+
+const NEWEST = { order: [["version", "DESC"]], limit: 1 };
+
+const newestWorkflowOf = (store, serviceType) =>
+	store.all("workflows", { serviceKey: serviceKeyOf(serviceType) }, NEWEST);
 
 /** For each write, the rows that `core` needs to decide it. */
 export const LOADERS = {
@@ -53,7 +73,20 @@ export const LOADERS = {
 		return { templates, templateVersions: await versionsNamed(store, current) };
 	}),
 
-	submitInspection: inTurn(async (input, { store }) => ({
+	archiveTemplate: inTurn(async (_, { store }) => ({
+		...(await allForms(store)),
+		workflows: await newestWorkflows(store),
+	})),
+
+	publishWorkflow: inTurn(async ({ serviceType }, { store }) => ({
+		...(await allForms(store)),
+		rates: await store.all("rates"),
+		workflows: await newestWorkflowOf(store, serviceType),
+	})),
+
+	submitInspection: inTurn(async (input, { store, actor }) => ({
+		shifts: await openShifts(store, actor.userId),
+		rates: input.facts ? [] : await store.all("rates"),
 		trucks: await store.byKey("trucks", input.truckId),
 		templateVersions: await versionsNamed(store, input),
 		defects: await store.all("defects", { id: input.reviewedDefectIds }),
@@ -86,8 +119,15 @@ export const LOADERS = {
 		};
 	}),
 
-	createJob: async (_, { store }) => ({
-		templateVersions: await store.all("templateVersions", { kind: "consent" }, { limit: 1 }),
+	createJob: async ({ workflowId, serviceType }, { store, company }) => ({
+		workflows: await (workflowId === undefined
+			? newestWorkflowOf(store, serviceType)
+			: store.byKey("workflows", workflowId)),
+		templateVersions: await store.all(
+			"templateVersions",
+			{ kind: "consent", ...notAmong(company.archivedTemplateIds) },
+			{ limit: 1 },
+		),
 	}),
 
 	async assignJob({ jobId, driverId }, { store }) {
@@ -100,7 +140,9 @@ export const LOADERS = {
 		return { jobs: [...last, job], members };
 	},
 
-	moveJob: async ({ jobId }, { store }) => ({ jobs: await store.byKey("jobs", jobId, LOCK) }),
+	moveJob: lockedJob,
+	endJob: lockedJob,
+	resumeJob: lockedJob,
 
 	submitForm: async (input, { store }) => ({
 		...(await jobAndDriver(input, store)),

@@ -1,8 +1,8 @@
-import { versionKey } from "@towing/core/forms/versions";
 import { audienceOf, isInAudience } from "@towing/core/records/audiences";
 import { recordsFrom } from "@towing/core/records/collections";
 import { DAY, addDays, shiftedBy } from "@towing/core/values/time";
 import { Op } from "sequelize";
+import { newestVersionsOf, newestWorkflows } from "./forms.js";
 import { jobsVisibleTo } from "./jobs.js";
 import { offsetTable, todayIn } from "./timeZones.js";
 
@@ -13,10 +13,8 @@ async function loadWorkingSet({ store, actor, company, now }) {
 	const loaded = { companies: [company] };
 	for (const name of SHARED) loaded[name] = await store.all(name);
 
-	const newest = loaded.templates.map(({ id, version }) =>
-		versionKey({ templateId: id, templateVersion: version }),
-	);
-	loaded.templateVersions = await store.all("templateVersions", { id: newest });
+	loaded.templateVersions = await newestVersionsOf(loaded.templates, store);
+	loaded.workflows = await newestWorkflows(store);
 	loaded.defects = await store.all("defects", { state: ["open", "resolved"] });
 	loaded.shifts = await store.all("shifts", { endedAt: null });
 	loaded.jobs = await store.all("jobs", {

@@ -34,6 +34,11 @@ const MANAGERS_ONLY = [
 	"POST /templates",
 	"PUT /templates/:templateId/draft",
 	"POST /templates/:templateId/publish",
+	"PATCH /templates/:templateId",
+	"GET /templates/:templateId",
+	"GET /templates/:templateId/versions",
+	"PUT /workflows/:serviceType",
+	"GET /workflows/:serviceType/versions",
 	"POST /defects/:defectId/resolve",
 	"GET /set-aside/:id",
 ];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { email, looseText, numberBetween, requiredText } from "../values/schemas.js";
 import { DEFAULT_BRAND_COLOUR } from "./brandColours.js";
+import { DEFAULT_FEATURES } from "./features.js";
 
 function isTimeZone(name) {
 	try {
@@ -63,6 +64,9 @@ export function foundCompany({ company, manager }, { companyId, userId }) {
 			...company,
 			taxRatesUsed: [company.taxRatePct],
 			currenciesUsed: [company.currency],
+			features: DEFAULT_FEATURES,
+			formerFeatures: [],
+			archivedTemplateIds: [],
 			nextInvoiceNo: 1,
 			nextJobNo: 1001,
 			revision: 1,
@@ -73,6 +77,7 @@ export function foundCompany({ company, manager }, { companyId, userId }) {
 			...manager,
 			role: "manager",
 			phone: "",
+			certificateNumber: "",
 			active: true,
 			deactivatedAt: null,
 			revision: 1,

@@ -26,7 +26,7 @@ function answerRow(field, answer, images) {
 	const cell = [
 		shown.text && paragraph(shown.text, shown.tone ?? "answer"),
 		shown.notes?.map(note => paragraph(note, "answer")),
-		shown.photos?.map(photo),
+		shown.photos?.map(({ url }) => photo(url)),
 		shown.signature && signatureBlock(shown.signature),
 	];
 	return markup`<tr><td width="50%">${field.label}</td><td>${cell}</td></tr>`;
@@ -43,7 +43,12 @@ function filledFields({ fields, answers, facts }, images) {
 			const title =
 				field.type === "section" ? heading(field.label) : paragraph(field.label, "strong");
 			blocks.push({
-				words: [field.label && title, field.text && paragraph(fillWording(field.text, facts))],
+				words: [
+					field.label && title,
+					fillWording(field.text ?? "", facts).map(({ text, rows }) =>
+						rows ? detailsTable(rows) : paragraph(text),
+					),
+				],
 			});
 		}
 	}

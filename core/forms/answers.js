@@ -4,66 +4,82 @@ import { SIGNATURE_REQUIRED } from "../signatures/ink.js";
 import { holds, testsIn } from "./conditions.js";
 import { FIELD_TYPES, isAnswered, takesAnswer } from "./fieldTypes.js";
 
-/** Conditions read an answer as it will be stored, so a draft and its record show the same fields. */
-function comparableValue(field, given) {
-	const { answer, comparable = value => value } = FIELD_TYPES[field.type];
-	const parsed = isAnswered(field, given) && answer?.safeParse(given);
-	return parsed?.success ? comparable(parsed.data) : undefined;
+/** One answer, read once: `{ value?, problem?, comparable? }`. */
+function readAnswer(field, given) {
+	const type = FIELD_TYPES[field.type];
+	if (!isAnswered(field, given)) return { problem: field.required && type.missing };
+	const { data: value, error } = type.answer.safeParse(given);
+	if (error) return { problem: error.issues[0].message };
+	// Conditions read an answer as it will be stored, so a draft and its record show the same fields.
+	const comparable = type.comparable ? type.comparable(value) : value;
+	return { value, comparable, problem: type.problem?.(value, field) };
 }
 
-/** The fields to show for these answers. A hidden section hides everything under it. */
-export function visibleFields(fields, answers) {
-	const tested = new Set(fields.flatMap(({ showIf }) => testsIn(showIf)).map(test => test.field));
+function readTyped({ field, compared }, typed) {
+	const { fromTyped, untouched } = FIELD_TYPES[field.type];
+	if (!fromTyped) return readAnswer(field, typed ?? (compared ? untouched : undefined));
+	const { value, problem } = fromTyped(typed, field);
+	return problem ? { problem } : readAnswer(field, value);
+}
+
+/** A draft changes one answer at a time, so each field remembers how its last one read. */
+function readTypedAgain(entry, typed) {
+	if (!entry.reading || entry.typed !== typed) {
+		Object.assign(entry, { typed, reading: readTyped(entry, typed) });
+	}
+	return entry.reading;
+}
+
+const readStored = ({ field }, given) => readAnswer(field, given);
+
+const plans = new WeakMap();
+
+/** What can be worked out about a list of fields before there are any answers. */
+function planFor(fields) {
+	if (!plans.has(fields)) {
+		const tests = fields.flatMap(({ showIf }) => testsIn(showIf));
+		const tested = new Set(tests.map(test => test.field));
+		const compared = new Set(tests.filter(({ op }) => op !== "answered").map(test => test.field));
+		const entryFor = field => ({
+			field,
+			asks: takesAnswer(field),
+			tested: tested.has(field.key),
+			compared: compared.has(field.key),
+			typed: undefined,
+			reading: undefined,
+		});
+		plans.set(fields, fields.map(entryFor));
+	}
+	return plans.get(fields);
+}
+
+/** One pass, since a condition names only earlier fields. A hidden section hides all under it. */
+function fill(fields, given, read) {
+	const filled = { answers: {}, problems: {}, visible: [] };
 	const values = new Map();
 	let sectionShown = true;
-	return fields.filter(field => {
-		const shown = holds(field.showIf, values);
+	for (const entry of planFor(fields)) {
+		const { field } = entry;
+		const shown = !field.showIf || holds(field.showIf, values);
 		if (field.type === "section") sectionShown = shown;
-		if (!shown || !sectionShown) return false;
-		if (tested.has(field.key)) {
-			const value = comparableValue(field, lookUp(answers, field.key));
-			if (value !== undefined) values.set(field.key, value);
-		}
-		return true;
-	});
-}
-
-function checkAnswer(field, given) {
-	const type = FIELD_TYPES[field.type];
-	if (!isAnswered(field, given)) return field.required ? { problem: type.missing } : {};
-	const parsed = type.answer.safeParse(given);
-	if (!parsed.success) return { problem: parsed.error.issues[0].message };
-	return { value: parsed.data, problem: type.problem?.(parsed.data, field) };
-}
-
-/** The answers to store, without those of hidden fields, and each visible field's problem. */
-export function checkAnswers(fields, given) {
-	const answers = {};
-	const problems = {};
-	for (const field of visibleFields(fields, given).filter(takesAnswer)) {
-		const { value, problem } = checkAnswer(field, lookUp(given, field.key));
-		if (problem) problems[field.key] = problem;
-		else if (value !== undefined) answers[field.key] = value;
+		if (!shown || !sectionShown) continue;
+		filled.visible.push(field);
+		if (!entry.asks) continue;
+		const { value, problem, comparable } = read(entry, lookUp(given, field.key));
+		if (problem) filled.problems[field.key] = problem;
+		else if (value !== undefined) filled.answers[field.key] = value;
+		if (entry.tested && comparable !== undefined) values.set(field.key, comparable);
 	}
-	return { answers, problems };
+	return filled;
 }
+
+/** The `visible` fields, the `problems` of each, and the `answers` to store: none of a hidden field. */
+export const checkAnswers = (fields, given) => fill(fields, given, readStored);
 
 /** As `checkAnswers`, for a draft, in which numbers are still the text that was typed. */
-export function checkTypedAnswers(fields, typed) {
-	const given = { ...typed };
-	const unreadable = new Map();
-	for (const field of fields) {
-		const { fromTyped } = FIELD_TYPES[field.type];
-		if (!fromTyped) continue;
-		const { value, problem } = fromTyped(lookUp(typed, field.key), field);
-		given[field.key] = value;
-		if (problem) unreadable.set(field.key, problem);
-	}
-	const { answers, problems } = checkAnswers(fields, given);
-	const visible = visibleFields(fields, given);
-	for (const { key } of visible) if (unreadable.has(key)) problems[key] = unreadable.get(key);
-	return { answers, problems, visible };
-}
+export const checkTypedAnswers = (fields, typed) => fill(fields, typed, readTypedAgain);
+
+export const visibleFields = (fields, answers) => checkAnswers(fields, answers).visible;
 
 export function acceptAnswers(fields, given) {
 	const asked = new Set(fields.map(({ key }) => key));

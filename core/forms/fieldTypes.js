@@ -1,21 +1,22 @@
 import { z } from "zod";
-import { LIMITS } from "../limits.js";
-import { fileUrl } from "../records/files.js";
 import { SIGNATURE_REQUIRED, filesInSignature, signatureSchema } from "../signatures/ink.js";
-import { day, looseText } from "../values/schemas.js";
+import { clockTime, day, looseText } from "../values/schemas.js";
 import { formatDay } from "../values/time.js";
 import { readTypedNumber } from "../values/typedNumbers.js";
+import { choice, multiChoice } from "./types/choices.js";
+import { damage } from "./types/damage.js";
+import { passFail } from "./types/passFail.js";
+import { photo } from "./types/photo.js";
+import { invertedRange } from "./types/settingChecks.js";
 
-export const RESULT_LABELS = { pass: "Pass", fail: "Fail", na: "N/A" };
-
-const photoList = z.array(fileUrl).max(LIMITS.photosPerField);
-const photoCount = z.int().min(0).max(LIMITS.photosPerField).optional();
 const wordingText = looseText("the wording", 20_000).optional();
 
-const invertedRange = ({ min, max }) => min > max && "Its minimum is above its maximum.";
+const EQUALITY = { is: "is", is_not: "is not" };
+const IN_TIME = { ...EQUALITY, above: "is after", below: "is before" };
 
 /**
  * Everything that differs between types of field.
+ *   name           what a manager calls it
  *   settings       what a template may add to the field
  *   answer         the answer's schema; a type without one only shows words
  *   isBlank        whether a given answer counts as none
@@ -23,23 +24,32 @@ const invertedRange = ({ min, max }) => min > max && "Its minimum is above its m
  *   problem        what is wrong with a well-formed answer
  *   settingProblem why nobody could fill the field
  *   fromTyped      turns what was typed into `{ value }` or `{ problem }`
+ *   untouched      what a control that nobody has touched says, to a condition that compares it
+ *   operators      the comparisons that a condition can make, in words
+ *   values         the `{ value, label }`s to compare with, where they can be listed
  *   comparable     the value that conditions read
  *   files          the URLs in an answer
- *   shown          the answer in a document: `{ text?, tone?, notes?, photos?, signature? }`
+ *   withPhoto      the answer with a new photo at `{ index?, mark? }`
+ *   shown          the answer on paper: `{ text?, tone?, notes?, photos?, marks?, signature? }`
  *   blankText      what a document shows for no answer
  */
 export const FIELD_TYPES = {
-	section: { settings: { text: wordingText } },
-	wording: { settings: { text: wordingText } },
+	section: { name: "Section", settings: { text: wordingText } },
+	wording: { name: "Wording", settings: { text: wordingText } },
+
+	passfail: passFail,
 
 	text: {
+		name: "Text",
 		answer: looseText("the answer", 5000),
 		isBlank: answer => typeof answer === "string" && answer.trim() === "",
 		missing: "Fill this in.",
+		operators: { ...EQUALITY, includes: "contains" },
 		shown: text => ({ text }),
 	},
 
 	number: {
+		name: "Number",
 		settings: {
 			min: z.number().optional(),
 			max: z.number().optional(),
@@ -51,73 +61,50 @@ export const FIELD_TYPES = {
 			(value < min && `Enter ${min} or more.`) || (value > max && `Enter ${max} or less.`),
 		settingProblem: invertedRange,
 		fromTyped: (typed, { max }) => readTypedNumber(typed, { max }),
+		operators: { ...EQUALITY, above: "is above", below: "is below" },
 		shown: (value, { unit }) => ({ text: unit ? `${value} ${unit}` : String(value) }),
 	},
 
 	checkbox: {
+		name: "Tick box",
 		answer: z.boolean({ error: "Tick this or leave it empty." }),
 		missing: "Tick this to go on.",
 		problem: (ticked, { required }) => required && !ticked && "Tick this to go on.",
+		untouched: false,
+		operators: EQUALITY,
+		values: () => [
+			{ value: true, label: "ticked" },
+			{ value: false, label: "not ticked" },
+		],
 		shown: ticked => ({ text: ticked ? "Yes" : "No" }),
 		blankText: "No",
 	},
 
-	passfail: {
-		settings: {
-			critical: z.boolean().optional(),
-			allowNa: z.boolean().optional(),
-			defects: z
-				.array(
-					z.object({ label: looseText("the defect", 1000), severity: z.enum(["minor", "major"]) }),
-				)
-				.max(100)
-				.optional(),
-		},
-		answer: z.object(
-			{
-				result: z.enum(Object.keys(RESULT_LABELS), "Choose pass or fail."),
-				defects: z.array(looseText("the defect", 1000)).max(100).optional(),
-				note: looseText("the note", 5000).optional(),
-				photos: photoList.optional(),
-			},
-			"Choose pass or fail.",
-		),
-		missing: "Choose pass or fail.",
-		problem({ result, defects = [], note }, field) {
-			if (result === "na" && field.allowNa === false) return "Choose pass or fail.";
-			const unlisted = defects.find(label => !field.defects?.some(known => known.label === label));
-			if (unlisted !== undefined) return `“${unlisted}” is not one of this item's defects.`;
-			if (result !== "fail") return defects.length > 0 && "Only a failed item can have defects.";
-			if (defects.length > 0 || note) return false;
-			return field.defects?.length ? "Choose a defect or write a note." : "Say what is wrong.";
-		},
-		settingProblem({ defects = [] }) {
-			const labels = new Set(defects.map(({ label }) => label));
-			return (labels.has("") || labels.size < defects.length) && "Each defect needs its own name.";
-		},
-		comparable: answer => answer.result,
-		files: answer => answer.photos ?? [],
-		shown: ({ result, defects = [], note, photos }) => ({
-			text: RESULT_LABELS[result],
-			tone: { pass: "good", fail: "bad" }[result],
-			notes: note ? [...defects, note] : defects,
-			photos,
-		}),
+	choice,
+	multichoice: multiChoice,
+	photo,
+	damage,
+
+	date: {
+		name: "Date",
+		answer: day,
+		isBlank: answer => answer === "",
+		missing: "Choose a date.",
+		operators: IN_TIME,
+		shown: value => ({ text: formatDay(value) }),
 	},
 
-	photo: {
-		settings: { min: photoCount, max: photoCount },
-		answer: photoList,
-		isBlank: answer => Array.isArray(answer) && answer.length === 0,
-		missing: "Add a photo.",
-		problem: ({ length }, { min, max }) =>
-			(length < min && `Add at least ${min} photos.`) || (length > max && `Keep ${max} at most.`),
-		settingProblem: field => invertedRange(field) || (field.max === 0 && "It allows no photos."),
-		files: photos => photos,
-		shown: photos => ({ photos }),
+	time: {
+		name: "Time",
+		answer: clockTime,
+		isBlank: answer => answer === "",
+		missing: "Choose a time.",
+		operators: IN_TIME,
+		shown: text => ({ text }),
 	},
 
 	signature: {
+		name: "Signature",
 		settings: { signer: looseText("the signer").optional() },
 		answer: signatureSchema,
 		isBlank: answer => answer.strokes?.length === 0 && !answer.signerName,
@@ -125,16 +112,12 @@ export const FIELD_TYPES = {
 		files: filesInSignature,
 		shown: signature => ({ signature }),
 	},
-
-	date: {
-		answer: day,
-		isBlank: answer => answer === "",
-		missing: "Choose a date.",
-		shown: value => ({ text: formatDay(value) }),
-	},
 };
 
 export const takesAnswer = field => Boolean(FIELD_TYPES[field.type].answer);
 
 export const isAnswered = (field, answer) =>
 	answer !== undefined && answer !== null && !FIELD_TYPES[field.type].isBlank?.(answer);
+
+/** What to call a field in a list or a message, even one that has no label. */
+export const nameOfField = ({ label, type }) => label?.trim() || FIELD_TYPES[type].name;

@@ -1,37 +1,98 @@
+import { formatMoney } from "../invoices/money.js";
 import { describeVehicle } from "../jobs/vehicle.js";
 import { lookUp } from "../records/collections.js";
 import { formatDay } from "../values/time.js";
 
-const MERGE_FIELDS = {
-	"company.name": facts => facts.company.name,
-	"company.address": facts => facts.company.address,
-	"company.phone": facts => facts.company.phone,
-	"driver.name": facts => facts.driverName,
-	"truck.plate": facts => facts.truckPlate,
-	"job.number": facts => facts.job?.number,
-	"customer.name": facts => facts.job?.customerName,
-	"customer.phone": facts => facts.job?.customerPhone,
-	vehicle: facts => facts.job && describeVehicle(facts.job.vehicle),
-	"vehicle.plate": facts => facts.job?.vehicle.plate,
-	"vehicle.make": facts => facts.job?.vehicle.make,
-	"vehicle.model": facts => facts.job?.vehicle.model,
-	"vehicle.colour": facts => facts.job?.vehicle.colour,
-	"vehicle.vin": facts => facts.job?.vehicle.vin,
-	"pickup.address": facts => facts.job?.pickup,
-	"dropoff.address": facts => facts.job?.dropoff,
-	date: facts => formatDay(facts.date),
+const RATES = "rates";
+
+const rateRows = ({ rates }) =>
+	rates?.items.length > 0 &&
+	rates.items.map(({ description, unitPrice }) => [
+		description,
+		formatMoney(unitPrice, rates.currency),
+	]);
+
+/** Group → name → [its label in the menu, how to read it from a record's facts]. */
+const JOB_GROUPS = {
+	Customer: {
+		"customer.name": ["Customer's name", ({ job }) => job?.customerName],
+		"customer.phone": ["Customer's phone", ({ job }) => job?.customerPhone],
+	},
+	Vehicle: {
+		vehicle: ["Vehicle, in full", ({ job }) => job && describeVehicle(job.vehicle)],
+		"vehicle.plate": ["Plate", ({ job }) => job?.vehicle.plate],
+		"vehicle.make": ["Make", ({ job }) => job?.vehicle.make],
+		"vehicle.model": ["Model", ({ job }) => job?.vehicle.model],
+		"vehicle.colour": ["Colour", ({ job }) => job?.vehicle.colour],
+		"vehicle.vin": ["VIN", ({ job }) => job?.vehicle.vin],
+	},
+	Job: {
+		"job.number": ["Job number", ({ job }) => job?.number],
+		"pickup.address": ["Pickup address", ({ job }) => job?.pickup],
+		"dropoff.address": ["Drop-off address", ({ job }) => job?.dropoff],
+		[RATES]: ["Rate card, as a table", rateRows],
+	},
 };
+
+const OTHER_GROUPS = {
+	"Driver and day": {
+		"driver.name": ["Driver's name", facts => facts.driverName],
+		"driver.certificate": ["Driver's certificate number", facts => facts.driverCertificate],
+		"truck.plate": ["Truck's plate", facts => facts.truckPlate],
+		date: ["Date", facts => formatDay(facts.date)],
+	},
+	Company: {
+		"company.name": ["Company's name", ({ company }) => company.name],
+		"company.address": ["Company's address", ({ company }) => company.address],
+		"company.phone": ["Company's phone", ({ company }) => company.phone],
+		"company.licence": ["Company's licence number", ({ company }) => company.licenceNumber],
+		"company.taxNumber": ["Company's tax number", ({ company }) => company.taxNumber],
+	},
+};
+
+const MERGE_FIELDS = Object.assign({}, ...Object.values({ ...JOB_GROUPS, ...OTHER_GROUPS }));
+
+/** The menu for a kind of form. An inspection has no job to speak of. */
+export const mergeFieldMenu = kind =>
+	Object.entries({ ...(kind !== "inspection" && JOB_GROUPS), ...OTHER_GROUPS }).map(
+		([group, fields]) => ({
+			group,
+			fields: Object.entries(fields).map(([name, [label]]) => ({ label, text: `{{${name}}}` })),
+		}),
+	);
 
 const PLACEHOLDER = /\{\{([^{}]*)\}\}/g;
 
-const mergeField = name => lookUp(MERGE_FIELDS, name.trim());
+const namesIn = (text = "") => [...text.matchAll(PLACEHOLDER)].map(([, name]) => name.trim());
 
-export const unknownMergeField = (text = "") =>
-	[...text.matchAll(PLACEHOLDER)].find(([, name]) => !mergeField(name))?.[0];
+export function unknownMergeField(text) {
+	const unknown = namesIn(text).find(name => !lookUp(MERGE_FIELDS, name));
+	return unknown === undefined ? undefined : `{{${unknown}}}`;
+}
 
-/** One pass, so a customer named "{{date}}" stays so. */
-export const fillWording = (text, facts) =>
-	text.replace(PLACEHOLDER, (placeholder, name) => {
-		const read = mergeField(name);
-		return read ? read(facts) || "(not given)" : placeholder;
-	});
+export const showsRates = fields => fields.some(({ text }) => namesIn(text).includes(RATES));
+
+/** The labels of the merge fields in these fields' wording that the facts have no value for. */
+export const blanksInWording = (fields, facts) =>
+	[...new Set(fields.flatMap(({ text }) => namesIn(text)))]
+		.map(name => lookUp(MERGE_FIELDS, name))
+		.filter(known => known && !known[1](facts))
+		.map(([label]) => label);
+
+/**
+ * Wording with its merge fields filled, as blocks of `{ text }` or, for a table, `{ rows }`.
+ * One pass, so a customer named "{{date}}" stays so.
+ */
+export function fillWording(text, facts) {
+	const blocks = [{ text: "" }];
+	for (const [index, part] of text.split(PLACEHOLDER).entries()) {
+		const read =
+			index % 2 === 1 && (lookUp(MERGE_FIELDS, part.trim())?.[1] ?? (() => `{{${part}}}`));
+		const value = read ? read(facts) || "(not given)" : part;
+		if (Array.isArray(value)) blocks.push({ rows: value }, { text: "" });
+		else blocks.at(-1).text += value;
+	}
+	return blocks
+		.map(block => (block.rows ? block : { text: block.text.trim() }))
+		.filter(({ rows, text: words }) => rows || words);
+}

@@ -3,8 +3,8 @@ import { LIMITS } from "../limits.js";
 import { invalidFields } from "../refusals.js";
 import { authorityKind } from "../signatures/authority.js";
 import { looseText, optionalText, requiredText } from "../values/schemas.js";
-import { conditionSchema, testsIn } from "./conditions.js";
-import { FIELD_TYPES, takesAnswer } from "./fieldTypes.js";
+import { conditionSchema, problemOfTest, testsIn } from "./conditions.js";
+import { FIELD_TYPES, nameOfField } from "./fieldTypes.js";
 import { unknownMergeField } from "./mergeFields.js";
 
 export const TEMPLATE_KIND_LABELS = {
@@ -14,7 +14,7 @@ export const TEMPLATE_KIND_LABELS = {
 };
 
 // Strict, so that a setting this release does not know is refused and not quietly lost.
-const fieldSchema = z.discriminatedUnion(
+export const fieldSchema = z.discriminatedUnion(
 	"type",
 	Object.entries(FIELD_TYPES).map(([type, { settings }]) =>
 		z.strictObject({
@@ -23,7 +23,7 @@ const fieldSchema = z.discriminatedUnion(
 			type: z.literal(type),
 			required: z.boolean().optional(),
 			help: looseText("the help text", 1000).optional(),
-			options: z.array(looseText("the option")).max(100).optional(),
+			options: z.array(looseText("the option")).max(LIMITS.optionsPerField).optional(),
 			showIf: conditionSchema.optional(),
 			...settings,
 		}),
@@ -42,29 +42,43 @@ export const draftShape = {
 	authorities: z.array(authorityKind).max(4).default([]),
 };
 
+/** The part of a template, a version or a request that says what the form is. */
+export const definitionOf = ({ kind, title, fields, authorities = [] }) => ({
+	...{ kind, title, fields, authorities },
+});
+
 function problemOfField(field, earlier) {
 	if (earlier.has(field.key)) return "Another field has the same key.";
 	if (!field.label && field.type !== "wording") return "It needs a label.";
+	if (!field.label && !field.text) return "It needs some words.";
 	const unknown = unknownMergeField(field.text);
 	if (unknown) return `${unknown} is not a merge field.`;
-	for (const { field: key, op, value } of testsIn(field.showIf)) {
-		const source = earlier.get(key);
-		if (!source || !takesAnswer(source)) return "Its condition must name an earlier question.";
-		if (op !== "answered" && value === undefined) return "Its condition needs a value.";
+	return (
+		testsIn(field.showIf)
+			.map(test => problemOfTest(test, earlier.get(test.field)))
+			.find(Boolean) ?? FIELD_TYPES[field.type].settingProblem?.(field)
+	);
+}
+
+/** Why each field that could not be filled could not be: a Map from its key. */
+export function problemsOfFields(fields) {
+	const earlier = new Map();
+	const problems = new Map();
+	for (const field of fields) {
+		const problem = problemOfField(field, earlier);
+		if (problem) problems.set(field.key, problem);
+		earlier.set(field.key, field);
 	}
-	return FIELD_TYPES[field.type].settingProblem?.(field);
+	return problems;
 }
 
 export function mustBeFillable({ fields }) {
 	if (fields.every(({ type }) => type === "section")) {
 		throw invalidFields({ fields: "Add at least one field before you publish." });
 	}
-	const earlier = new Map();
-	const problems = {};
-	for (const field of fields) {
-		const problem = problemOfField(field, earlier);
-		if (problem) problems[field.key] = `${field.label || field.key}: ${problem}`;
-		earlier.set(field.key, field);
-	}
-	if (Object.keys(problems).length > 0) throw invalidFields(problems);
+	const problems = problemsOfFields(fields);
+	const named = fields
+		.filter(({ key }) => problems.has(key))
+		.map(field => [field.key, `${nameOfField(field)}: ${problems.get(field.key)}`]);
+	if (named.length > 0) throw invalidFields(Object.fromEntries(named));
 }

@@ -38,11 +38,13 @@ export const typedLineFrom = ({ description, qty = 1, unitPrice }) => ({
 	unitPrice: priceAsTyped(unitPrice),
 });
 
-/** A job's invoice starts from the rate card or, after a void, from the invoice it replaces. */
+/** A job's invoice starts from its workflow's rates or, after a void, from the invoice it replaces. */
 export function prefilledLines(records, jobId) {
+	const { rateIds } = records.jobs[jobId];
+	const prefills = rate => (rateIds ? rateIds.includes(rate.id) : rate.prefill);
 	const earlier = allOf(records.invoices).filter(invoice => invoice.jobId === jobId);
 	const voided = earlier.sort(ascendingBy("issuedAt")).at(-1);
-	return (voided?.lines ?? rateCard(records).filter(({ prefill }) => prefill)).map(typedLineFrom);
+	return (voided?.lines ?? rateCard(records).filter(prefills)).map(typedLineFrom);
 }
 
 /** A draft's line, whose numbers are still text: `{ line?, problems }`. */

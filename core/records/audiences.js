@@ -11,6 +11,7 @@ const AUDIENCES = {
 	defects: everyone,
 	templateVersions: everyone,
 	templates: () => ({ roles: MANAGERS }),
+	workflows: () => ({ roles: OFFICE }),
 	members: member => officeAnd(member.userId),
 	shifts: shift => officeAnd(shift.driverId),
 	jobs: job => officeAnd(job.assignedDriverId),

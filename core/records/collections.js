@@ -9,6 +9,7 @@ const COLLECTIONS = [
 	"rates",
 	"templates",
 	"templateVersions",
+	"workflows",
 	"inspections",
 	"defects",
 	"repairs",

@@ -11,6 +11,7 @@ const SIGNED_CONTENT = [
 	"fields",
 	"facts",
 	"answers",
+	"libraryPhotos",
 	"signature",
 	"authority",
 	"signedAt",

@@ -14,6 +14,8 @@ import { A_PHOTO, readyYard } from "./support/yard.js";
 const field = (type, settings) => ({ key: "item", label: "Sample item", type, ...settings });
 const problemWith = (question, answer) => checkAnswers([question], { item: answer }).problems.item;
 
+const A_DENT = { view: "car", x: 0.2, y: 0.4, kind: "dent" };
+
 const ANSWERS = {
 	text: { good: "Dented 🚗", blank: "   ", bad: 12 },
 	number: { good: 0, blank: null, bad: "12" },
@@ -22,16 +24,20 @@ const ANSWERS = {
 	photo: { good: [A_PHOTO], blank: [], bad: ["https://photos.example/1.jpg"] },
 	signature: { good: AN_X, blank: { strokes: [] }, bad: { ...AN_X, strokes: [[[1, 1, 0]]] } },
 	date: { good: "2028-02-29", blank: "", bad: "2027-02-29" },
+	time: { good: "00:00", blank: "", bad: "24:00" },
+	choice: { good: "Half", blank: "", bad: "half" },
+	multichoice: { good: ["Full", "Half"], blank: [], bad: ["Full", "Empty"] },
+	damage: { good: [A_DENT], blank: undefined, bad: [{ ...A_DENT, x: 1.5 }] },
 };
 
 for (const type of Object.keys(FIELD_TYPES).filter(type => takesAnswer({ type }))) {
 	test(`a ${type} field keeps a good answer, refuses a bad one, and is blank only if optional`, () => {
 		const { good, blank, bad } = ANSWERS[type];
-		const required = field(type, { required: true });
+		const required = field(type, { required: true, options: ["Full", "Half"] });
 		assert.deepEqual(acceptAnswers([required], { item: good }), { item: good });
 		assert.deepEqual(acceptAnswers([field(type)], { item: blank }), {});
 		assert.equal(problemWith(required, blank), FIELD_TYPES[type].missing);
-		assert.equal(typeof problemWith(field(type), bad), "string");
+		assert.equal(typeof problemWith({ ...required, required: false }, bad), "string");
 	});
 }
 

@@ -21,7 +21,7 @@ test("every write is described in words, with no id, and has a whole path", () =
 		...{ documentId: yard.sign(job).id, invoiceId: yard.invoice(job).id },
 		defectId: allOf(yard.records.defects)[0].id,
 		...{ displayName: "Sample", plate: "SAMPLE", description: "Sample" },
-		...{ title: "Sample", customerName: "Sample" },
+		...{ title: "Sample", customerName: "Sample", serviceType: "Sample", outcome: "refused" },
 	};
 	for (const [name, { describe }] of Object.entries(WRITES)) {
 		assert.match(describe(input, yard.records), /^(?!.*(undefined|[\da-f]{8}-))[A-Z]/, name);

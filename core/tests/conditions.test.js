@@ -81,6 +81,7 @@ test("a hidden field is not required, and its answer is dropped, however bad", (
 	assert.deepEqual(checkAnswers(SECTIONED, { damaged: false, cost: "plenty" }), {
 		answers: { damaged: false },
 		problems: {},
+		visible: visibleFields(SECTIONED, { damaged: false }),
 	});
 	assert.deepEqual(checkAnswers(SECTIONED, { damaged: true }).problems, { where: "Fill this in." });
 });

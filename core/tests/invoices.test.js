@@ -17,7 +17,8 @@ test("an invoice starts from the active, prefilled rates, in the order that they
 	add("Winching", 60, { prefill: false });
 	yard.write(yard.manager, "editRate", { rateId: add("Old fee", 5).id, active: false });
 	add("Courtesy ride", 0);
-	assert.deepEqual(prefilledLines(yard.records), [
+	const { id: jobId } = yard.jobAt("new");
+	assert.deepEqual(prefilledLines(yard.records, jobId), [
 		{ description: "Hook-up", qty: "1", unitPrice: "95.00" },
 		{ description: "Courtesy ride", qty: "1", unitPrice: "0.00" },
 	]);

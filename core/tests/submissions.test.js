@@ -25,10 +25,10 @@ test("the hash can be repeated from the record with nothing but SHA-256 and sort
 	const { jobAt, sign } = readyYard();
 	const record = sign(jobAt("on_scene", { customerName: "Zoë Sample 🚗" }));
 	const { jobId, templateId, templateVersion, kind, title, fields } = record;
-	const { facts, answers, signature, authority, signedAt } = record;
+	const { facts, answers, libraryPhotos, signature, authority, signedAt } = record;
 	const content = {
 		...{ jobId, templateId, templateVersion, kind, title, fields },
-		...{ facts, answers, signature, authority, signedAt },
+		...{ facts, answers, libraryPhotos, signature, authority, signedAt },
 	};
 	const expected = createHash("sha256").update(JSON.stringify(content, sortKeys)).digest("hex");
 	assert.equal(record.contentHash, expected);

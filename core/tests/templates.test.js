@@ -113,8 +113,8 @@ test("a draft begun on v1 finishes on v1, and its document keeps v1's wording", 
 
 test("wording marks a fact that is missing, and leaves an unknown merge field as written", () => {
 	const { facts } = readyYard().inspect();
-	assert.equal(
+	assert.deepEqual(
 		fillWording("{{ truck.plate }}, {{date}}, {{vehicle.vin}}, {{nothing}}", facts),
-		"FLAT 12, 15 January 2027, (not given), {{nothing}}",
+		[{ text: "FLAT 12, 15 January 2027, (not given), {{nothing}}" }],
 	);
 });

@@ -1,5 +1,6 @@
 import { editCompany } from "./company.js";
 import { attachPdf, setAside } from "./documents.js";
+import { endJob, resumeJob } from "./endings.js";
 import { resolveDefect, submitInspection } from "./inspections.js";
 import { issueInvoice, voidInvoice } from "./invoices.js";
 import { assignJob, createJob, moveJob } from "./jobs.js";
@@ -7,8 +8,14 @@ import { addMember, editMember } from "./members.js";
 import { addRate, editRate } from "./rates.js";
 import { endShift, startShift } from "./shifts.js";
 import { submitForm } from "./submissions.js";
-import { createTemplate, publishTemplate, saveTemplateDraft } from "./templates.js";
+import {
+	archiveTemplate,
+	createTemplate,
+	publishTemplate,
+	saveTemplateDraft,
+} from "./templates.js";
 import { addTruck, editTruck } from "./trucks.js";
+import { publishWorkflow } from "./workflows.js";
 
 /**
  * Every write in the product. Its name is stored in phones' queues and in the audit trail.
@@ -31,6 +38,8 @@ export const WRITES = {
 	createTemplate,
 	saveTemplateDraft,
 	publishTemplate,
+	archiveTemplate,
+	publishWorkflow,
 	submitInspection,
 	resolveDefect,
 	startShift,
@@ -38,6 +47,8 @@ export const WRITES = {
 	createJob,
 	assignJob,
 	moveJob,
+	endJob,
+	resumeJob,
 	submitForm,
 	issueInvoice,
 	voidInvoice,

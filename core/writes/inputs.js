@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { factsSchema } from "../documents/facts.js";
+import { filesInAnswers } from "../forms/answers.js";
 import { findVersion } from "../forms/versions.js";
+import { fileUrl } from "../records/files.js";
 import { mustExist } from "../refusals.js";
 import { signatureSchema } from "../signatures/ink.js";
 import { copyToken, newId, reference, timestamp } from "../values/schemas.js";
@@ -17,8 +19,15 @@ export const filledFormShape = {
 	templateId: reference("form"),
 	templateVersion: z.int().min(1).max(1_000_000),
 	answers: z.record(z.string(), z.unknown()).default({}),
+	libraryPhotos: z.array(fileUrl).default([]),
 	...documentShape,
 };
+
+/** Which of a form's photos were chosen from the phone's library, and not taken on the spot. */
+export function libraryPhotosIn({ fields, answers }, claimed) {
+	const fromLibrary = new Set(claimed);
+	return [...new Set(filesInAnswers(fields, answers))].filter(url => fromLibrary.has(url));
+}
 
 export const versionNamedBy = (input, records) =>
 	mustExist(findVersion(records, input), "published form");

@@ -10,7 +10,13 @@ import { Refusal, invalidFields, mustExist } from "../refusals.js";
 import { filesInSignature, signatureSchema } from "../signatures/ink.js";
 import { optionalText, reference } from "../values/schemas.js";
 import { dayOf } from "../values/time.js";
-import { creation, filledFormShape, lockedRecord, versionNamedBy } from "./inputs.js";
+import {
+	creation,
+	filledFormShape,
+	libraryPhotosIn,
+	lockedRecord,
+	versionNamedBy,
+} from "./inputs.js";
 
 function inspectionContent(input, { version, at }) {
 	const answers = acceptAnswers(version.fields, input.answers);
@@ -19,6 +25,7 @@ function inspectionContent(input, { version, at }) {
 	return {
 		...{ truckId, templateId, templateVersion, odometer, signature, facts },
 		...{ title: version.title, fields: version.fields, answers, failedCount, result },
+		libraryPhotos: libraryPhotosIn({ fields: version.fields, answers }, input.libraryPhotos),
 		submittedAt: at,
 	};
 }
@@ -62,7 +69,7 @@ export const submitInspection = {
 		if (version.kind !== "inspection") {
 			throw invalidFields({ templateId: `${version.title} is not an inspection form.` });
 		}
-		const facts = input.facts ?? factsOf({ truck }, context);
+		const facts = input.facts ?? factsOf({ truck, fields: version.fields }, context);
 		const record = {
 			...lockedRecord(input, context),
 			...inspectionContent({ ...input, facts }, { version, at }),

@@ -1,17 +1,14 @@
 import { z } from "zod";
+import { featuresAt } from "../company/features.js";
 import { EVERYONE, OFFICE, canTakeJobs, hasRole } from "../company/roles.js";
 import { jobToChange, mustBeOpen, mustNotBeCancelled } from "../jobs/access.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
 import { clockTime, day, optionalText, reference, requiredText } from "../values/schemas.js";
 import { dayOf, laterOf } from "../values/time.js";
-import {
-	NO_CONSENT_PUBLISHED,
-	lacksConsentForm,
-	refusalForNeed,
-	unmetNeed,
-} from "../workflows/gates.js";
+import { consentWarnings, refusalForNeed, unmetNeed } from "../workflows/gates.js";
 import { STANDARD_STEPS, STATUSES, STATUS_LABELS, isClosed, nextStep } from "../workflows/steps.js";
+import { serviceKeyOf, workflowFor } from "../workflows/versions.js";
 import { act, creation } from "./inputs.js";
 import { alreadyDone, changeTo } from "./perform.js";
 
@@ -41,6 +38,8 @@ const details = {
 	dropoff: orNull(place("the drop-off address")),
 	serviceType: requiredText("the service", 100),
 	priority: z.enum(["normal", "urgent"]).default("normal"),
+	// The version that the sender saw, or null for the standard steps. By default, the newest.
+	workflowId: reference("workflow").nullable().optional(),
 	runDate: day.optional(),
 	windowStart: orNull(clockTime),
 	windowEnd: orNull(clockTime),
@@ -58,6 +57,13 @@ function moved(job, { key, status }, { at, offsetAt }) {
 	};
 }
 
+function workflowOfNewJob({ workflowId, serviceType }, records) {
+	if (workflowId === undefined) return workflowFor(records, serviceType);
+	if (workflowId === null) return undefined;
+	const workflow = lookUp(records.workflows, workflowId);
+	return mustExist(workflow?.serviceKey === serviceKeyOf(serviceType) && workflow, "workflow");
+}
+
 export const createJob = {
 	route: "POST /jobs",
 	roles: OFFICE,
@@ -66,26 +72,30 @@ export const createJob = {
 	schema: creation(details),
 	describe: ({ customerName }) => `New job for ${customerName}`,
 	decide({ at: _claimed, ...input }, context) {
-		const { records, at, offsetAt, server } = context;
+		const { records, company, at, offsetAt, server } = context;
+		const workflow = workflowOfNewJob(input, records);
 		const job = {
 			...input,
 			number: server ? String(server.serial) : null,
-			trackingToken: server?.randomToken ?? null,
+			trackingToken: server && featuresAt(company, at).trackingLinks ? server.randomToken : null,
 			runDate: input.runDate ?? dayOf(at, offsetAt(at)),
 			assignedDriverId: null,
 			formerDriverIds: [],
 			sequence: 0,
-			steps: STANDARD_STEPS,
+			workflowId: workflow?.id ?? null,
+			steps: workflow?.steps ?? STANDARD_STEPS,
+			rateIds: workflow?.rateIds ?? null,
 			stepTimes: {},
 			statusTimes: {},
 			lockedForms: [],
 			invoiceId: null,
+			ending: null,
 			cancelReason: null,
 			createdAt: at,
 		};
 		return {
 			...changeTo("jobs", moved(job, job.steps[0], context)),
-			warnings: lacksConsentForm(job.steps, records) ? [NO_CONSENT_PUBLISHED] : undefined,
+			warnings: consentWarnings(job.steps, records),
 		};
 	},
 };
@@ -118,6 +128,8 @@ export const assignJob = {
 			assignedDriverId: driverId,
 			formerDriverIds: [...formerDrivers].filter(id => id && id !== driverId),
 			sequence: nextSequence(records, driverId, job.runDate),
+			// The new driver gets a fresh try.
+			ending: null,
 		};
 		const firstStep = job.steps.find(({ status }) => status === "assigned");
 		return changeTo("jobs", job.status === "new" ? moved(assigned, firstStep, context) : assigned);
@@ -138,6 +150,7 @@ function advance(job, { step, status }, context) {
 	// Dispatch may have entered the step for a driver who phoned in.
 	if (step && lookUp(job.stepTimes, step)) return alreadyDone("jobs", job);
 	mustBeOpen(job);
+	if (job.ending) throw new Refusal("job_ended");
 	const next = nextStep(job);
 	if (step ? next.key !== step : next.status !== status) {
 		throw new Refusal("step_out_of_order", `The next step of this job is “${next.label}”.`);

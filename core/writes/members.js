@@ -11,6 +11,7 @@ const details = {
 	email,
 	role: z.enum(EVERYONE, "Choose a role."),
 	phone: looseText("the phone number", 40).optional(),
+	certificateNumber: looseText("the certificate number").optional(),
 	active: z.boolean().optional(),
 };
 
@@ -35,7 +36,13 @@ export const addMember = {
 	describe: ({ displayName }) => `Add ${displayName}`,
 	decide: (input, context) =>
 		saveMember(
-			{ userId: input.id, phone: "", active: true, ...editedValues(input, details) },
+			{
+				userId: input.id,
+				phone: "",
+				certificateNumber: "",
+				active: true,
+				...editedValues(input, details),
+			},
 			context,
 		),
 };

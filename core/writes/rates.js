@@ -28,6 +28,7 @@ export const addRate = {
 			prefill: true,
 			active: true,
 			createdAt: at,
+			formerTerms: [],
 			...editedValues(input, details),
 		}),
 };
@@ -39,6 +40,12 @@ export const editRate = {
 	describe: ({ rateId }, records) => `Change rate: ${records.rates[rateId].description}`,
 	decide(input, { records }) {
 		const rate = mustExist(lookUp(records.rates, input.rateId), "rate");
-		return changeTo("rates", { ...rate, ...editedValues(input, details) });
+		const edited = { ...rate, ...editedValues(input, details) };
+		if (edited.description !== rate.description || edited.unitPrice !== rate.unitPrice) {
+			// A phone that is offline still bills at the terms that it last heard.
+			const former = { description: rate.description, unitPrice: rate.unitPrice };
+			edited.formerTerms = [...rate.formerTerms, former];
+		}
+		return changeTo("rates", edited);
 	},
 };

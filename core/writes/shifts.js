@@ -32,6 +32,7 @@ export const startShift = {
 			inspectedAt: inspection.submittedAt,
 			startedAt: at,
 			endedAt: null,
+			postTripId: null,
 		};
 		// A driver has one shift at a time: the later one ends the earlier, whichever arrives first.
 		const open = openShiftOf(records, actor.userId);

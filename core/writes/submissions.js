@@ -2,20 +2,29 @@ import { z } from "zod";
 import { DRIVERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
 import { acceptAnswers, filesInAnswers } from "../forms/answers.js";
+import { marksIn } from "../forms/types/damage.js";
 import { jobToChange, mustBeOpen } from "../jobs/access.js";
 import { Refusal, invalidFields } from "../refusals.js";
 import { AUTHORITY_LABELS, authoritySchema } from "../signatures/authority.js";
 import { contentHashOf } from "../signatures/contentHash.js";
 import { filesInSignature } from "../signatures/ink.js";
 import { reference, timestamp } from "../values/schemas.js";
-import { creation, filledFormShape, lockedRecord, versionNamedBy } from "./inputs.js";
+import {
+	creation,
+	filledFormShape,
+	libraryPhotosIn,
+	lockedRecord,
+	versionNamedBy,
+} from "./inputs.js";
 
 function submissionContent(input, { version, at }) {
 	const { jobId, templateId, templateVersion, signature, facts } = input;
+	const answers = acceptAnswers(version.fields, input.answers);
 	return {
 		...{ jobId, templateId, templateVersion, signature, facts },
 		...{ kind: version.kind, title: version.title, fields: version.fields },
-		answers: acceptAnswers(version.fields, input.answers),
+		answers,
+		libraryPhotos: libraryPhotosIn({ fields: version.fields, answers }, input.libraryPhotos),
 		authority: input.authority ?? null,
 		signedAt: input.signedAt ?? at,
 	};
@@ -50,7 +59,7 @@ export const submitForm = {
 			throw invalidFields({ authority: `${version.title} does not allow “${label}”.` });
 		}
 
-		const facts = input.facts ?? factsOf({ job }, context);
+		const facts = input.facts ?? factsOf({ job, fields: version.fields }, context);
 		const content = submissionContent({ ...input, facts }, { version, at });
 		const files = filesInAnswers(content.fields, content.answers);
 		const record = {
@@ -65,7 +74,8 @@ export const submitForm = {
 			submittedAt: at,
 		};
 		const { id, templateId, kind, title } = record;
-		const lockedForms = [...job.lockedForms, { id, templateId, kind, title, step: job.step }];
+		const entry = { id, templateId, kind, title, step: job.step, marks: marksIn(record) };
+		const lockedForms = [...job.lockedForms, entry];
 		return {
 			record,
 			changes: { submissions: [record], jobs: [{ ...job, lockedForms }] },

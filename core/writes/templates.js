@@ -1,17 +1,31 @@
 import canonicalize from "canonicalize";
+import { z } from "zod";
 import { MANAGERS } from "../company/roles.js";
-import { draftShape, mustBeFillable } from "../forms/templateChecks.js";
-import { findVersion, versionKey } from "../forms/versions.js";
+import { definitionOf, draftShape, mustBeFillable } from "../forms/templateChecks.js";
+import { isArchived, publishedVersionOf, versionKey } from "../forms/versions.js";
 import { lookUp } from "../records/collections.js";
-import { mustExist } from "../refusals.js";
-import { reference } from "../values/schemas.js";
-import { act, creation, editedValues } from "./inputs.js";
+import { Refusal, invalidFields, mustExist } from "../refusals.js";
+import { newId, reference } from "../values/schemas.js";
+import { whyFormIsNeeded } from "../workflows/versions.js";
+import { act, creation } from "./inputs.js";
 import { alreadyDone, changeTo } from "./perform.js";
 
-const definitionOf = source => editedValues(source, draftShape);
+// Each saved draft has a stamp. A writer who names the one it read cannot overwrite a later one.
+const aboutDraft = { templateId: reference("form"), basedOn: reference("stamp").optional() };
 
-const templateNamedBy = ({ templateId }, records) =>
-	mustExist(lookUp(records.templates, templateId), "form");
+function templateNamedBy({ templateId, basedOn }, records) {
+	const template = mustExist(lookUp(records.templates, templateId), "form");
+	if (basedOn !== undefined && basedOn !== template.stamp) throw new Refusal("draft_changed");
+	return template;
+}
+
+const titleOf = ({ templateId }, records) => records.templates[templateId].title;
+
+const draftFrom = (input, { actor, at }) => ({
+	...definitionOf(input),
+	editedBy: actor.userId,
+	editedAt: at,
+});
 
 export const createTemplate = {
 	route: "POST /templates",
@@ -19,31 +33,42 @@ export const createTemplate = {
 	creates: "templates",
 	schema: creation(draftShape),
 	describe: ({ title }) => `Add form: ${title}`,
-	decide: input =>
-		changeTo("templates", { id: input.id, version: 0, published: false, ...definitionOf(input) }),
+	decide: (input, context) =>
+		changeTo("templates", {
+			...{ id: input.id, version: 0, published: false, stamp: input.id },
+			...draftFrom(input, context),
+		}),
 };
 
 export const saveTemplateDraft = {
 	route: "PUT /templates/:templateId/draft",
 	roles: MANAGERS,
-	schema: act({ templateId: reference("form"), ...draftShape }),
+	schema: act({ ...aboutDraft, stamp: newId.optional(), ...draftShape }),
 	describe: ({ title }) => `Save form: ${title}`,
-	decide: (input, { records }) =>
-		changeTo("templates", { ...templateNamedBy(input, records), ...definitionOf(input) }),
+	decide: (input, context) =>
+		changeTo("templates", {
+			...templateNamedBy(input, context.records),
+			...draftFrom(input, context),
+			stamp: input.stamp ?? context.server?.randomToken ?? null,
+		}),
 };
 
 export const publishTemplate = {
 	route: "POST /templates/:templateId/publish",
 	roles: MANAGERS,
-	schema: act({ templateId: reference("form") }),
-	describe: (input, records) => `Publish form: ${templateNamedBy(input, records).title}`,
+	schema: act(aboutDraft),
+	describe: (input, records) => `Publish form: ${titleOf(input, records)}`,
 	decide(input, { records, actor, at }) {
 		const template = templateNamedBy(input, records);
 		const { id: templateId } = template;
 		const definition = definitionOf(template);
-		const current = findVersion(records, { templateId, templateVersion: template.version });
+		const current = publishedVersionOf(records, template);
 		if (current && canonicalize(definitionOf(current)) === canonicalize(definition)) {
 			return alreadyDone("templates", template);
+		}
+		// Workflows and gates chose the form for its kind.
+		if (current && current.kind !== template.kind) {
+			throw invalidFields({ kind: "A published form keeps its kind. Make a new form instead." });
 		}
 		mustBeFillable(template);
 
@@ -58,5 +83,24 @@ export const publishTemplate = {
 			publishedBy: actor.userId,
 		};
 		return { record, changes: { templates: [record], templateVersions: [published] } };
+	},
+};
+
+export const archiveTemplate = {
+	route: "PATCH /templates/:templateId",
+	roles: MANAGERS,
+	schema: act({ templateId: reference("form"), archived: z.boolean("Say whether to archive it.") }),
+	describe: (input, records) =>
+		`${input.archived ? "Archive" : "Bring back"} form: ${titleOf(input, records)}`,
+	decide({ templateId, archived }, { records, company }) {
+		const template = templateNamedBy({ templateId }, records);
+		const need = archived && !isArchived(records, templateId) && whyFormIsNeeded(records, template);
+		if (need) throw new Refusal("form_in_use", need);
+		const others = company.archivedTemplateIds.filter(id => id !== templateId);
+		const archivedTemplateIds = archived ? [...others, templateId] : others;
+		return {
+			record: { ...template, archived },
+			changes: { companies: [{ ...company, archivedTemplateIds }] },
+		};
 	},
 };

@@ -27,6 +27,8 @@ const MENU = [
 			item("Rates", MANAGERS, "pricetag-outline", "Rate card"),
 			item("People", MANAGERS, "people-outline", "People"),
 			item("Forms", MANAGERS, "document-text-outline", "Forms"),
+			item("Workflows", MANAGERS, "git-branch-outline", "Workflows"),
+			item("Features", MANAGERS, "toggle-outline", "Features"),
 			item("Company", MANAGERS, "business-outline", "Company details"),
 		],
 	},

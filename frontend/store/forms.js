@@ -22,8 +22,11 @@ export const findDraft = (state, values) =>
 		Object.entries(values).every(([key, value]) => draft[key] === value),
 	);
 
-const factsFor = ({ jobId, truckId }, world) =>
-	factsOf({ job: world.records.jobs[jobId], truck: world.records.trucks[truckId] }, world);
+export function factsFor(draft, world) {
+	const { jobs, trucks } = world.records;
+	const { fields } = findVersion(world.records, draft);
+	return factsOf({ job: jobs[draft.jobId], truck: trucks[draft.truckId], fields }, world);
+}
 
 /** `begun` names the subject and the template's version, and may bring answers. */
 const newDraft = begun => (dispatch, getState) => {

@@ -17,6 +17,8 @@ export const linkSlice = createSlice({
 		setbacks: {},
 		// "saved", "saving" or "failed"
 		drafts: "saved",
+		// Whether this is a rehearsal's store, which is neither stored nor sent.
+		pretend: false,
 	},
 	reducers: {
 		linkChanged: (state, { payload }) => void Object.assign(state, payload),

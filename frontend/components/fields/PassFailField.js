@@ -1,4 +1,4 @@
-import { RESULT_LABELS } from "@towing/core/forms/fieldTypes";
+import { RESULT_LABELS } from "@towing/core/forms/types/passFail";
 import { defectIn } from "@towing/core/inspections/results";
 import { useState } from "react";
 import { IconButton } from "../Button";

@@ -50,7 +50,7 @@ export function Wording({ field, facts }) {
 	return (
 		<Card>
 			{Boolean(title) && <Text kind="heading">{title}</Text>}
-			{Boolean(field.text) && <Text>{fillWording(field.text, facts)}</Text>}
+			{Boolean(field.text) && <Text>{fillWording(field.text, facts).map(({ text }) => text)}</Text>}
 		</Card>
 	);
 }

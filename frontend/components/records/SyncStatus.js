@@ -11,6 +11,8 @@ import { TARGET } from "../scales";
 import { Touchable } from "../Touchable";
 import { countOf } from "./statusLooks";
 
+const PRETEND_PILL = { label: "Pretend", icon: "play-outline" };
+
 function syncLook(waiting, connected) {
 	const icon = connected ? "cloud-upload-outline" : "cloud-offline-outline";
 	if (waiting > 0) return { label: `${waiting} waiting`, icon, tone: "waiting" };
@@ -25,6 +27,7 @@ export function SyncPill() {
 	const waiting = useSelector(state => selectPendingWrites(state).length);
 	const connected = useSelector(({ link }) => link.reachable && link.standing === "valid");
 	const look = syncLook(waiting, connected);
+	if (useSelector(state => state.link.pretend)) return <Pill {...PRETEND_PILL} />;
 	return (
 		<Touchable
 			aria-label={`Sync: ${look.label}`}
@@ -91,5 +94,6 @@ const DRAFT_PILLS = {
 };
 
 export function DraftPill() {
-	return <Pill {...DRAFT_PILLS[useSelector(state => state.link.drafts)]} />;
+	const look = useSelector(({ link }) => (link.pretend ? PRETEND_PILL : DRAFT_PILLS[link.drafts]));
+	return <Pill {...look} />;
 }

@@ -2,14 +2,14 @@ import { TEMPLATE_KIND_LABELS } from "@towing/core/forms/templateChecks";
 import { allOf, ascendingBy } from "@towing/core/records/collections";
 import { STARTERS } from "@towing/core/starters/starters";
 import { useState } from "react";
-import { Dialog } from "../../components/Dialog";
-import { Stack } from "../../components/Layout";
-import { Pill } from "../../components/Pill";
-import { Row, RowGroup } from "../../components/Row";
-import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
-import { useTopLevelHeader } from "../../navigation/useTopLevelHeader";
-import { useRecords, useSave } from "../../store/hooks";
+import { Dialog } from "../../../components/Dialog";
+import { Stack } from "../../../components/Layout";
+import { Pill } from "../../../components/Pill";
+import { Row, RowGroup } from "../../../components/Row";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { useTopLevelHeader } from "../../../navigation/useTopLevelHeader";
+import { useRecords, useSave } from "../../../store/hooks";
 
 const ICONS = {
 	inspection: "shield-checkmark-outline",

@@ -1,0 +1,42 @@
+import { latestVersions } from "../forms/versions.js";
+import { serviceName } from "../jobs/runSheet.js";
+import { allOf, ascendingBy } from "../records/collections.js";
+
+/** "Jump start", "jump_start" and "JUMP-START" are one service. */
+export const serviceKeyOf = serviceType =>
+	serviceType
+		.toLowerCase()
+		.replace(/[\s_-]+/g, " ")
+		.trim();
+
+/** The newest version for each service, retired ones included, from A to Z. */
+export function latestWorkflows(records) {
+	const oldestFirst = allOf(records.workflows).sort(ascendingBy("serviceKey", "version"));
+	return [...new Map(oldestFirst.map(workflow => [workflow.serviceKey, workflow])).values()];
+}
+
+export const latestWorkflowOf = (records, serviceType) =>
+	latestWorkflows(records).find(({ serviceKey }) => serviceKey === serviceKeyOf(serviceType));
+
+export const workflowsInUse = records => latestWorkflows(records).filter(({ retired }) => !retired);
+
+/** What a new job of this service follows. With none, it takes the standard steps. */
+export function workflowFor(records, serviceType) {
+	const workflow = latestWorkflowOf(records, serviceType);
+	return workflow?.retired ? undefined : workflow;
+}
+
+/** Why a template cannot be archived, or nothing if it can. */
+export function whyFormIsNeeded(records, { id, title }) {
+	const needing = workflowsInUse(records).filter(({ steps }) =>
+		steps.some(({ requiredTemplateIds }) => requiredTemplateIds.includes(id)),
+	);
+	if (needing.length > 0) {
+		const services = needing.map(serviceName).join(", ");
+		return `“${title}” is a step's form in: ${services}. Take it out of the workflow first.`;
+	}
+	const [first, ...others] = latestVersions(records, "consent");
+	if (first?.templateId === id && others.length === 0) {
+		return `“${title}” is your only consent, and no tow can start without one. Publish another first.`;
+	}
+}
