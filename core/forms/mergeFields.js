@@ -57,7 +57,7 @@ export const mergeFieldMenu = kind =>
 	Object.entries({ ...(kind !== "inspection" && JOB_GROUPS), ...OTHER_GROUPS }).map(
 		([group, fields]) => ({
 			group,
-			fields: Object.entries(fields).map(([name, [label]]) => ({ label, text: `{{${name}}}` })),
+			fields: Object.values(fields).map(([label]) => ({ label, text: `{{${label}}}` })),
 		}),
 	);
 
@@ -65,10 +65,24 @@ const PLACEHOLDER = /\{\{([^{}]*)\}\}/g;
 
 const namesIn = (text = "") => [...text.matchAll(PLACEHOLDER)].map(([, name]) => name.trim());
 
-export function unknownMergeField(text) {
+// What is left of a merge field when one of its braces is deleted.
+const BROKEN = /\{\{[^{}\n]{0,40}\}?|\{[^{}\n]{0,40}\}\}/;
+
+export function unknownMergeField(text = "") {
 	const unknown = namesIn(text).find(name => !lookUp(MERGE_FIELDS, name));
-	return unknown === undefined ? undefined : `{{${unknown}}}`;
+	return unknown === undefined
+		? text.replace(PLACEHOLDER, "").match(BROKEN)?.[0]
+		: `{{${unknown}}}`;
 }
+
+const renaming = names => text =>
+	text.replace(PLACEHOLDER, (whole, name) => (names.has(name) ? `{{${names.get(name)}}}` : whole));
+
+const LABELS = Object.entries(MERGE_FIELDS).map(([name, [label]]) => [name, label]);
+
+/** A manager reads and writes "{{Plate}}", and the template holds "{{vehicle.plate}}". */
+export const withMergeLabels = renaming(new Map(LABELS));
+export const withMergeNames = renaming(new Map(LABELS.map(([name, label]) => [label, name])));
 
 export const showsRates = fields => fields.some(({ text }) => namesIn(text).includes(RATES));
 

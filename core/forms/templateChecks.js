@@ -6,6 +6,7 @@ import { looseText, optionalText, requiredText } from "../values/schemas.js";
 import { conditionSchema, problemOfTest, testsIn } from "./conditions.js";
 import { FIELD_TYPES, nameOfField } from "./fieldTypes.js";
 import { unknownMergeField } from "./mergeFields.js";
+import { optionList } from "./types/choices.js";
 
 export const TEMPLATE_KIND_LABELS = {
 	inspection: "Inspection",
@@ -23,7 +24,7 @@ export const fieldSchema = z.discriminatedUnion(
 			type: z.literal(type),
 			required: z.boolean().optional(),
 			help: looseText("the help text", 1000).optional(),
-			options: z.array(looseText("the option")).max(LIMITS.optionsPerField).optional(),
+			options: optionList,
 			showIf: conditionSchema.optional(),
 			...settings,
 		}),

@@ -10,7 +10,10 @@ function unlisted(chosen, { options = [] }) {
 	return stray !== undefined && `“${stray}” is not one of the options.`;
 }
 
+export const optionList = z.array(looseText("the option")).max(LIMITS.optionsPerField).optional();
+
 const fromOptions = {
+	settings: { options: optionList },
 	settingProblem: ({ options = [] }) =>
 		options.length === 0 ? "It needs at least one option." : unnamedOrRepeated(options, "option"),
 	values: ({ options = [] }) => options.map(value => ({ value, label: value })),
