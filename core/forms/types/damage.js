@@ -34,6 +34,12 @@ export const damage = {
 	shown: marks => ({ marks }),
 };
 
+// A note that is too long is the answer's problem, and no reason to hide its mark.
+const draftMarks = z.array(damageMark.omit({ note: true }));
+
+/** A preview can hold the answer of a field that had another type. That is no marks. */
+export const marksInDraft = answer => (draftMarks.safeParse(answer).success ? answer : []);
+
 /** The marks in a form's answers, as later forms on the job show them. */
 export const marksIn = ({ fields, answers }) =>
 	fields

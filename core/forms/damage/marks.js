@@ -1,0 +1,34 @@
+import { DAMAGE_LABELS } from "../types/damage.js";
+import { areaAt, outlineOf } from "./outlines.js";
+
+export const capitalized = words => words[0].toUpperCase() + words.slice(1);
+
+/** "Dent, left front door". A view from another program is all that is known of its place. */
+export const describeMark = mark => `${DAMAGE_LABELS[mark.kind]}, ${areaAt(mark) ?? mark.view}`;
+
+const lettered = index =>
+	(index >= 26 ? lettered(Math.floor(index / 26) - 1) : "") +
+	String.fromCharCode(65 + (index % 26));
+
+/**
+ * What the screens and the documents say about a diagram. Earlier marks are lettered and new ones
+ * numbered, and `views` are the outlines that hold any.
+ */
+export function damageReport(marks, { earlierDamage = [] }) {
+	const all = [...earlierDamage, ...marks];
+	const views = [...new Set(all.map(({ view }) => view))].filter(outlineOf);
+	const listed = (mark, tag) => {
+		const outline = views.length > 1 && outlineOf(mark.view);
+		const words = describeMark(mark) + (outline ? ` (${outline.name.toLowerCase()})` : "");
+		return { ...mark, tag, words };
+	};
+	const followsOn = earlierDamage.length > 0;
+	return {
+		views,
+		earlier: earlierDamage.map((mark, at) => ({ ...listed(mark, lettered(at)), earlier: true })),
+		added: marks.map((mark, at) => listed(mark, String(at + 1))),
+		earlierTitle: "Marked earlier on this job",
+		addedTitle: followsOn ? "New damage" : "Damage",
+		none: followsOn ? "No new damage" : "No damage",
+	};
+}
