@@ -1,32 +1,22 @@
-const ifDamaged = { field: "has_damage", op: "is", value: true };
+import { agreement, photo, requiredWhen, section, text, tick, wording } from "./fields.js";
 
 export const consentStarter = {
 	kind: "consent",
 	title: "Consent to tow",
 	fields: [
-		{ key: "vehicle", label: "The vehicle", type: "section" },
-		{ key: "photos", label: "Photos before the tow", type: "photo", help: "One from each corner." },
-		{ key: "has_damage", label: "It is already damaged", type: "checkbox" },
-		{
-			key: "damage",
-			label: "Describe the damage",
-			type: "text",
-			required: true,
-			showIf: ifDamaged,
-		},
-		{ key: "keys", label: "Keys handed to the driver", type: "checkbox" },
+		section("vehicle", "The vehicle"),
+		photo("photos", "Photos before the tow", { help: "One from each corner." }),
+		tick("has_damage", "It is already damaged"),
+		text("damage", "Describe the damage", requiredWhen("has_damage", true)),
+		tick("keys", "Keys handed to the driver"),
 
-		{ key: "consent", label: "Customer's consent", type: "section" },
-		{
-			key: "terms",
-			label: "",
-			type: "wording",
-			text: [
-				"I allow {{company.name}} to tow this vehicle: {{vehicle}}.",
-				"From: {{pickup.address}}\nTo: {{dropoff.address}}",
-				"I own the vehicle or may act for its owner. I have been told the rates, and I will get an itemized invoice before I pay.",
-			].join("\n\n"),
-		},
-		{ key: "agreed", label: "I have read this and agree", type: "checkbox", required: true },
+		section("consent", "Customer's consent"),
+		wording("terms", [
+			"I allow {{company.name}} to tow this vehicle: {{vehicle}}.",
+			"From: {{pickup.address}}\nTo: {{dropoff.address}}",
+			"Rates: {{rates}}",
+			"I own the vehicle or may act for its owner. I have been told the rates, and I will get an itemized invoice before I pay.",
+		]),
+		agreement,
 	],
 };

@@ -1,4 +1,4 @@
-const section = (key, label) => ({ key, label, type: "section" });
+import { section } from "./fields.js";
 
 const item = (key, label, { major = [], minor = [], ...settings }) => ({
 	key,

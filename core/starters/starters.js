@@ -1,4 +1,17 @@
 import { consentStarter } from "./consent.js";
+import { deliveryReceiptStarter } from "./deliveryReceipt.js";
+import { destinationChangeStarter } from "./destinationChange.js";
 import { inspectionStarter } from "./inspection.js";
+import { ontarioConsentStarter } from "./ontarioConsent.js";
+import { roadsideWaiverStarter } from "./roadsideWaiver.js";
+import { vehicleConditionStarter } from "./vehicleCondition.js";
 
-export const STARTERS = [inspectionStarter, consentStarter];
+export const STARTERS = [
+	inspectionStarter,
+	consentStarter,
+	ontarioConsentStarter,
+	vehicleConditionStarter,
+	deliveryReceiptStarter,
+	destinationChangeStarter,
+	roadsideWaiverStarter,
+];
