@@ -27,7 +27,7 @@ export function Choices({ label, options, value, onChange }) {
 	const { colours, tones } = useLook();
 	return (
 		<Inline wrap gap="s" role="radiogroup" aria-label={label}>
-			{options.map(option => {
+			{options.map((option, index) => {
 				const chosen = option.value === value;
 				const { solid, onSolid } = tones[option.tone ?? "brand"];
 				const colour = chosen ? onSolid : colours.text;
@@ -36,7 +36,7 @@ export function Choices({ label, options, value, onChange }) {
 					: { backgroundColor: colours.inset, borderColor: tones.quiet.edge };
 				return (
 					<Touchable
-						key={option.value}
+						key={index}
 						role="radio"
 						aria-checked={chosen}
 						style={[OPTION, surface]}
@@ -53,11 +53,26 @@ export function Choices({ label, options, value, onChange }) {
 	);
 }
 
-export function Tick({ label, kind, tone = "brand", value = false, aside, onChange }) {
-	const row = { flexDirection: "row", alignItems: "center", gap: SPACE.m, minHeight: TARGET.least };
+const MARKS = {
+	checkbox: { on: "checkbox", off: "square-outline" },
+	radio: { on: "radio-button-on", off: "radio-button-off" },
+};
+
+const TICK = { flexDirection: "row", alignItems: "center", gap: SPACE.m, minHeight: TARGET.least };
+
+/** A row to tick or, with the `role` "radio", one row of a list to choose from. */
+export function Tick({
+	label,
+	kind,
+	role = "checkbox",
+	tone = "brand",
+	value = false,
+	aside,
+	onChange,
+}) {
 	return (
-		<Touchable role="checkbox" aria-checked={value} style={row} onPress={() => onChange(!value)}>
-			<Icon name={value ? "checkbox" : "square-outline"} tone={value ? tone : "quiet"} size={28} />
+		<Touchable role={role} aria-checked={value} style={TICK} onPress={() => onChange(!value)}>
+			<Icon name={MARKS[role][value ? "on" : "off"]} tone={value ? tone : "quiet"} size={28} />
 			<Text grow kind={kind}>
 				{label}
 			</Text>

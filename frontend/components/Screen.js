@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLook } from "../context/Look";
 import { Button, IconButton } from "./Button";
 import { Inline, Spread, Stack } from "./Layout";
+import { ProgressLine } from "./ProgressLine";
 import { COLUMN_WIDTH, SPACE } from "./scales";
 import { Text } from "./Text";
 
@@ -12,25 +13,6 @@ const COLUMN = {
 	alignSelf: "center",
 	paddingHorizontal: SPACE.l,
 };
-
-function ProgressLine({ at, of }) {
-	const { tones } = useLook();
-	return (
-		<Inline gap="xs" aria-hidden>
-			{Array.from({ length: of }, (_, index) => (
-				<View
-					key={index}
-					style={{
-						flex: index === at ? 2 : 1,
-						height: 6,
-						borderRadius: 3,
-						backgroundColor: index <= at ? tones.brand.solid : tones.quiet.edge,
-					}}
-				/>
-			))}
-		</Inline>
-	);
-}
 
 function Header({ title, eyebrow, onBack, aside, progress }) {
 	const { colours } = useLook();

@@ -1,13 +1,12 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { wasJustTaken } from "./cameraSource";
 
 const LONGEST_SIDE = 1280;
 const PICKER = { mediaTypes: ["images"] };
 
 /** Re-encoding turns HEIC into JPEG, applies the rotation and drops the GPS tags. */
-async function asSmallJpeg(result) {
-	const photo = result?.assets?.[0];
-	if (!photo) return undefined;
+async function asSmallJpeg(photo) {
 	const editor = ImageManipulator.manipulate(photo.uri);
 	if (Math.max(photo.width, photo.height) > LONGEST_SIDE) {
 		editor.resize(photo.width > photo.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
@@ -22,13 +21,27 @@ async function asSmallJpeg(result) {
 	}
 }
 
-/** The new photo's URI, or nothing if the driver backs out. A denied camera opens the library. */
-export async function takePhoto() {
-	const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-	const launch = granted ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-	return asSmallJpeg(await launch(PICKER));
+/** Where the next photo will come from: "camera" or, if that is denied, "library". */
+export const photoSource = async () =>
+	(await ImagePicker.requestCameraPermissionsAsync()).granted ? "camera" : "library";
+
+async function photoFrom(source, picking) {
+	const openedAt = Date.now();
+	const photo = (await picking)?.assets?.[0];
+	if (!photo) return undefined;
+	const fromLibrary = source === "library" || !wasJustTaken(photo, openedAt);
+	return { uri: await asSmallJpeg(photo), fromLibrary };
 }
 
+/** `{ uri, fromLibrary }`, or nothing if the driver backs out. */
+export const takePhoto = source =>
+	photoFrom(
+		source,
+		source === "camera"
+			? ImagePicker.launchCameraAsync(PICKER)
+			: ImagePicker.launchImageLibraryAsync(PICKER),
+	);
+
 /** Android may kill the app while the camera is open, and hands over the photo at the next launch. */
-export const photoTakenBeforeRestart = async () =>
-	asSmallJpeg(await ImagePicker.getPendingResultAsync());
+export const photoTakenBeforeRestart = source =>
+	photoFrom(source, ImagePicker.getPendingResultAsync());

@@ -7,11 +7,12 @@ import { contentHashOf } from "@towing/core/signatures/contentHash";
 import { parseOrRefuse } from "@towing/core/values/schemas";
 import { HOUR, shiftedBy } from "@towing/core/values/time";
 import { WRITES } from "@towing/core/writes/catalogue";
-import { photoTakenBeforeRestart, takePhoto } from "../services/camera";
+import { libraryPhotosIn } from "@towing/core/writes/inputs";
 import { newCopyToken, newId } from "../services/ids";
-import { answerChanged, draftChanged, draftDropped } from "./drafts";
+import { draftChanged, draftDropped } from "./drafts";
+import { recoverPhoto } from "./photos";
 import { holdsRecord } from "./queue";
-import { NOT_SAVED, saveWrite } from "./saveWrite";
+import { saveWrite } from "./saveWrite";
 import { selectRecords, worldOf } from "./selectors";
 
 // Older answers describe the truck as it was on another shift.
@@ -72,6 +73,7 @@ export const beginFormFrom = ({
 	templateId,
 	templateVersion,
 	answers,
+	libraryPhotos,
 	odometer,
 }) => {
 	const unsigned = Object.entries(answers)
@@ -83,16 +85,21 @@ export const beginFormFrom = ({
 		templateId,
 		templateVersion,
 		answers: Object.fromEntries(unsigned),
+		libraryPhotos,
 		odometer: odometer?.toString(),
 	});
 };
 
-const filledForm = ({ id, templateId, templateVersion, answers, signature, facts }, records) => ({
-	...{ id, templateId, templateVersion, signature, facts },
-	answers: checkTypedAnswers(findVersion(records, { templateId, templateVersion }).fields, answers)
-		.answers,
-	copyToken: newCopyToken(),
-});
+function filledForm(draft, records) {
+	const { id, templateId, templateVersion, signature, facts } = draft;
+	const { fields } = findVersion(records, draft);
+	const { answers } = checkTypedAnswers(fields, draft.answers);
+	return {
+		...{ id, templateId, templateVersion, signature, facts, answers },
+		libraryPhotos: libraryPhotosIn({ fields, answers }, draft.libraryPhotos),
+		copyToken: newCopyToken(),
+	};
+}
 
 function hashedSubmission(draft, { records, now }) {
 	const { schema, evidence } = WRITES.submitForm;
@@ -118,43 +125,12 @@ export const submitDraft = id => (dispatch, getState) => {
 	return dispatch(saveWrite("submitInspection", inspection));
 };
 
-const notSaved = cause => Promise.reject(new Error(NOT_SAVED, { cause }));
-
-function photoAdded(state, id, url) {
-	const draft = state.drafts.byId[id];
-	const key = draft.awaitingPhoto;
-	const { fields } = findVersion(selectRecords(state), draft);
-	const { type } = fields.find(field => field.key === key);
-	const old = draft.answers[key];
-	const added = (photos = []) => [...new Set([...photos, url])];
-	const answer = type === "photo" ? added(old) : { ...old, photos: added(old?.photos) };
-	return answerChanged({ id, key, answer });
-}
-
-/** The draft stops waiting whatever happens, or it would claim the next photo that is recovered. */
-const landPhoto = (id, getPhoto) => async (dispatch, getState, account) => {
-	const stillWaits = () => getState().drafts.byId[id]?.awaitingPhoto;
-	try {
-		const uri = await getPhoto();
-		const url = uri && (await account.files.keep(uri).catch(notSaved));
-		if (url && stillWaits()) dispatch(photoAdded(getState(), id, url));
-	} finally {
-		if (stillWaits()) dispatch(draftChanged({ id, awaitingPhoto: null }));
-	}
-};
-
-/** The draft is stored first, with where the photo belongs, in case the app dies behind the camera. */
-export const addPhoto = (id, key) => (dispatch, _getState, account) => {
-	dispatch(draftChanged({ id, awaitingPhoto: key }));
-	return dispatch(landPhoto(id, () => account.confirmStored("drafts").then(takePhoto, notSaved)));
-};
-
 /** Finishes what the last run of the app was doing when it ended. */
 export const recoverDrafts = () => async (dispatch, getState) => {
 	const { submissions, inspections, invoices } = selectRecords(getState());
 	for (const { id, awaitingPhoto } of allOf(getState().drafts.byId)) {
 		const locked = submissions[id] ?? inspections[id] ?? invoices[id];
 		if (locked || holdsRecord(getState().queue, id)) dispatch(draftDropped(id));
-		else if (awaitingPhoto) await dispatch(landPhoto(id, photoTakenBeforeRestart));
+		else if (awaitingPhoto) await dispatch(recoverPhoto(id));
 	}
 };

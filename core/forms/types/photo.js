@@ -16,6 +16,27 @@ export function withPhotoAt(photos = [], url, index) {
 	return Array.from({ length }, (_, at) => (at === index ? url : (photos[at] ?? null)));
 }
 
+/** A `{ url?, caption? }` for each slot, filled or not, and then for each extra photo. */
+export const photosInSlots = (photos, slots = []) =>
+	Array.from({ length: Math.max(photos.length, slots.length) }, (_, index) => ({
+		url: photos[index],
+		caption: slots[index],
+	}));
+
+/** A slot stays where it is, empty, and an extra photo closes up. Nothing is left of the last one. */
+export function withoutPhotoAt(photos, index, slots = []) {
+	const rest = photos.flatMap((url, at) =>
+		at !== index ? [url] : at < slots.length ? [null] : [],
+	);
+	return rest.some(Boolean) ? rest : undefined;
+}
+
+/** Where a photo beyond the named ones goes, or nothing if there is no room. Slots keep theirs. */
+export function placeForExtra(photos, { slots = [], max = LIMITS.photosPerField }) {
+	const index = Math.max(photos.length, slots.length);
+	return index < max ? { index } : undefined;
+}
+
 const taken = photos => photos.filter(Boolean);
 
 /** The nth photo is the nth slot's, and `null` skips a slot. Any further photos are extras. */
@@ -46,10 +67,7 @@ export const photo = {
 		unnamedOrRepeated(field.slots, "photo"),
 	files: taken,
 	withPhoto: (photos, url, { index }) => withPhotoAt(photos, url, index),
-	shown: (photos, { slots = [] }) => ({
-		photos: Array.from({ length: Math.max(photos.length, slots.length) }, (_, index) => ({
-			url: photos[index],
-			caption: slots[index],
-		})).filter(({ url, caption }) => url || caption),
+	shown: (photos, { slots }) => ({
+		photos: photosInSlots(photos, slots).filter(({ url, caption }) => url || caption),
 	}),
 };

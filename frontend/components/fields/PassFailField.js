@@ -1,5 +1,6 @@
 import { RESULT_LABELS } from "@towing/core/forms/types/passFail";
 import { defectIn } from "@towing/core/inspections/results";
+import { LIMITS } from "@towing/core/limits";
 import { useState } from "react";
 import { IconButton } from "../Button";
 import { Choices, Tick } from "../Choices";
@@ -82,10 +83,21 @@ export function PassFailField({ field, answer = {}, problem, facts, onChange, on
 							onChange={note => change({ note })}
 						/>
 					</Stack>
-					<IconButton label="Add a photo" icon="camera" tone="brand" onPress={onAddPhoto} />
+					{(answer.photos?.length ?? 0) < LIMITS.photosPerField && (
+						<IconButton
+							label="Add a photo"
+							icon="camera"
+							tone="brand"
+							onPress={() => onAddPhoto()}
+						/>
+					)}
 				</Inline>
 			)}
-			<Photos urls={answer.photos} onChange={photos => change({ photos })} />
+			<Photos
+				urls={answer.photos}
+				onChange={photos => change({ photos })}
+				onRetake={index => onAddPhoto({ index })}
+			/>
 			{grounds && <Text tone="bad">This takes {facts.truckPlate} out of service.</Text>}
 		</FieldCard>
 	);

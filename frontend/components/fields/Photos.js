@@ -1,66 +1,124 @@
-import { useMemo, useState } from "react";
-import { Image } from "react-native";
+import { createContext, use, useMemo, useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { useLook } from "../../context/Look";
 import { fileUri } from "../../store/documents";
 import { useLoaded } from "../../store/hooks";
-import { Dialog } from "../Dialog";
-import { Tile } from "../Icon";
+import { Icon, tinted } from "../Icon";
 import { Inline } from "../Layout";
-import { RADIUS } from "../scales";
+import { RADIUS, SPACE } from "../scales";
+import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import { PhotoViewer } from "./PhotoViewer";
 
-const THUMBNAIL = 88;
+/** The URLs of the form's photos that were chosen from the library, and not taken on the spot. */
+export const LibraryPhotos = createContext();
 
-function Photo({ url, label, style, resizeMode }) {
-	const { value: uri, error } = useLoaded(useMemo(() => fileUri(url), [url]));
-	if (!uri)
-		return (
-			<Tile
-				icon={error ? "alert-circle-outline" : "image-outline"}
-				tone={error ? "bad" : "quiet"}
-				size={THUMBNAIL}
-			/>
-		);
+const FROM_LIBRARY = "From library";
+
+const FRAME = {
+	aspectRatio: 4 / 3,
+	alignItems: "center",
+	justifyContent: "center",
+	borderRadius: RADIUS.tile,
+	overflow: "hidden",
+};
+
+const TILE = { width: "47%", maxWidth: 180, gap: SPACE.xs };
+
+function EmptySlot({ name, onPress }) {
+	const { tones } = useLook();
+	const Box = onPress ? Touchable : View;
+	const tone = onPress ? "brand" : "quiet";
 	return (
-		<Image
-			source={{ uri }}
-			alt={label}
-			resizeMode={resizeMode}
-			style={[{ borderRadius: RADIUS.tile }, style]}
-		/>
+		<Box style={TILE} {...(onPress && { onPress, "aria-label": `Take photo: ${name}` })}>
+			<View style={[FRAME, tinted(tones[tone])]}>
+				{onPress ? (
+					<Icon name="camera" tone={tone} size={28} />
+				) : (
+					<Text kind="caption">No photo</Text>
+				)}
+			</View>
+			<Text kind="strong">{name}</Text>
+		</Box>
 	);
 }
 
-/** Thumbnails. A tap opens one, where it can be removed. */
-export function Photos({ urls = [], onChange }) {
-	const [open, setOpen] = useState();
-	if (urls.length === 0) return null;
-
-	function remove() {
-		onChange(urls.filter(url => url !== open));
-		setOpen(undefined);
-	}
-
+function PhotoTile({ url, caption, number, onRetake, onRemove }) {
+	const { tones } = useLook();
+	const [open, setOpen] = useState(false);
+	const { value: uri, error } = useLoaded(useMemo(() => fileUri(url), [url]));
+	const source = use(LibraryPhotos)?.includes(url) && FROM_LIBRARY;
+	const name = [`Photo ${number}`, caption, source].filter(Boolean).join(", ");
+	const closing = work =>
+		work &&
+		(async () => {
+			await work();
+			setOpen(false);
+		});
 	return (
-		<Inline wrap gap="s">
-			{urls.map((url, index) => (
-				<Touchable key={url} aria-label={`Photo ${index + 1}`} onPress={() => setOpen(url)}>
-					<Photo url={url} label="" style={{ width: THUMBNAIL, height: THUMBNAIL }} />
-				</Touchable>
-			))}
+		<>
+			<Touchable aria-label={name} style={TILE} onPress={() => setOpen(true)}>
+				<View style={[FRAME, tinted(tones[error ? "bad" : "quiet"])]}>
+					{Boolean(uri) && <Image source={{ uri }} alt="" style={StyleSheet.absoluteFill} />}
+					{Boolean(error) && (
+						<Text kind="caption" tone="bad" centred>
+							Not on this device
+						</Text>
+					)}
+				</View>
+				{Boolean(caption) && <Text kind="strong">{caption}</Text>}
+				{Boolean(source) && (
+					<Inline gap="xs">
+						<Icon name="images-outline" tone="waiting" size={14} />
+						<Text kind="badge" tone="waiting">
+							{source}
+						</Text>
+					</Inline>
+				)}
+			</Touchable>
 			{open && (
-				<Dialog
-					title="Photo"
-					confirm={{ label: "Remove photo", tone: "bad", onPress: remove }}
-					onClose={() => setOpen(undefined)}
-				>
-					<Photo
-						url={open}
-						label="The photo"
-						resizeMode="contain"
-						style={{ width: "100%", height: 320 }}
-					/>
-				</Dialog>
+				<PhotoViewer
+					title={caption || `Photo ${number}`}
+					note={source}
+					uri={uri}
+					onRetake={closing(onRetake)}
+					onRemove={closing(onRemove)}
+					onClose={() => setOpen(false)}
+				/>
 			)}
+		</>
+	);
+}
+
+/** A tile for each `{ url?, caption? }`. Without `onTake` and `onRemove`, they can only be viewed. */
+export function PhotoTiles({ photos, onTake, onRemove }) {
+	if (photos.length === 0) return null;
+	const tile = ({ url, caption }, index) => {
+		const take = onTake && (() => onTake(index));
+		if (!url)
+			return <EmptySlot key={index} name={caption || `Photo ${index + 1}`} onPress={take} />;
+		return (
+			<PhotoTile
+				key={index}
+				{...{ url, caption }}
+				number={index + 1}
+				onRetake={take}
+				onRemove={onRemove && (() => onRemove(index))}
+			/>
+		);
+	};
+	return (
+		<Inline top wrap>
+			{photos.map(tile)}
 		</Inline>
 	);
 }
+
+/** A plain list of photos. A tap opens one, where it can be retaken or removed. */
+export const Photos = ({ urls = [], onChange, onRetake }) => (
+	<PhotoTiles
+		photos={urls.map(url => ({ url }))}
+		onTake={onRetake}
+		onRemove={onChange && (index => onChange(urls.filter((_, at) => at !== index)))}
+	/>
+);

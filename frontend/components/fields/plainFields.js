@@ -1,4 +1,4 @@
-import { fillWording } from "@towing/core/forms/mergeFields";
+import { describeRange } from "@towing/core/forms/ranges";
 import { Card } from "../Card";
 import { Tick } from "../Choices";
 import { Input, Problem } from "../Input";
@@ -26,9 +26,11 @@ export const TextField = boxed(Input, () => ({ multiline: true }));
 
 export const DateField = boxed(WhenInput, () => ({ mode: "date" }));
 
+export const TimeField = boxed(WhenInput, () => ({ mode: "time" }));
+
 /** The decimal keypad has no minus sign on an iPhone, so it is used only where none is needed. */
-export const NumberField = boxed(Input, ({ min, unit, whole }) => ({
-	help: unit,
+export const NumberField = boxed(Input, ({ min, max, unit, whole }) => ({
+	help: describeRange({ min, max, unit }),
 	...(min >= 0
 		? { inputMode: whole ? "numeric" : "decimal" }
 		: { keyboardType: "numbers-and-punctuation" }),
@@ -37,20 +39,14 @@ export const NumberField = boxed(Input, ({ min, unit, whole }) => ({
 export function CheckboxField({ field, answer, problem, onChange }) {
 	return (
 		<Card outline={problem && "bad"}>
-			<Tick kind="heading" label={field.label} value={answer} onChange={onChange} />
+			<Tick
+				kind="heading"
+				label={field.label}
+				value={answer}
+				onChange={ticked => onChange(ticked || undefined)}
+			/>
 			{Boolean(field.help) && <Text kind="caption">{field.help}</Text>}
 			<Problem>{problem}</Problem>
-		</Card>
-	);
-}
-
-export function Wording({ field, facts }) {
-	const title = field.type === "wording" && field.label;
-	if (!title && !field.text) return null;
-	return (
-		<Card>
-			{Boolean(title) && <Text kind="heading">{title}</Text>}
-			{Boolean(field.text) && <Text>{fillWording(field.text, facts).map(({ text }) => text)}</Text>}
 		</Card>
 	);
 }

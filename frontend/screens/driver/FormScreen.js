@@ -10,8 +10,8 @@ import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
 import { useReveal } from "../../components/useReveal";
 import { answerChanged, draftChanged } from "../../store/drafts";
-import { addPhoto } from "../../store/forms";
 import { useDraft, useRecords } from "../../store/hooks";
+import { addPhoto } from "../../store/photos";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 
 // Not a template's field: every inspection asks for it. No real key can be empty.
@@ -40,7 +40,7 @@ const Question = memo(function Question({ draftId, field, anchor, navigation, ..
 			<Control
 				field={field}
 				onChange={change}
-				onAddPhoto={() => dispatch(addPhoto(draftId, key))}
+				onAddPhoto={place => dispatch(addPhoto(draftId, key, place))}
 				onSign={() => navigation.navigate("Sign", { draftId, fieldKey: key })}
 				{...shown}
 			/>

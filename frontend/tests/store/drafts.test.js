@@ -1,5 +1,5 @@
 import { consentStarter } from "@towing/core/starters/consent";
-import { addPhoto } from "../../store/forms";
+import { addPhoto } from "../../store/photos";
 import { phone } from "../fakes/phone";
 import { open, pass } from "../support/account";
 import { ALL_PASS, sampleCompany } from "../support/office";

@@ -1,7 +1,8 @@
 import { readTypedInvoice } from "@towing/core/invoices/draft";
 import { openAccount } from "../../store/account";
 import { answerChanged, draftChanged, draftDropped } from "../../store/drafts";
-import { addPhoto, beginForm, submitDraft } from "../../store/forms";
+import { beginForm, submitDraft } from "../../store/forms";
+import { addPhoto } from "../../store/photos";
 import { beginInvoice, issueInvoice } from "../../store/invoices";
 import { saveWrite } from "../../store/saveWrite";
 import { selectRecords } from "../../store/selectors";

@@ -1,0 +1,2 @@
+/** On a phone, what the camera returns was taken there and then. */
+export const wasJustTaken = () => true;
