@@ -15,7 +15,7 @@ const AT_A_TIME = 30;
  * A dialog of `{ label, detail?, icon?, group? }` options, which gives the chosen one to `onChoose`.
  * A long one can be searched.
  */
-export function Menu({ title, options, onChoose, onClose }) {
+export function Menu({ title, options, empty, onChoose, onClose }) {
 	const [search, setSearch] = useState("");
 	const [most, setMost] = useState(AT_A_TIME);
 	const found = options.filter(({ label }) =>
@@ -42,7 +42,7 @@ export function Menu({ title, options, onChoose, onClose }) {
 					{shown.filter(option => option.group === group).map(row)}
 				</RowGroup>
 			))}
-			{found.length === 0 && <Text tone="quiet">Nothing to choose from.</Text>}
+			{found.length === 0 && <Text tone="quiet">{search ? "Nothing matches." : empty}</Text>}
 			{found.length > most && (
 				<Button label="Show more" onPress={() => setMost(most + AT_A_TIME)} />
 			)}

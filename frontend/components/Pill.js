@@ -5,7 +5,7 @@ import { RADIUS, SPACE } from "./scales";
 import { Text } from "./Text";
 
 /** A status: always an icon and a word, never colour alone. */
-export function Pill({ label, icon, tone = "quiet" }) {
+export function Pill({ label, icon, tone = "quiet", oneLine }) {
 	const shape = {
 		borderRadius: RADIUS.tile,
 		paddingHorizontal: SPACE.s,
@@ -15,7 +15,7 @@ export function Pill({ label, icon, tone = "quiet" }) {
 	return (
 		<Inline gap="xs" style={[shape, tinted(useLook().tones[tone])]}>
 			<Icon name={icon} tone={tone} size={14} />
-			<Text kind="badge" tone={tone}>
+			<Text kind="badge" tone={tone} numberOfLines={oneLine ? 1 : undefined}>
 				{label}
 			</Text>
 		</Inline>

@@ -6,6 +6,7 @@ import { loadAccountStore } from "./accountStore";
 import { clockCorrected } from "./cache";
 import { discardAll, isHandover } from "./discard";
 import { startPrinter } from "./documents";
+import { startFormSaver } from "./formEdits";
 import { recoverDrafts } from "./forms";
 import { linkChanged, waitsCutShort } from "./link";
 import { startRealtime } from "./realtime";
@@ -119,6 +120,7 @@ export async function openAccount(signIn, { onDisplaced, onDeactivated }) {
 	stops.push(
 		startSender(account),
 		startPrinter(account),
+		startFormSaver(account),
 		startRealtime(account),
 		leaveWhenDeactivated(account, onDeactivated),
 	);

@@ -17,6 +17,8 @@ export const linkSlice = createSlice({
 		setbacks: {},
 		// "saved", "saving" or "failed"
 		drafts: "saved",
+		// The template that the builder is showing.
+		openFormId: null,
 		// Whether this is a rehearsal's store, which is neither stored nor sent.
 		pretend: false,
 	},

@@ -62,6 +62,12 @@ export function startSender(account) {
 	function handleFailure(write, error) {
 		const state = store.getState();
 		if (account.closed || !state.queue.writes.some(({ id }) => id === write.id)) return;
+		// The device still holds the edit, and merges it with the other manager's when that arrives.
+		if (write.name === "saveTemplateDraft" && error.code === "draft_changed") {
+			store.dispatch(writeRemoved(write.id));
+			account.refresh();
+			return;
+		}
 		// A handover is the last home that evidence has, so it is never dropped.
 		if (isRefusal(error) && !isHandover(write)) {
 			const reason = error.code === "file_missing" ? FILE_LOST : error.message;
