@@ -14,7 +14,9 @@ const COLUMN = {
 	paddingHorizontal: SPACE.l,
 };
 
-function Header({ title, eyebrow, onBack, aside, progress }) {
+const WIDE_COLUMN = { ...COLUMN, maxWidth: 2 * COLUMN_WIDTH, paddingHorizontal: SPACE.xl };
+
+function Header({ title, eyebrow, onBack, aside, progress, tools, column }) {
 	const { colours } = useLook();
 	const bar = {
 		backgroundColor: colours.card,
@@ -24,7 +26,7 @@ function Header({ title, eyebrow, onBack, aside, progress }) {
 	};
 	return (
 		<View style={bar}>
-			<Stack style={[COLUMN, { paddingVertical: SPACE.m }]}>
+			<Stack style={[column, { paddingVertical: SPACE.m }]}>
 				<Inline>
 					{onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
 					<Inline wrap gap="s" style={{ flex: 1, rowGap: 0 }}>
@@ -48,6 +50,7 @@ function Header({ title, eyebrow, onBack, aside, progress }) {
 					</Inline>
 				</Inline>
 				{progress && <ProgressLine {...progress} />}
+				{tools}
 			</Stack>
 		</View>
 	);
@@ -55,14 +58,16 @@ function Header({ title, eyebrow, onBack, aside, progress }) {
 
 /**
  * The frame of every screen: a header, a body, and one main button (`action`) pinned below.
- * A `fixed` body neither scrolls nor moves for the keyboard.
+ * A `fixed` body neither scrolls nor moves for the keyboard; one that `scrollsItself` holds a list.
  */
-export function Screen({ action, fixed, scrollRef, children, ...header }) {
+export function Screen({ action, fixed, scrollsItself, wide, scrollRef, children, ...header }) {
 	const { colours } = useLook();
 	const { bottom, left, right } = useSafeAreaInsets();
+	const column = wide ? WIDE_COLUMN : COLUMN;
+	const margin = scrollsItself ? 0 : SPACE.l;
 	const body = [
-		COLUMN,
-		{ gap: SPACE.m, paddingTop: SPACE.l, paddingBottom: SPACE.l + (action ? 0 : bottom) },
+		column,
+		{ gap: SPACE.m, paddingTop: margin, paddingBottom: margin + (action ? 0 : bottom) },
 	];
 	const footer = {
 		backgroundColor: colours.card,
@@ -76,8 +81,8 @@ export function Screen({ action, fixed, scrollRef, children, ...header }) {
 			enabled={!fixed}
 			style={{ flex: 1, backgroundColor: colours.page, paddingLeft: left, paddingRight: right }}
 		>
-			<Header {...header} />
-			{fixed ? (
+			<Header {...header} column={column} />
+			{fixed || scrollsItself ? (
 				<View style={[body, { flex: 1 }]}>{children}</View>
 			) : (
 				<ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
