@@ -1,10 +1,15 @@
 import { latestVersions } from "../forms/versions.js";
 import { serviceName } from "../jobs/runSheet.js";
 import { allOf, ascendingBy } from "../records/collections.js";
+import { tows } from "./gates.js";
+import { STANDARD_STEPS } from "./steps.js";
+
+const STANDARD_SERVICE = "Tow";
 
 /** "Jump start", "jump_start" and "JUMP-START" are one service. */
 export const serviceKeyOf = serviceType =>
 	serviceType
+		.normalize("NFC")
 		.toLowerCase()
 		.replace(/[\s_-]+/g, " ")
 		.trim();
@@ -25,6 +30,20 @@ export function workflowFor(records, serviceType) {
 	const workflow = latestWorkflowOf(records, serviceType);
 	return workflow?.retired ? undefined : workflow;
 }
+
+/** The services to offer for a new job, the likeliest first. There is always one that tows. */
+export function servicesOnOffer(records) {
+	const inUse = workflowsInUse(records);
+	const towing = workflowFor(records, STANDARD_SERVICE) ?? inUse.find(({ steps }) => tows(steps));
+	const others = inUse.filter(workflow => workflow !== towing);
+	return [towing?.serviceType ?? STANDARD_SERVICE, ...others.map(each => each.serviceType)];
+}
+
+export const stepsFor = (records, serviceType) =>
+	workflowFor(records, serviceType)?.steps ?? STANDARD_STEPS;
+
+export const hasDropoff = steps =>
+	tows(steps) || steps.some(({ status }) => status === "delivered");
 
 /** Why a template cannot be archived, or nothing if it can. */
 export function whyFormIsNeeded(records, { id, title }) {

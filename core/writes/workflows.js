@@ -5,16 +5,15 @@ import { serviceName } from "../jobs/runSheet.js";
 import { LIMITS } from "../limits.js";
 import { lookUp } from "../records/collections.js";
 import { Refusal, invalidFields } from "../refusals.js";
-import { reference, requiredText } from "../values/schemas.js";
+import { reference } from "../values/schemas.js";
+import { editablePart } from "../workflows/editing.js";
 import { consentWarnings } from "../workflows/gates.js";
 import { latestWorkflowOf, serviceKeyOf } from "../workflows/versions.js";
-import { problemsOfSteps, stepsSchema } from "../workflows/workflowChecks.js";
+import { problemsOfSteps, serviceSchema, stepsSchema } from "../workflows/workflowChecks.js";
 import { creation } from "./inputs.js";
 import { alreadyDone, changeTo } from "./perform.js";
 
-const definitionOf = ({ serviceType, steps, rateIds, retired }) => ({
-	...{ serviceType, steps, rateIds, retired },
-});
+const definitionOf = workflow => ({ ...editablePart(workflow), retired: workflow.retired });
 
 function mustBePossible({ steps, rateIds }, records) {
 	const { whole, ofSteps } = problemsOfSteps(steps, records);
@@ -33,13 +32,15 @@ export const publishWorkflow = {
 	roles: MANAGERS,
 	creates: "workflows",
 	schema: creation({
-		serviceType: requiredText("the service", 100).refine(
-			name => /[\p{L}\p{N}]/u.test(name),
-			"A service's name needs a letter or a digit.",
-		),
+		serviceType: serviceSchema,
 		steps: stepsSchema,
 		// With null, an invoice starts from the rates that are marked for every invoice.
-		rateIds: z.array(reference("rate")).max(LIMITS.invoiceLines).nullable().default(null),
+		rateIds: z
+			.array(reference("rate"), "Give the list of rates.")
+			.max(LIMITS.invoiceLines, `An invoice can have up to ${LIMITS.invoiceLines} lines.`)
+			.transform(ids => [...new Set(ids)])
+			.nullable()
+			.default(null),
 		retired: z.boolean().default(false),
 		// The version that the writer read, or null for none. It must still be the newest.
 		basedOnId: reference("workflow").nullable().optional(),

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Card } from "./Card";
 import { Choices, Tick } from "./Choices";
 import { Input, Labelled } from "./Input";
-import { Inline, Spread } from "./Layout";
+import { Inline, Spread, Stack } from "./Layout";
 import { Screen } from "./Screen";
 import { Text } from "./Text";
 import { useReveal } from "./useReveal";
@@ -14,6 +14,13 @@ import { WhenInput } from "./WhenInput";
 
 const CONTROLS = {
 	text: ({ props, ...shared }) => <Input {...shared} {...props} />,
+	// Any text will do, and the usual answers are a tap away.
+	suggested: ({ optionsLabel, options, chosen, ...input }) => (
+		<Stack>
+			<Choices label={optionsLabel} options={options} value={chosen} onChange={input.onChange} />
+			<Input {...input} />
+		</Stack>
+	),
 	number: shared => <Input inputMode="decimal" {...shared} />,
 	date: shared => <WhenInput mode="date" {...shared} />,
 	time: shared => <WhenInput mode="time" {...shared} />,

@@ -8,16 +8,16 @@ import { Touchable } from "../Touchable";
 
 const STATES = {
 	needed: { word: "Needed", icon: "alert-circle-outline", tone: "waiting" },
+	later: { word: "Later", icon: "time-outline", tone: "quiet" },
 	begun: { word: "In progress", icon: "create-outline", tone: "waiting" },
 	locked: { word: "Locked", icon: "lock-closed", tone: "good" },
 	issued: { word: "Issued", icon: "lock-closed", tone: "good" },
 	void: { word: "Void", icon: "close-circle", tone: "bad" },
 };
 
-/** A form or an invoice under a job's step. It is grey while it cannot be opened yet. */
+/** A form or an invoice under a job's step. It is grey until its step is reached. */
 export function Paperwork({ title, detail, state, onPress }) {
-	const { word, icon } = STATES[state];
-	const tone = onPress ? STATES[state].tone : "quiet";
+	const { word, icon, tone } = STATES[state];
 	const Box = onPress ? Touchable : View;
 	const shape = {
 		minHeight: TARGET.least,
@@ -30,7 +30,7 @@ export function Paperwork({ title, detail, state, onPress }) {
 		<Box style={[shape, tinted(useLook().tones[tone])]} onPress={onPress}>
 			<Inline wrap gap="s">
 				<Spread>
-					<Text kind="strong">{title}</Text>
+					<Text kind={state === "later" ? "body" : "strong"}>{title}</Text>
 					{detail && <Text>{detail}</Text>}
 				</Spread>
 				<Inline gap="xs">

@@ -1,12 +1,42 @@
+import { serviceName } from "@towing/core/jobs/runSheet";
 import { NO_CONSENT_PUBLISHED, lacksConsentForm } from "@towing/core/workflows/gates";
-import { STANDARD_STEPS } from "@towing/core/workflows/steps";
+import {
+	hasDropoff,
+	serviceKeyOf,
+	servicesOnOffer,
+	stepsFor,
+	workflowFor,
+} from "@towing/core/workflows/versions";
 import { optionsFrom } from "../../components/Choices";
 import { Notice } from "../../components/Notice";
 import { DraftedForm } from "../../components/records/DraftedForm";
 import { useIsDesk } from "../../context/Look";
-import { useMoment, useRecords, useSave } from "../../store/hooks";
+import { useDraft, useMoment, useRecords, useSave } from "../../store/hooks";
 
-const GROUPS = [
+const DRAFT_ID = "new-job";
+
+function serviceInput(records, typed) {
+	const services = servicesOnOffer(records);
+	const steps = stepsFor(records, typed).map(({ label }) => label);
+	return {
+		key: "serviceType",
+		label: "Service",
+		kind: "suggested",
+		optionsLabel: "Your services",
+		options: services.map(value => ({ value, label: serviceName({ serviceType: value }) })),
+		chosen: services.find(service => serviceKeyOf(service) === serviceKeyOf(typed)),
+		help: `${workflowFor(records, typed) ? "Its steps" : "The standard steps"}: ${steps.join(" › ")}`,
+	};
+}
+
+const DROPOFF = {
+	key: "dropoff.address",
+	label: "Drop-off address",
+	help: "Leave it empty if it is not known yet.",
+};
+
+const groupsFor = (records, serviceType) => [
+	{ label: "Kind of job", inputs: [serviceInput(records, serviceType)] },
 	{
 		label: "Customer",
 		inputs: [
@@ -36,17 +66,12 @@ const GROUPS = [
 		label: "Where",
 		inputs: [
 			{ key: "pickup.address", label: "Pickup address" },
-			{
-				key: "dropoff.address",
-				label: "Drop-off address",
-				help: "Leave it empty if it is not known yet.",
-			},
+			...(hasDropoff(stepsFor(records, serviceType)) ? [DROPOFF] : []),
 		],
 	},
 	{
-		label: "What and when",
+		label: "When",
 		inputs: [
-			{ key: "serviceType", label: "Service" },
 			{
 				key: "priority",
 				label: "Priority",
@@ -65,19 +90,29 @@ export function NewJobScreen({ navigation }) {
 	const records = useRecords();
 	const desk = useIsDesk();
 	const { today } = useMoment();
+	const initial = { serviceType: servicesOnOffer(records)[0], priority: "normal", runDate: today };
+	const { serviceType } = { ...initial, ...useDraft(DRAFT_ID)?.values };
+	const create = job =>
+		save("createJob", {
+			...job,
+			dropoff: job.dropoff?.address?.trim() ? job.dropoff : null,
+			workflowId: workflowFor(records, serviceType)?.id ?? null,
+		});
 	return (
 		<DraftedForm
-			draftId="new-job"
+			draftId={DRAFT_ID}
 			eyebrow="Dispatch"
 			title="New job"
 			onBack={navigation.goBack}
-			groups={GROUPS}
-			initial={{ serviceType: "Tow", priority: "normal", runDate: today }}
-			before={lacksConsentForm(STANDARD_STEPS, records) && <Notice title={NO_CONSENT_PUBLISHED} />}
-			submitLabel="Create job"
-			onSubmit={job =>
-				save("createJob", { ...job, dropoff: job.dropoff.address?.trim() ? job.dropoff : null })
+			groups={groupsFor(records, serviceType)}
+			initial={initial}
+			before={
+				lacksConsentForm(stepsFor(records, serviceType), records) && (
+					<Notice title={NO_CONSENT_PUBLISHED} />
+				)
 			}
+			submitLabel="Create job"
+			onSubmit={create}
 			onDone={({ id: jobId }) =>
 				desk ? navigation.popTo("Dispatch", { jobId }) : navigation.replace("Job", { jobId })
 			}

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { DRIVERS, hasRole } from "@towing/core/company/roles";
-import { latestVersions } from "@towing/core/forms/versions";
 import { formatMoney } from "@towing/core/invoices/money";
 import { allOf, ascendingBy } from "@towing/core/records/collections";
-import { needsOfStep, versionForNeed } from "@towing/core/workflows/gates";
-import { hasReached, isClosed } from "@towing/core/workflows/steps";
+import { invoicingStep, outstandingAt, versionForNeed } from "@towing/core/workflows/gates";
+import { isClosed } from "@towing/core/workflows/steps";
+import { jobForms } from "@towing/core/workflows/workflowChecks";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
@@ -45,7 +45,9 @@ function Invoices({ job }) {
 		));
 }
 
-function NeededPaper({ job, need, onOpen }) {
+const PLAIN_TITLES = { invoice: "Invoice", consent: "Consent to tow", form: "Form" };
+
+function NeededPaper({ job, need, due, onOpen }) {
 	const version = versionForNeed(useRecords(), need);
 	const isInvoice = need.type === "invoice";
 	const begun = useSelector(state =>
@@ -55,13 +57,12 @@ function NeededPaper({ job, need, onOpen }) {
 				: version && findDraft(state, { jobId: job.id, templateId: version.templateId }),
 		),
 	);
-	const title = isInvoice ? "Invoice" : (version?.title ?? "Consent to tow");
-	const tooEarly = isInvoice && !hasReached(job, "on_scene");
+	const waiting = due ? "needed" : "later";
 	return (
 		<Paperwork
-			title={title}
-			state={begun ? "begun" : "needed"}
-			onPress={tooEarly ? undefined : onOpen}
+			title={version?.title ?? PLAIN_TITLES[need.type]}
+			state={begun && need.ready ? "begun" : waiting}
+			onPress={need.ready ? onOpen : undefined}
 		/>
 	);
 }
@@ -70,9 +71,8 @@ function Step({ job, step, onOpenNeed }) {
 	const { clock } = useMoment();
 	const time = job.stepTimes[step.key];
 	const current = step.key === job.step && !isClosed(job);
-	const needs = needsOfStep(job, step);
-	const outstanding =
-		job.status === "cancelled" || job.withdrawn ? [] : needs.filter(({ doneBy }) => !doneBy);
+	const records = useRecords();
+	const outstanding = job.withdrawn ? [] : outstandingAt(job, step, records);
 	const [icon, tone] = (current && ["radio-button-on", "brand"]) ||
 		(time && ["checkmark-circle", "good"]) || ["ellipse-outline", "quiet"];
 	return (
@@ -90,12 +90,13 @@ function Step({ job, step, onOpenNeed }) {
 				.map(({ id, title }) => (
 					<LockedPaper key={id} kind="submission" id={id} title={title} />
 				))}
-			{needs.some(({ type }) => type === "invoice") && <Invoices job={job} />}
+			{step === invoicingStep(job) && <Invoices job={job} />}
 			{outstanding.map(need => (
 				<NeededPaper
 					key={need.templateId ?? need.type}
 					job={job}
 					need={need}
+					due={current}
 					onOpen={() => onOpenNeed(need)}
 				/>
 			))}
@@ -107,7 +108,7 @@ function AddForm({ job }) {
 	const navigation = useNavigation();
 	const dispatch = useDispatch();
 	const [choosing, setChoosing] = useState(false);
-	const versions = latestVersions(useRecords()).filter(({ kind }) => kind !== "inspection");
+	const versions = jobForms(useRecords());
 	if (versions.length === 0) return null;
 	const open = version =>
 		navigation.navigate("Form", { draftId: dispatch(beginForm({ jobId: job.id }, version)) });

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { DRIVERS, hasRole } from "@towing/core/company/roles";
 import {
+	FORM_NOT_RECEIVED,
 	NO_CONSENT_PUBLISHED,
-	refusalForNeed,
+	describeNeed,
 	unmetNeed,
 	versionForNeed,
 } from "@towing/core/workflows/gates";
@@ -48,7 +49,7 @@ export function useJobActions(job) {
 			return navigation.navigate("Invoice", { draftId: dispatch(beginInvoice(jobId)) });
 		if (!hasRole(me, DRIVERS)) return warn("The driver has this signed, on their own phone.");
 		const version = versionForNeed(records, need);
-		if (!version) return warn(NO_CONSENT_PUBLISHED);
+		if (!version) return warn(need.type === "consent" ? NO_CONSENT_PUBLISHED : FORM_NOT_RECEIVED);
 		navigation.navigate("Form", { draftId: dispatch(beginForm({ jobId }, version)) });
 	}
 
@@ -60,7 +61,7 @@ export function useJobActions(job) {
 		}
 		const need = unmetNeed(job);
 		if (!need) return save("moveJob", { jobId, step: next.key });
-		warn(refusalForNeed(need).message);
+		warn(describeNeed(records, need));
 		openNeed(need);
 	}
 

@@ -24,7 +24,7 @@ const RATES = {
 			key: "prefill",
 			label: "Put on every new invoice",
 			kind: "tick",
-			help: "Otherwise the driver adds it when it applies.",
+			help: "Otherwise the driver adds it when it applies. A workflow can choose its own charges instead.",
 		},
 	],
 	activeInput: { key: "active", label: "In use", kind: "tick" },

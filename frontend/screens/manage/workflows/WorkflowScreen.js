@@ -1,3 +1,160 @@
+import { serviceName } from "@towing/core/jobs/runSheet";
+import { PRETEND } from "@towing/core/workflows/pretend";
+import { problemsOfSteps, stepName, stepsSchema } from "@towing/core/workflows/workflowChecks";
+import { useReducer, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { Button } from "../../../components/Button";
+import { DriverView } from "../../../components/DriverView";
+import { Inline } from "../../../components/Layout";
+import { Notice } from "../../../components/Notice";
+import { SyncPill } from "../../../components/records/SyncStatus";
+import { Section } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
+import { useReveal } from "../../../components/useReveal";
+import { Rehearsal } from "../../../navigation/Rehearsal";
+import { tell, warn } from "../../../services/toasts";
+import { useDraft, useRecords } from "../../../store/hooks";
+import { discardedDismissed } from "../../../store/queue";
+import {
+	editWorkflow,
+	editingOf,
+	findRefusedPublish,
+	workflowDraftId,
+} from "../../../store/workflows";
+import { InvoiceRates } from "./InvoiceRates";
+import { StepList } from "./StepList";
+import {
+	DiscardDialog,
+	OvertakenDialog,
+	PublishDialog,
+	RetireDialog,
+	whoPublished,
+} from "./WorkflowDialogs";
+import { WorkflowPills } from "./WorkflowPills";
 
-export const WorkflowScreen = () => <Screen title="Workflow" />;
+const openPretendJob = () => ({ name: "Job", params: { jobId: PRETEND.jobId } });
+
+function TryIt({ editing: { workflow }, onClose }) {
+	const [run, restart] = useReducer(count => count + 1, 0);
+	return (
+		<DriverView onClose={onClose}>
+			<Rehearsal
+				key={run}
+				workflow={{ ...workflow, steps: stepsSchema.parse(workflow.steps) }}
+				begin={openPretendJob}
+				onRestart={restart}
+			/>
+		</DriverView>
+	);
+}
+
+/** A publish that was queued and then refused comes back as edits, unless there are newer ones. */
+function RefusedPublish({ serviceType }) {
+	const dispatch = useDispatch();
+	const refused = useSelector(state => findRefusedPublish(state, serviceType));
+	if (!refused) return null;
+	function reopen() {
+		dispatch(editWorkflow(serviceType, refused.input));
+		dispatch(discardedDismissed([refused.id]));
+	}
+	return (
+		<Notice
+			tone="bad"
+			title="Your edits were not published"
+			action={{ label: "Reopen my edits", onPress: reopen }}
+		>
+			{refused.reason}
+		</Notice>
+	);
+}
+
+const OVERLAYS = {
+	publish: PublishDialog,
+	overtaken: OvertakenDialog,
+	discard: DiscardDialog,
+	retire: RetireDialog,
+	tryIt: TryIt,
+};
+
+export function WorkflowScreen({ navigation, route }) {
+	const { serviceType } = route.params;
+	const dispatch = useDispatch();
+	const records = useRecords();
+	const editing = editingOf(records, useDraft(workflowDraftId(serviceType)), serviceType);
+	const { workflow, published, edited, overtaken } = editing;
+	const { whole, ofSteps } = problemsOfSteps(workflow.steps, records);
+	const { scrollRef, anchor, show, toTop } = useReveal();
+	const [openKey, setOpenKey] = useState();
+	const [overlay, setOverlay] = useState();
+	const edit = changes => dispatch(editWorkflow(serviceType, changes));
+	const inUse = published && !published.retired;
+
+	function openIfPossible(name) {
+		const bad = workflow.steps.find(({ key }) => ofSteps.has(key));
+		if (bad) {
+			setOpenKey(bad.key);
+			show(bad.key);
+			warn(`${stepName(bad)}: ${ofSteps.get(bad.key)}`);
+		} else if (whole) {
+			toTop();
+			warn(whole);
+		} else setOverlay(name);
+	}
+
+	const publish = () =>
+		inUse && !edited ? tell("There is nothing new to publish.") : openIfPossible("publish");
+
+	// Checked at every redraw, since the other manager may publish while the dialog is open.
+	const Overlay = OVERLAYS[overlay === "publish" && overtaken ? "overtaken" : overlay];
+	return (
+		<Screen
+			eyebrow="Workflow"
+			title={serviceName(workflow)}
+			aside={<SyncPill />}
+			onBack={navigation.goBack}
+			scrollRef={scrollRef}
+			action={{ label: published?.retired ? "Bring it back" : "Publish", onPress: publish }}
+		>
+			<Inline wrap gap="s">
+				<WorkflowPills published={published} edited={edited} />
+				<Inline wrap gap="s" style={{ marginLeft: "auto" }}>
+					<Button label="Try it" icon="play-outline" onPress={() => openIfPossible("tryIt")} />
+				</Inline>
+			</Inline>
+			{!edited && <RefusedPublish serviceType={serviceType} />}
+			{overtaken && (
+				<Notice
+					title={whoPublished(published, records)}
+					action={{ label: "Compare and choose", onPress: () => setOverlay("overtaken") }}
+				/>
+			)}
+			{whole && <Notice tone="bad" title={whole} />}
+			<Section label="Steps">
+				<StepList
+					steps={workflow.steps}
+					problems={ofSteps}
+					openKey={openKey}
+					anchor={anchor}
+					onOpen={setOpenKey}
+					onChange={steps => edit({ steps })}
+				/>
+			</Section>
+			<Section label="Invoice">
+				<InvoiceRates rateIds={workflow.rateIds} onChange={rateIds => edit({ rateIds })} />
+			</Section>
+			{edited && (
+				<Button label="Discard my edits" tone="bad" onPress={() => setOverlay("discard")} />
+			)}
+			{inUse && !edited && (
+				<Button label="Retire this service" onPress={() => setOverlay("retire")} />
+			)}
+			{Overlay && (
+				<Overlay
+					editing={editing}
+					onGone={navigation.goBack}
+					onClose={() => setOverlay(undefined)}
+				/>
+			)}
+		</Screen>
+	);
+}
