@@ -46,12 +46,12 @@ export function createHttp({ serverUrl, token, onServerTime }) {
 	return {
 		get: (url, params) => json({ url, params }),
 		send: (method, url, data, headers) => json({ method, url, data, headers }),
-		upload(part) {
+		upload(part, url = "/media") {
 			const data = new FormData();
 			data.append("file", part);
 			// Left to itself, axios labels a phone's FormData as a URL-encoded form.
 			const headers = { "Content-Type": "multipart/form-data" };
-			return json({ method: "POST", url: "/media", data, headers, timeout: FILE_TIMEOUT });
+			return json({ method: "POST", url, data, headers, timeout: FILE_TIMEOUT });
 		},
 		async download(url) {
 			const { status, data } = await exchange({

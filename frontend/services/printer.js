@@ -11,10 +11,20 @@ const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, lef
 export const printToPdf = async (html, { paperSize }) =>
 	(await printToFileAsync({ html, ...PAPER[paperSize], margins })).uri;
 
-export async function sharePdf(uri, fileName) {
+/** The share sheet shows a file's own name, so the file is first made under the one to show. */
+async function share(fileName, fill, type) {
 	const named = new File(Paths.cache, fileName);
-	await new File(uri).copy(named, { overwrite: true });
-	await shareAsync(named.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+	await fill(named);
+	await shareAsync(named.uri, type);
 }
+
+export const sharePdf = (uri, fileName) =>
+	share(fileName, named => new File(uri).copy(named, { overwrite: true }), {
+		mimeType: "application/pdf",
+		UTI: "com.adobe.pdf",
+	});
+
+export const shareJson = (text, fileName) =>
+	share(fileName, named => named.write(text), { mimeType: "application/json", UTI: "public.json" });
 
 export const SHARE_LABEL = "Share PDF";

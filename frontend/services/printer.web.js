@@ -3,8 +3,13 @@ export async function printToPdf(html, company) {
 	return URL.createObjectURL(await pdfFromHtml(html, company));
 }
 
-export async function sharePdf(uri, fileName) {
+async function download(uri, fileName) {
 	Object.assign(document.createElement("a"), { href: uri, download: fileName }).click();
 }
+
+export const sharePdf = download;
+
+export const shareJson = (text, fileName) =>
+	download(URL.createObjectURL(new Blob([text], { type: "application/json" })), fileName);
 
 export const SHARE_LABEL = "Download PDF";

@@ -9,6 +9,7 @@ jest.mock("@react-native-async-storage/async-storage", () => require("./fakes/as
 jest.mock("@react-native-community/datetimepicker", () => require("./fakes/dateTimePicker"));
 jest.mock("@react-native-community/netinfo", () => require("./fakes/netInfo"));
 jest.mock("expo-crypto", () => require("./fakes/crypto"));
+jest.mock("expo-document-picker", () => require("./fakes/documentPicker"));
 jest.mock("expo-file-system", () => require("./fakes/fileSystem"));
 jest.mock("expo-image-manipulator", () => require("./fakes/imageManipulator"));
 jest.mock("expo-image-picker", () => require("./fakes/imagePicker"));

@@ -1,0 +1,31 @@
+import { FIELD_TYPES } from "../fieldTypes.js";
+
+export const counted = (count, noun) =>
+	`${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
+
+const ifAny = (count, noun) => count > 0 && counted(count, noun);
+
+const inOneLine = parts => parts.filter(Boolean).join(" · ");
+
+/** Such as "3 sections · 8 items · 12 listed defects". */
+export function countsOfFields(fields) {
+	const sections = fields.filter(({ type }) => type === "section").length;
+	const defects = fields.reduce((sum, { defects = [] }) => sum + defects.length, 0);
+	return inOneLine([
+		ifAny(sections, "section"),
+		counted(fields.length - sections, "item"),
+		ifAny(defects, "listed defect"),
+	]);
+}
+
+/** A field's type and settings, such as "Number · Required · at least 90 · psi". */
+export const marksOfField = ({ type, required, min, max, unit, options, slots, defects = [] }) =>
+	inOneLine([
+		FIELD_TYPES[type].name,
+		required && "Required",
+		min !== undefined && `at least ${min}`,
+		max !== undefined && `at most ${max}`,
+		unit,
+		(slots ?? options)?.join(" / "),
+		ifAny(defects.length, "defect"),
+	]);
