@@ -48,13 +48,14 @@ test("a form with all seven field types locks, and its PDF shows each answer as 
 	await driver.tap("Done");
 
 	await driver.page.mouse.wheel(0, -5000);
-	await driver.tap("Next: Signature");
+	await driver.tap("Next: Review");
 	await driver.page.waitForFunction(() => {
 		const { top, bottom } = document.querySelector("[role=alert]").getBoundingClientRect();
 		return top > 0 && bottom < innerHeight - 80;
 	});
 	await driver.see("Choose a date.");
 	await driver.fill({ "A date field": "2027-01-15" });
+	await driver.tap("Next: Review");
 	await driver.tap("Next: Signature");
 	await driver.fill({ "Your full name": "<script>Sample</script>" });
 	await driver.draw(SCRIBBLE);

@@ -102,7 +102,7 @@ export const filesInAnswers = (fields, answers) =>
 		return (isAnswered(field, answer) && FIELD_TYPES[field.type].files?.(answer)) || [];
 	});
 
-/** `[{ heading?, fields }]`: one entry for each page of a form. */
+/** `[{ heading?, fields }]`: one entry for each section that has something in it. */
 export function sectionsOf(fields) {
 	const sections = [];
 	for (const field of fields) {

@@ -30,6 +30,7 @@ export async function inspect(device, plate, failing = {}) {
 		}
 		await device.tap(/^Next:/);
 	}
+	await device.tap("Next: Signature");
 	await device.draw(SCRIBBLE);
 	await device.tap("Sign and submit");
 	await device.seeScreen("Run sheet");
@@ -40,6 +41,7 @@ export async function fillConsent(device) {
 	await device.tick("Keys handed to the driver");
 	await device.tap("Next: Customer's consent");
 	await device.tick("I have read this and agree");
+	await device.tap("Next: Review");
 	await device.tap("Next: Signature");
 	await device.seeScreen("Sign to allow the tow");
 }

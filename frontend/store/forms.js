@@ -9,7 +9,7 @@ import { HOUR, shiftedBy } from "@towing/core/values/time";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { libraryPhotosIn } from "@towing/core/writes/inputs";
 import { newCopyToken, newId } from "../services/ids";
-import { draftChanged, draftDropped } from "./drafts";
+import { draftChanged, draftDropped, pageTurned } from "./drafts";
 import { recoverPhoto } from "./photos";
 import { holdsRecord } from "./queue";
 import { saveWrite } from "./saveWrite";
@@ -39,7 +39,6 @@ const newDraft = begun => (dispatch, getState) => {
 	const draft = {
 		id: newId(),
 		answers: {},
-		page: 0,
 		signature,
 		facts: factsFor(begun, world),
 		begunAt: world.now,
@@ -65,6 +64,9 @@ export const beginForm =
 			dispatch(draftChanged({ id: draft.id, facts: factsFor(draft, world) }));
 		return draft.id;
 	};
+
+/** Turns to the page that holds a field or section, or the nearest one shown, and scrolls to it. */
+export const showField = (id, key) => pageTurned({ id, key, reveal: true });
 
 /** A new draft with a discarded write's answers. It has to be signed again. */
 export const beginFormFrom = ({

@@ -19,17 +19,18 @@ const RESULTS = [
 ].map(option => ({ ...option, label: RESULT_LABELS[option.value] }));
 
 function ListedDefects({ field, chosen = [], onChange }) {
+	const labels = field.defects.map(({ label }) => label);
 	return (
 		<Stack gap="none">
-			{field.defects.map(({ label, severity }) => (
+			{field.defects.map(({ label, severity }, index) => (
 				<Tick
-					key={label}
+					key={index}
 					label={label}
 					tone="bad"
 					value={chosen.includes(label)}
 					aside={<Pill {...SEVERITY_PILLS[field.critical ? "major" : severity]} />}
 					onChange={ticked =>
-						onChange(ticked ? [...chosen, label] : chosen.filter(other => other !== label))
+						onChange(labels.filter(each => (each === label ? ticked : chosen.includes(each))))
 					}
 				/>
 			))}

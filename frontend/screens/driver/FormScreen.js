@@ -1,117 +1,91 @@
-import { checkTypedAnswers, sectionsOf } from "@towing/core/forms/answers";
+import { fieldsWithProblems, pageNearest, readDraft } from "@towing/core/forms/pages";
 import { findVersion } from "@towing/core/forms/versions";
-import { readOdometer } from "@towing/core/inspections/odometer";
-import { lookUp } from "@towing/core/records/collections";
-import { memo, useMemo, useState } from "react";
-import { View } from "react-native";
+import { useEffect, useMemo } from "react";
 import { useDispatch } from "react-redux";
-import { FIELD_CONTROLS } from "../../components/fields/controls";
+import { LibraryPhotos } from "../../components/fields/Photos";
 import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
 import { useReveal } from "../../components/useReveal";
-import { answerChanged, draftChanged } from "../../store/drafts";
+import { pageTurned } from "../../store/drafts";
 import { useDraft, useRecords } from "../../store/hooks";
-import { addPhoto } from "../../store/photos";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
+import { FormPage } from "./FormPage";
+import { FormReview } from "./FormReview";
 
-// Not a template's field: every inspection asks for it. No real key can be empty.
-const ODOMETER = {
-	key: "",
-	type: "number",
-	label: "Odometer",
-	required: true,
-	min: 0,
-	whole: true,
-};
-
-// Memoised, so that a tap redraws one question and not the page.
-const Question = memo(function Question({ draftId, field, anchor, navigation, ...shown }) {
-	const dispatch = useDispatch();
-	const { key } = field;
-	const Control = FIELD_CONTROLS[field.type];
-	const change = answer =>
-		void dispatch(
-			key === ODOMETER.key
-				? draftChanged({ id: draftId, odometer: answer })
-				: answerChanged({ id: draftId, key, answer }),
-		);
-	return (
-		<View ref={anchor(key)} collapsable={false}>
-			<Control
-				field={field}
-				onChange={change}
-				onAddPhoto={place => dispatch(addPhoto(draftId, key, place))}
-				onSign={() => navigation.navigate("Sign", { draftId, fieldKey: key })}
-				{...shown}
-			/>
-		</View>
-	);
-});
-
-/** The draft's pages and each field's problem. An inspection asks for the odometer first. */
-function pagesOf(draft, version, odometerField) {
-	const { visible, problems } = checkTypedAnswers(version.fields, draft.answers);
-	const pages = sectionsOf(visible);
-	if (pages.length === 0) pages.push({ fields: [] });
-	if (!draft.truckId) return { pages, problems };
-	pages[0].fields.unshift(odometerField);
-	return { pages, problems: { ...problems, [ODOMETER.key]: readOdometer(draft.odometer).problem } };
-}
+const START = {};
 
 function Form({ draft, version, navigation }) {
 	const dispatch = useDispatch();
-	const { scrollRef, anchor, show, toTop } = useReveal();
-	const [checked, setChecked] = useState(false);
-	const { id: draftId, facts } = draft;
-	const unit = { km: "Kilometres", mi: "Miles" }[facts.company.distanceUnit];
-	const odometerField = useMemo(() => ({ ...ODOMETER, unit }), [unit]);
-	const { pages, problems } = pagesOf(draft, version, odometerField);
-	const at = Math.min(draft.page, pages.length - 1);
-	const { heading, fields } = pages[at];
-	const titleOf = page => page.heading?.label ?? version.title;
-	const firstProblemOn = page => page.fields.find(({ key }) => lookUp(problems, key));
+	const reveal = useReveal();
+	const { id, answers, truckId, odometer, facts, position = START } = draft;
+	// Not read again for the ink that is being drawn on the screen above.
+	const reading = useMemo(
+		() => readDraft(version, { answers, truckId, odometer, facts }),
+		[version, answers, truckId, odometer, facts],
+	);
+	const { pages, problems } = reading;
+	const { review, fromReview } = position;
+	const at = review ? pages.length : pageNearest(version.fields, pages, position.key);
+	const leadsToReview = fromReview || at === pages.length - 1;
 
-	function turnTo(page) {
-		dispatch(draftChanged({ id: draftId, page }));
-		setChecked(false);
-		toTop();
-	}
+	useEffect(() => {
+		reveal.toTop();
+	}, [reveal, at]);
+	useEffect(() => {
+		if (position.reveal) reveal.show(position.key);
+	}, [reveal, position]);
+
+	const turn = to => void dispatch(pageTurned({ id, ...to }));
+	const toReview = () => turn({ review: true, ...(fromReview && { key: pages[at].key }) });
 
 	function next() {
-		const unfinished = pages.slice(0, at + 1).findIndex(firstProblemOn);
-		if (unfinished < 0)
-			return at + 1 < pages.length ? turnTo(at + 1) : navigation.navigate("Sign", { draftId });
-		if (unfinished !== at) turnTo(unfinished);
-		setChecked(true);
-		show(firstProblemOn(pages[unfinished]).key);
+		const [unfinished] = fieldsWithProblems(
+			review || leadsToReview ? pages : [pages[at]],
+			problems,
+		);
+		if (unfinished)
+			return turn({
+				key: unfinished.key,
+				reveal: true,
+				checked: true,
+				fromReview: review || fromReview,
+			});
+		if (review) return navigation.navigate("Sign", { draftId: id });
+		return leadsToReview ? toReview() : turn({ key: pages[at + 1].key });
 	}
 
+	function back() {
+		if (fromReview) return toReview();
+		return at > 0 ? turn({ key: pages[at - 1].key }) : navigation.goBack();
+	}
+
+	const following = review ? "Signature" : leadsToReview ? "Review" : pages[at + 1].title;
 	return (
 		<Screen
-			eyebrow={`${at + 1} of ${pages.length} · ${draft.truckId ? facts.truckPlate : version.title}`}
-			title={titleOf(pages[at])}
-			progress={{ at, of: pages.length }}
+			eyebrow={`${at + 1} of ${pages.length + 1} · ${truckId ? facts.truckPlate : version.title}`}
+			title={review ? "Review" : pages[at].title}
+			progress={{ at, of: pages.length + 1 }}
 			aside={<DraftPill />}
-			scrollRef={scrollRef}
-			onBack={() => (at > 0 ? turnTo(at - 1) : navigation.goBack())}
-			action={{
-				label: at + 1 < pages.length ? `Next: ${titleOf(pages[at + 1])}` : "Next: Signature",
-				onPress: next,
-			}}
+			scrollRef={reveal.scrollRef}
+			onBack={back}
+			action={{ label: `Next: ${following}`, onPress: next }}
 		>
-			{[...(heading?.text ? [heading] : []), ...fields].map(field => (
-				<Question
-					key={field.key}
-					{...{ draftId, field, facts, anchor, navigation }}
-					answer={field === odometerField ? draft.odometer : lookUp(draft.answers, field.key)}
-					problem={checked ? lookUp(problems, field.key) : undefined}
-				/>
-			))}
+			<LibraryPhotos value={draft.libraryPhotos}>
+				{review ? (
+					<FormReview draftId={id} changedKey={position.key} {...{ reading, facts, reveal }} />
+				) : (
+					<FormPage
+						page={pages[at]}
+						problems={position.checked ? problems : undefined}
+						{...{ draft, reveal, navigation }}
+					/>
+				)}
+			</LibraryPhotos>
 		</Screen>
 	);
 }
 
-/** Fills a draft of an inspection or of a job's form, a section at a time. */
+/** Fills a draft of an inspection or of a job's form, a page at a time, and ends on its review. */
 export function FormScreen({ navigation, route }) {
 	const draft = useDraft(route.params.draftId);
 	const records = useRecords();

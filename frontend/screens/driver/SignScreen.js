@@ -1,25 +1,25 @@
 import { describeResult } from "@towing/core/documents/formLayout";
-import { checkTypedAnswers } from "@towing/core/forms/answers";
+import { nameOfField } from "@towing/core/forms/fieldTypes";
+import { fieldsWithProblems, readDraft } from "@towing/core/forms/pages";
 import { findVersion } from "@towing/core/forms/versions";
 import { judgeInspection } from "@towing/core/inspections/results";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { lookUp } from "@towing/core/records/collections";
 import { useDispatch } from "react-redux";
+import { EmptyState } from "../../components/EmptyState";
 import { IconLine } from "../../components/Row";
+import { Screen } from "../../components/Screen";
 import { Signing } from "../../components/Signing";
 import { Text } from "../../components/Text";
 import { leaveDraft } from "../../navigation/leaveDraft";
 import { tell } from "../../services/toasts";
-import { answerChanged, draftChanged, draftDropped } from "../../store/drafts";
+import { answerChanged, draftChanged, draftDropped, pageTurned } from "../../store/drafts";
 import { submitDraft } from "../../store/forms";
 import { useDraft, useRecords } from "../../store/hooks";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 
-function InspectionSummary({ draft, version }) {
-	const outcome = judgeInspection(
-		version.fields,
-		checkTypedAnswers(version.fields, draft.answers).answers,
-	);
+function InspectionSummary({ draft, version, answers }) {
+	const outcome = judgeInspection(version.fields, answers);
 	const failed = outcome.result === "fail";
 	return (
 		<>
@@ -83,18 +83,39 @@ export function SignScreen({ navigation, route }) {
 
 	const toForm = () => navigation.popTo("Form", { draftId: id });
 	const header = { eyebrow: draft.facts.company.name, onBack: toForm };
-	const field = version.fields.find(each => each.key === key);
+	const field = version.fields.find(each => each.key === key && each.type === "signature");
 	if (field) {
 		const onChange = answer => dispatch(answerChanged({ id, key, answer }));
 		return (
 			<Signing
 				{...header}
-				title={field.label}
+				title={nameOfField(field)}
 				label="Done"
 				signature={lookUp(draft.answers, key)}
 				onChange={onChange}
 				onSigned={toForm}
 			/>
+		);
+	}
+
+	const { pages, problems, answers } = readDraft(version, draft);
+	const [unfinished] = fieldsWithProblems(pages, problems);
+	// A browser's Forward button, or a typed address, can get here early.
+	if (unfinished) {
+		const finish = () => {
+			dispatch(pageTurned({ id, key: unfinished.key, reveal: true, checked: true }));
+			toForm();
+		};
+		return (
+			<Screen
+				{...header}
+				title={version.title}
+				action={{ label: "Finish the form", onPress: finish }}
+			>
+				<EmptyState icon="create-outline" tone="waiting" title="This is not ready to sign">
+					{`${nameOfField(unfinished)}: ${problems[unfinished.key]}`}
+				</EmptyState>
+			</Screen>
 		);
 	}
 
@@ -105,7 +126,7 @@ export function SignScreen({ navigation, route }) {
 		tell("Signed and saved.");
 	}
 
-	const { Summary, ...closing } = CLOSINGS[version.kind];
+	const { Summary, ...closing } = CLOSINGS[draft.truckId ? "inspection" : version.kind];
 	return (
 		<Signing
 			{...header}
@@ -114,7 +135,7 @@ export function SignScreen({ navigation, route }) {
 			onChange={signature => dispatch(draftChanged({ id, signature }))}
 			onSigned={submit}
 		>
-			<Summary draft={draft} version={version} />
+			<Summary {...{ draft, version, answers }} />
 		</Signing>
 	);
 }

@@ -94,7 +94,7 @@ export async function draw(strokes = AN_X) {
 export async function inspect({ failing } = {}) {
 	await tap(/FLAT 12/);
 	await type("Odometer", "84,210");
-	for (const next of ["Walk-round", "Tow gear", "Signature"]) {
+	for (const next of ["Walk-round", "Tow gear", "Review"]) {
 		for (const pass of screen.getAllByRole("radio", { name: /Pass/ })) fireEvent.press(pass);
 		if (failing && screen.queryByText(failing)) {
 			await choose(/Fail/, group(failing));
@@ -102,6 +102,7 @@ export async function inspect({ failing } = {}) {
 		}
 		await tap(`Next: ${next}`);
 	}
+	await tap("Next: Signature");
 	await draw();
 	await tap("Sign and submit");
 }
@@ -110,6 +111,7 @@ export async function inspect({ failing } = {}) {
 export async function fillConsent() {
 	await tap("Next: Customer's consent");
 	await tick(/I have read this and agree/);
+	await tap("Next: Review");
 	await tap("Next: Signature");
 	await type("Your full name", "Sample Customer");
 }
