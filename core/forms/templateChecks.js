@@ -5,7 +5,7 @@ import { authorityKind } from "../signatures/authority.js";
 import { looseText, optionalText, requiredText } from "../values/schemas.js";
 import { conditionSchema, problemOfTest, testsIn } from "./conditions.js";
 import { FIELD_TYPES, nameOfField } from "./fieldTypes.js";
-import { unknownMergeField } from "./mergeFields.js";
+import { mergeFieldMenu, unknownMergeField, withMergeLabels } from "./mergeFields.js";
 import { optionList } from "./types/choices.js";
 
 export const TEMPLATE_KIND_LABELS = {
@@ -48,12 +48,24 @@ export const definitionOf = ({ kind, title, fields, authorities = [] }) => ({
 	...{ kind, title, fields, authorities },
 });
 
-function problemOfField(field, earlier) {
+const menuOf = kind => mergeFieldMenu(kind).flatMap(({ fields }) => fields.map(({ text }) => text));
+
+const ABOUT_A_JOB = menuOf("custom").filter(text => !menuOf("inspection").includes(text));
+
+/** An inspection comes before any job, so this merge field would always be blank on one. */
+function mergeFieldAboutJob(text = "") {
+	const labelled = withMergeLabels(text.replace(/\s/g, ""));
+	return ABOUT_A_JOB.find(mergeField => labelled.includes(mergeField));
+}
+
+function problemOfField(field, earlier, kind) {
 	if (earlier.has(field.key)) return "Another field has the same key.";
 	if (!field.label && field.type !== "wording") return "It needs a label.";
 	if (!field.label && !field.text) return "It needs some words.";
 	const unknown = unknownMergeField(field.text);
 	if (unknown) return `${unknown} is not a merge field.`;
+	const aboutJob = kind === "inspection" && mergeFieldAboutJob(field.text);
+	if (aboutJob) return `${aboutJob} comes from a job, and an inspection has none.`;
 	return (
 		testsIn(field.showIf)
 			.map(test => problemOfTest(test, earlier.get(test.field)))
@@ -62,24 +74,54 @@ function problemOfField(field, earlier) {
 }
 
 /** Why each field that could not be filled could not be: a Map from its key. */
-export function problemsOfFields(fields) {
+export function problemsOfFields(fields, kind) {
 	const earlier = new Map();
 	const problems = new Map();
 	for (const field of fields) {
-		const problem = problemOfField(field, earlier);
+		const problem = problemOfField(field, earlier, kind);
 		if (problem) problems.set(field.key, problem);
 		earlier.set(field.key, field);
 	}
 	return problems;
 }
 
-export function mustBeFillable({ fields }) {
+function problemsOfFilling({ kind, fields }) {
 	if (fields.every(({ type }) => type === "section")) {
-		throw invalidFields({ fields: "Add at least one field before you publish." });
+		return [{ part: "fields", text: "Add at least one field before you publish." }];
 	}
-	const problems = problemsOfFields(fields);
-	const named = fields
+	const problems = problemsOfFields(fields, kind);
+	return [...new Map(fields.map(field => [field.key, field])).values()]
 		.filter(({ key }) => problems.has(key))
-		.map(field => [field.key, `${nameOfField(field)}: ${problems.get(field.key)}`]);
-	if (named.length > 0) throw invalidFields(Object.fromEntries(named));
+		.map(field => ({ field, text: problems.get(field.key) }));
+}
+
+// Workflows and gates chose the form for its kind.
+const KIND_CHANGED = {
+	part: "kind",
+	text: "A published form keeps its kind. Make a new form instead.",
+};
+
+const draftSchema = z.object(draftShape);
+
+/**
+ * All that keeps a definition, even one that is still being typed, from following the `published`
+ * version: `{ field, text }` for a field, and `{ part, text }` for the rest.
+ */
+export function problemsOfPublishing(definition, published) {
+	const { data, error } = draftSchema.safeParse(definition);
+	if (error) {
+		return error.issues.map(({ path: [part, index], message: text }) =>
+			part === "fields" && index !== undefined
+				? { field: definition.fields[index], text }
+				: { part, text },
+		);
+	}
+	return published && published.kind !== data.kind ? [KIND_CHANGED] : problemsOfFilling(data);
+}
+
+export function mustBePublishable(definition, published) {
+	const named = problemsOfPublishing(definition, published).map(({ field, part, text }) =>
+		field ? [field.key, `${nameOfField(field)}: ${text}`] : [part, text],
+	);
+	if (named.length > 0) throw invalidFields(Object.fromEntries(named), named[0][1]);
 }

@@ -1,10 +1,10 @@
-import canonicalize from "canonicalize";
 import { z } from "zod";
 import { MANAGERS } from "../company/roles.js";
-import { definitionOf, draftShape, mustBeFillable } from "../forms/templateChecks.js";
+import { changesBetween } from "../forms/changes.js";
+import { definitionOf, draftShape, mustBePublishable } from "../forms/templateChecks.js";
 import { isArchived, publishedVersionOf, versionKey } from "../forms/versions.js";
 import { lookUp } from "../records/collections.js";
-import { Refusal, invalidFields, mustExist } from "../refusals.js";
+import { Refusal, mustExist } from "../refusals.js";
 import { newId, reference } from "../values/schemas.js";
 import { whyFormIsNeeded } from "../workflows/versions.js";
 import { act, creation } from "./inputs.js";
@@ -63,14 +63,8 @@ export const publishTemplate = {
 		const { id: templateId } = template;
 		const definition = definitionOf(template);
 		const current = publishedVersionOf(records, template);
-		if (current && canonicalize(definitionOf(current)) === canonicalize(definition)) {
-			return alreadyDone("templates", template);
-		}
-		// Workflows and gates chose the form for its kind.
-		if (current && current.kind !== template.kind) {
-			throw invalidFields({ kind: "A published form keeps its kind. Make a new form instead." });
-		}
-		mustBeFillable(template);
+		if (changesBetween(current, definition).length === 0) return alreadyDone("templates", template);
+		mustBePublishable(definition, current);
 
 		const version = template.version + 1;
 		const record = { ...template, version, published: true };
