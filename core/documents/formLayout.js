@@ -1,59 +1,9 @@
-import { filesInAnswers, visibleFields } from "../forms/answers.js";
-import { FIELD_TYPES, takesAnswer } from "../forms/fieldTypes.js";
-import { fillWording } from "../forms/mergeFields.js";
-import { lookUp } from "../records/collections.js";
+import { filesInAnswers } from "../forms/answers.js";
 import { AUTHORITY_LABELS } from "../signatures/authority.js";
 import { isoTime } from "../values/time.js";
+import { filledFields } from "./filledFields.js";
 import { markup } from "./html.js";
-import {
-	detailsTable,
-	heading,
-	jobDetails,
-	momentIn,
-	paragraph,
-	signatureBlock,
-	table,
-} from "./parts.js";
-
-function answerRow(field, answer, images) {
-	const type = FIELD_TYPES[field.type];
-	const shown =
-		answer === undefined ? { text: type.blankText ?? "Not answered" } : type.shown(answer, field);
-	const photo = url =>
-		images[url]
-			? markup`<img src="${images[url]}" alt="${field.label}">`
-			: paragraph("This photo is not available.", "quiet");
-	const cell = [
-		shown.text && paragraph(shown.text, shown.tone ?? "answer"),
-		shown.notes?.map(note => paragraph(note, "answer")),
-		shown.photos?.map(({ url }) => photo(url)),
-		shown.signature && signatureBlock(shown.signature),
-	];
-	return markup`<tr><td width="50%">${field.label}</td><td>${cell}</td></tr>`;
-}
-
-/** Exactly what was visible: headings and wording, with a table for each run of questions. */
-function filledFields({ fields, answers, facts }, images) {
-	const blocks = [];
-	for (const field of visibleFields(fields, answers)) {
-		if (takesAnswer(field)) {
-			if (!blocks.at(-1)?.rows) blocks.push({ rows: [] });
-			blocks.at(-1).rows.push(answerRow(field, lookUp(answers, field.key), images));
-		} else {
-			const title =
-				field.type === "section" ? heading(field.label) : paragraph(field.label, "strong");
-			blocks.push({
-				words: [
-					field.label && title,
-					fillWording(field.text ?? "", facts).map(({ text, rows }) =>
-						rows ? detailsTable(rows) : paragraph(text),
-					),
-				],
-			});
-		}
-	}
-	return blocks.map(({ rows, words }) => words ?? table(["50%", "50%"], rows));
-}
+import { detailsTable, heading, jobDetails, momentIn, paragraph, signatureBlock } from "./parts.js";
 
 function authorityDetails({ kind, name, reference, ...details }) {
 	return [

@@ -16,8 +16,8 @@ export const paragraph = (text, style = "paragraph") =>
 
 export const heading = text => markup`<h2 class="heading">${text}</h2>`;
 
-export const table = (widths, rows) =>
-	markup`<table data-widths="${widths.join(" ")}">${rows}</table>`;
+export const table = (widths, rows, kind = "plain") =>
+	markup`<table class="${kind}" data-widths="${widths.join(" ")}">${rows}</table>`;
 
 /** Label and value pairs. Those with no value are left out. */
 export function detailsTable(pairs) {
@@ -30,7 +30,7 @@ export function detailsTable(pairs) {
 	return table(["28%", "72%"], rows);
 }
 
-export const jobDetails = ({ job, driverName, truckPlate }) => [
+export const jobDetails = ({ job, driverName, driverCertificate, truckPlate }) => [
 	["Job", job?.number],
 	["Customer", job && [job.customerName, job.customerPhone].filter(Boolean).join(", ")],
 	["Vehicle", job && describeVehicle(job.vehicle)],
@@ -38,6 +38,7 @@ export const jobDetails = ({ job, driverName, truckPlate }) => [
 	["Pickup", job?.pickup],
 	["Drop-off", job?.dropoff],
 	["Driver", driverName],
+	["Driver's certificate", driverCertificate],
 	["Truck", truckPlate],
 ];
 

@@ -4,11 +4,28 @@ export const PAGE_MARGIN = 40;
 export const DOCUMENT_INK = "#1B1916";
 export const RULE_COLOUR = "#E2DDD6";
 
+/** In points: what fits in half of the narrower paper. */
+export const DIAGRAM_WIDTH = 248;
+export const PHOTO_BOX = { width: 248, height: 186 };
+
+export const DIAGRAM_COLOURS = {
+	body: "#FFFFFF",
+	glass: "#DCE6F5",
+	trim: RULE_COLOUR,
+	tire: "#6D6359",
+	line: "#6D6359",
+	mark: "#B9251C",
+};
+
 /** Each class's look, in points. The CSS and the browser's PDF engine both read this table. */
 export const documentStyles = ({ primaryColor }) => ({
 	brand: { fontSize: 17, bold: true, color: readableShade(primaryColor, "#FFFFFF") },
 	title: { fontSize: 20, bold: true, marginTop: 14, marginBottom: 6 },
 	heading: { fontSize: 12, bold: true, marginTop: 14, marginBottom: 4 },
+	question: { bold: true, marginTop: 10, marginBottom: 2 },
+	listTitle: { fontSize: 9, color: "#6D6359", marginTop: 12 },
+	mark: { bold: true, marginTop: 4 },
+	earlierMark: { marginTop: 4 },
 	paragraph: { marginTop: 4, marginBottom: 6 },
 	notice: { bold: true, color: "#B9251C", marginBottom: 8 },
 	quiet: { color: "#6D6359" },
@@ -37,14 +54,19 @@ export function documentCss(company) {
 	return `@page{size:${company.paperSize};margin:${PAGE_MARGIN}pt}
 html{font:10pt/1.4 system-ui,sans-serif;color:${DOCUMENT_INK};background:#fff}
 body,h1,h2,p{margin:0;overflow-wrap:anywhere}
-h2{break-after:avoid}
+h2,.question{break-after:avoid}
 table{width:100%;border-collapse:collapse}
 tr,.together{break-inside:avoid}
 td,th{padding:4pt 8pt 4pt 0;border-bottom:.5pt solid ${RULE_COLOUR};vertical-align:top;text-align:left;font-weight:400}
 td:last-child,th:last-child{padding-right:0}
 td.right,th.right{white-space:nowrap}
-img{max-width:100%;width:200pt;max-height:200pt;object-fit:contain;object-position:left;margin:2pt 4pt 2pt 0}
+.photos{table-layout:fixed}
+.photos td{border:0;padding:4pt 4pt 4pt 0}
+.photos td:last-child{padding:4pt 0 4pt 4pt}
+img{display:block;width:100%;max-height:${PHOTO_BOX.height}pt;object-fit:contain;object-position:left;margin-bottom:2pt}
 svg{max-width:100%}
+.diagram svg{width:100%;height:auto}
 ${classes.join("\n")}
-@media screen{html{font-size:14px}body{max-width:720px;margin:0 auto;padding:16px}}`;
+@media screen{html{font-size:14px}body{max-width:720px;margin:0 auto;padding:16px}}
+@media screen and (max-width:520px){.diagram td{display:block;width:auto;border:0;padding:0}}`;
 }

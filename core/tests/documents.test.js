@@ -1,15 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { awaitsPdf, documentHtml, documentTitle, imagesInDocument } from "../documents/document.js";
+import { setAsideDocument } from "../documents/setAsideDocument.js";
 import { consentStarter } from "../starters/consent.js";
 import { ALL_PASS, AN_X } from "./support/company.js";
+import {
+	A_CRACK,
+	A_DENT,
+	DAMAGE_FORM,
+	EVERY_FIELD_FORM,
+	answersToEveryField,
+} from "./support/everyField.js";
 import { assertRefused } from "./support/refusals.js";
 import { A_PHOTO, BAD_BRAKES, readyYard } from "./support/yard.js";
 
 const A_PDF = `/media/${"f".repeat(64)}`;
 
-const textOf = (kind, record) =>
-	documentHtml({ kind, record })
+const textOf = (kind, record, images) =>
+	documentHtml({ kind, record }, images)
 		.split("<body>")[1]
 		.replace(/(<[^>]*>)+/g, "|");
 
@@ -73,6 +81,84 @@ test("a photo is inlined, and one that is gone is said to be", () => {
 	assertShows(documentHtml(document), "This photo is not available.");
 });
 
+const PHOTOS = [..."1234"].map(digit => `/media/${digit.repeat(64)}`);
+const IMAGES = Object.fromEntries(PHOTOS.map(url => [url, "data:,"]));
+
+function everyFieldFilled() {
+	const yard = readyYard();
+	yard.write(yard.manager, "addRate", { description: "Hook-up", unitPrice: 95 });
+	yard.write(yard.manager, "editMember", { userId: yard.driver.userId, certificateNumber: "TD-1" });
+	const job = yard.jobAt("on_scene");
+	const body = yard.formBody(job, {
+		...yard.publish(EVERY_FIELD_FORM),
+		answers: answersToEveryField(PHOTOS, AN_X),
+		libraryPhotos: [PHOTOS[2]],
+	});
+	return { yard, job, body, record: yard.write(yard.driver, "submitForm", body) };
+}
+
+test("every type of answer prints, and nothing that was hidden or empty", () => {
+	const text = textOf("submission", everyFieldFilled().record, IMAGES);
+	assertShows(
+		text,
+		"|Driver|Sample Driver|Driver&#39;s certificate|TD-1|",
+		"|The vehicle|Our rates|For Sample Customer:|Service|Rate|Hook-up|$95.00|Tax is extra.|",
+		"|Keys|With the driver|Equipment|Dollies|Skates|Day found|14 January 2027|Time found|23:05|",
+		"|Corners|Front left|Front right|Not taken|Rear left|From the photo library|Body damage|",
+		"|Damage|1. Dent, left front door|Palm sized|1. Dent, left front door|Witness|",
+	);
+	assert.doesNotMatch(text, /Hidden|Emptied/);
+});
+
+test("photos go two across", () => {
+	const html = documentHtml({ kind: "submission", record: everyFieldFilled().record }, IMAGES);
+	const corners = html.split("Corners</p>")[1].split("</table>")[0];
+	assert.deepEqual(
+		corners.match(/<tr>.*?<\/tr>/g).map(row => row.match(/(Front|Rear) \w+(?=<)/g)),
+		[["Front left", "Front right"], ["Rear left"]],
+	);
+});
+
+test("a record keeps the rate card only when its wording shows it", () => {
+	const { yard, job, record } = everyFieldFilled();
+	assert.deepEqual(record.facts.rates.items, [{ description: "Hook-up", unitPrice: 95 }]);
+	const plain = yard.sign(job, { ...yard.publish(DAMAGE_FORM), answers: { damage: [] } });
+	assert.equal(plain.facts.rates, undefined);
+});
+
+test("a set-aside form prints as it would have", () => {
+	const { yard, body, record } = everyFieldFilled();
+	const payload = { ...body, id: record.id, facts: record.facts, at: record.submittedAt };
+	const document = setAsideDocument({ kind: "submission", payload }, yard.records);
+	const answersIn = shown => textOf("submission", shown, IMAGES).match(/The vehicle.*Witness/)[0];
+	assert.equal(answersIn(document.record), answersIn(record));
+	assert.deepEqual(imagesInDocument(document), PHOTOS);
+});
+
+test("a later diagram sets new marks apart from the pickup's, in shape and in words", () => {
+	const { publish, jobAt, sign } = readyYard();
+	const [form, job] = [publish(DAMAGE_FORM), jobAt("on_scene")];
+	const [clean, , unchanged, worse] = [[], [A_DENT], [], [A_CRACK]].map(damage =>
+		sign(job, { ...form, answers: { damage } }),
+	);
+	const earlier = "Marked earlier on this job|A. Dent, left front door|Palm sized|";
+	assertShows(textOf("submission", clean), "|Body damage|No damage|");
+	assertShows(textOf("submission", unchanged), `|A|No new damage|${earlier}`);
+	assertShows(textOf("submission", worse), `|A|1|New damage|1. Crack, windshield|${earlier}`);
+	assertShows(
+		documentHtml({ kind: "submission", record: worse }),
+		'<rect x="39" y="199.8"',
+		'<circle cx="160" cy="190.2',
+	);
+});
+
+test("a mark on an outline from another program prints in words alone", () => {
+	const { publish, jobAt, sign } = readyYard();
+	const answers = { damage: [{ ...A_CRACK, view: "trailer" }] };
+	const record = sign(jobAt("on_scene"), { ...publish(DAMAGE_FORM), answers });
+	assertShows(textOf("submission", record), "|Body damage|Damage|1. Crack, trailer|");
+});
+
 test("markup that anyone types, anywhere, stays text", () => {
 	const typed = '"><script>x</script>';
 	const yard = readyYard();
@@ -84,9 +170,13 @@ test("markup that anyone types, anywhere, stays text", () => {
 		kind: "consent",
 		title: typed,
 		authorities: ["police"],
-		fields: ["section", "wording", "text", "number", "passfail", "photo"].map(type => ({
+		fields: ["section", "wording", "text", "number", "passfail", "photo", "damage"].map(type => ({
 			...{ key: type, label: typed, type },
-			...{ wording: { text: `${typed} {{customer.name}}` }, number: { unit: typed } }[type],
+			...{
+				wording: { text: `${typed} {{customer.name}}` },
+				number: { unit: typed },
+				photo: { slots: [typed] },
+			}[type],
 		})),
 	});
 	const submission = yard.sign(job, {
@@ -96,6 +186,7 @@ test("markup that anyone types, anywhere, stays text", () => {
 			number: 1,
 			passfail: { result: "fail", note: typed },
 			photo: [A_PHOTO],
+			damage: [A_DENT, { ...A_DENT, view: typed, note: typed, photos: [A_PHOTO] }],
 		},
 		signature: { ...AN_X, signerName: typed, capacity: typed },
 		authority: { kind: "police", name: typed, reference: typed, [typed]: typed },

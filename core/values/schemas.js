@@ -4,7 +4,7 @@ import { invalidFields } from "../refusals.js";
 // PostgreSQL cannot store a NUL or half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-const capitalised = words => words[0].toUpperCase() + words.slice(1);
+export const capitalised = words => words[0].toUpperCase() + words.slice(1);
 
 /** Trimmed text that may be empty. `noun` reads like "the plate". */
 export const looseText = (noun, max = 200) =>

@@ -1,6 +1,11 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { DOCUMENT_INK, PAGE_MARGIN, documentStyles } from "@towing/core/documents/styles";
+import {
+	DOCUMENT_INK,
+	PAGE_MARGIN,
+	PHOTO_BOX,
+	documentStyles,
+} from "@towing/core/documents/styles";
 import { Asset } from "expo-asset";
 import htmlToPdfmake from "html-to-pdfmake";
 import { drawOtherScripts } from "./pdfScripts.web";
@@ -26,6 +31,17 @@ function layOut(definition) {
 	});
 }
 
+const TITLES = "body > h2, .question";
+const LINE_ROOM = 30;
+
+/** The points that must be left on a page for an element to begin there. */
+function roomFor(element) {
+	if (element.matches(TITLES)) return LINE_ROOM + roomFor(element.nextElementSibling);
+	if (element.matches(".diagram"))
+		return LINE_ROOM + Number(element.querySelector("svg").getAttribute("height"));
+	return LINE_ROOM + (element.matches(".photos") ? LINE_ROOM + PHOTO_BOX.height : 0);
+}
+
 /** Says in pdfmake's terms what the page's CSS says about tables, photos and page breaks. */
 function applyLayout(page) {
 	const setOptions = (selector, optionsFor) => {
@@ -33,8 +49,14 @@ function applyLayout(page) {
 			element.dataset.pdfmake = JSON.stringify(optionsFor(element));
 		}
 	};
-	setOptions("table", table => ({ widths: table.dataset.widths.split(" "), layout: "ruled" }));
-	setOptions("img", () => ({ fit: [200, 200], margin: [0, 2, 0, 2] }));
+	setOptions("table", table => ({
+		widths: table.dataset.widths.split(" "),
+		layout: table.matches(".photos") ? "unruled" : "ruled",
+		dontBreakRows: table.matches(".photos"),
+	}));
+	// The worker's `pageBreakBefore` is told only a few of a node's properties, and this is one.
+	setOptions(TITLES, title => ({ headlineLevel: roomFor(title) }));
+	setOptions("img", () => ({ fit: [PHOTO_BOX.width, PHOTO_BOX.height], margin: [0, 2, 0, 2] }));
 	setOptions(".together", () => ({ unbreakable: true }));
 }
 

@@ -1,17 +1,21 @@
 import { RULE_COLOUR } from "@towing/core/documents/styles";
 import pdfMake from "pdfmake/build/pdfmake.min.js";
 
-pdfMake.addTableLayouts({
-	ruled: {
-		hLineWidth: line => (line === 0 ? 0 : 0.5),
-		vLineWidth: () => 0,
-		hLineColor: () => RULE_COLOUR,
-		paddingLeft: column => (column === 0 ? 0 : 8),
-		paddingRight: () => 0,
-		paddingTop: () => 4,
-		paddingBottom: () => 4,
-	},
-});
+const ruled = {
+	hLineWidth: line => (line === 0 ? 0 : 0.5),
+	vLineWidth: () => 0,
+	hLineColor: () => RULE_COLOUR,
+	paddingLeft: column => (column === 0 ? 0 : 8),
+	paddingRight: () => 0,
+	paddingTop: () => 4,
+	paddingBottom: () => 4,
+};
+
+pdfMake.addTableLayouts({ ruled, unruled: { ...ruled, hLineWidth: () => 0 } });
+
+/** Keeps a title with what it introduces. Its `headlineLevel` is the room that the two need. */
+const pageBreakBefore = ({ headlineLevel, startPosition: { verticalRatio, pageInnerHeight } }) =>
+	verticalRatio > 0 && (1 - verticalRatio) * pageInnerHeight < headlineLevel;
 
 // Laying out a PDF takes long enough to feel, so it happens off the screen's thread.
 addEventListener("message", async ({ data: { definition, fonts }, ports: [reply] }) => {
@@ -23,7 +27,9 @@ addEventListener("message", async ({ data: { definition, fonts }, ports: [reply]
 		};
 	try {
 		pdfMake.setFonts(fonts);
-		reply.postMessage({ pdf: await pdfMake.createPdf({ ...definition, footer }).getBlob() });
+		reply.postMessage({
+			pdf: await pdfMake.createPdf({ ...definition, footer, pageBreakBefore }).getBlob(),
+		});
 	} catch (error) {
 		reply.postMessage({ failure: String(error) });
 	}

@@ -48,6 +48,11 @@ const top = {
 	],
 	areas: [
 		["* mirror", 86, 48, 99, 60],
+		["* headlight", 4, 33, 24, 50],
+		["* front fender", 24, 41, 78, 51],
+		["* front window", 92, 39, 140, 51],
+		["* rear window", 140, 39, 196, 51],
+		["* quarter panel", 208, 40, 250, 51],
 		["hood", 0, -50, 70, 50],
 		["windshield", 70, -50, 105, 50],
 		["roof", 105, -50, 183, 50],
@@ -71,6 +76,7 @@ const front = {
 		["glass", "M26 38L47 35Q49 43 44 45L24 45Z"],
 	],
 	areas: [
+		["* mirror", 46, 20, 60, 30],
 		["* headlight", 23, 33, 52, 48],
 		["grille", -23, 35, 23, 49],
 		["front bumper", -52, 49, 52, 76],
@@ -86,6 +92,7 @@ const rear = {
 		["line", "M0 36L12 36L12 45L0 45M0 61L38 61"],
 	],
 	areas: [
+		["* mirror", 46, 20, 60, 30],
 		["* tail light", 24, 32, 52, 47],
 		["rear bumper", -52, 49, 52, 76],
 		["back window", -44, 0, 44, 27],

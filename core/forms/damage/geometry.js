@@ -57,8 +57,8 @@ export const layOut = views => ({
 		})),
 	),
 	areas: views.flatMap(view =>
-		["left", "right"].flatMap(side =>
-			view.areas.map(area => ({
+		view.areas.flatMap(area =>
+			["left", "right"].map(side => ({
 				...placedArea(area, side, view[side]),
 				group: view.group.replace("*", side),
 			})),

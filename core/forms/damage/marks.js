@@ -1,10 +1,8 @@
 import { DAMAGE_LABELS } from "../types/damage.js";
 import { areaAt, outlineOf } from "./outlines.js";
 
-export const capitalized = words => words[0].toUpperCase() + words.slice(1);
-
 /** "Dent, left front door". A view from another program is all that is known of its place. */
-export const describeMark = mark => `${DAMAGE_LABELS[mark.kind]}, ${areaAt(mark) ?? mark.view}`;
+const describeMark = mark => `${DAMAGE_LABELS[mark.kind]}, ${areaAt(mark) ?? mark.view}`;
 
 const lettered = index =>
 	(index >= 26 ? lettered(Math.floor(index / 26) - 1) : "") +

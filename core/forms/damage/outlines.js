@@ -1,11 +1,14 @@
 import { lookUp } from "../../records/collections.js";
 import { car } from "./car.js";
+import { motorcycle } from "./motorcycle.js";
+import { pickup } from "./pickup.js";
+import { van } from "./van.js";
 
 /**
  * What a mark's `view` can name. Records are kept for 7 years and hold only fractions of an
  * outline, so its geometry and its areas never change once released: add a new view instead.
  */
-export const OUTLINES = { car };
+export const OUTLINES = { car, pickup, van, motorcycle };
 
 export const outlineOf = view => lookUp(OUTLINES, view);
 

@@ -1,7 +1,8 @@
-import { capitalized, damageReport } from "@towing/core/forms/damage/marks";
+import { damageReport } from "@towing/core/forms/damage/marks";
 import { OUTLINES, areaAt, areasOf } from "@towing/core/forms/damage/outlines";
 import { marksInDraft } from "@towing/core/forms/types/damage";
 import { LIMITS } from "@towing/core/limits";
+import { capitalised } from "@towing/core/values/schemas";
 import { useState } from "react";
 import { Button } from "../../Button";
 import { Tick } from "../../Choices";
@@ -25,8 +26,8 @@ function AreaMenu({ view, onChoose }) {
 				<Menu
 					title="Where is the damage?"
 					options={areasOf(view).map(({ name, group, spot }) => ({
-						label: capitalized(name),
-						group: capitalized(group),
+						label: capitalised(name),
+						group: capitalised(group),
 						spot,
 					}))}
 					onChoose={({ spot }) => onChoose(spot)}
@@ -105,7 +106,7 @@ export function DamageField({ field, answer, problem, facts, onChange, onAddPhot
 			<MarkList title={report.earlierTitle} marks={report.earlier} />
 			{spot && (
 				<Dialog
-					title={capitalized(areaAt(spot))}
+					title={capitalised(areaAt(spot))}
 					message="What is the damage?"
 					onClose={() => setSpot(undefined)}
 				>

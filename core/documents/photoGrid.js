@@ -1,0 +1,23 @@
+import { markup } from "./html.js";
+import { paragraph, table } from "./parts.js";
+
+function photoCell({ url, caption, label }, { images, libraryPhotos }) {
+	if (!url) return [paragraph(caption, "strong"), paragraph("Not taken", "quiet")];
+	return [
+		images[url]
+			? markup`<img src="${images[url]}" alt="${caption ?? label}">`
+			: paragraph("This photo is not available.", "quiet"),
+		caption && paragraph(caption, "strong"),
+		libraryPhotos.includes(url) && paragraph("From the photo library", "quiet"),
+	];
+}
+
+/** Two across. A photo is `{ url?, caption?, label }`, and one with no URL is a skipped slot. */
+export function photoGrid(photos, sources) {
+	const cell = photo => markup`<td width="50%">${photo && photoCell(photo, sources)}</td>`;
+	const rows = Array.from(
+		{ length: Math.ceil(photos.length / 2) },
+		(_, row) => markup`<tr>${cell(photos[2 * row])}${cell(photos[2 * row + 1])}</tr>`,
+	);
+	return rows.length > 0 && table(["50%", "50%"], rows, "photos");
+}
