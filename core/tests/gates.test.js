@@ -3,24 +3,17 @@ import { test } from "node:test";
 import { withChanges } from "../records/collections.js";
 import {
 	NO_CONSENT_PUBLISHED,
+	describeNeed,
+	invoicingStep,
 	needsOfStep,
+	outstandingAt,
 	unmetNeed,
 	versionForNeed,
 } from "../workflows/gates.js";
 import { A_TOW } from "./support/company.js";
 import { assertRefused } from "./support/refusals.js";
+import { KEYS_FORM, step } from "./support/workflows.js";
 import { emptyYard, readyYard } from "./support/yard.js";
-
-const KEYS_FORM = {
-	kind: "custom",
-	title: "Sample key receipt",
-	fields: [{ key: "agreed", label: "Keys taken", type: "checkbox" }],
-};
-
-const step = (key, status, ...requiredTemplateIds) => ({
-	...{ key, label: key, button: key },
-	...{ status, requiredTemplateIds },
-});
 
 /** A job on scene, whose workflow goes on with these steps. */
 function jobFollowing(yard, ...laterSteps) {
@@ -109,4 +102,67 @@ test("steps that share a status are entered one by one, with consent asked once"
 		structuredClone(hauling.steps.slice(3, 6)).map(each => needsOfStep(hauling, each)),
 		[[], [{ type: "consent", doneBy: id }], []],
 	);
+});
+
+const listedAt = (yard, { id }, stepKey) => {
+	const job = yard.records.jobs[id];
+	const named = job.steps.find(({ key }) => key === stepKey);
+	return outstandingAt(job, named, yard.records).map(({ type, ready }) => [type, ready]);
+};
+
+test("a consent that a step names is listed once, and opened before a newer one", () => {
+	const yard = readyYard();
+	const named = yard.consentForm.templateId;
+	yard.publish({ ...KEYS_FORM, kind: "consent" });
+	const job = jobFollowing(
+		yard,
+		step("paperwork", "on_scene", named),
+		step("hooked", "on_scene"),
+		step("haul", "towing"),
+	);
+	assert.deepEqual(listedAt(yard, job, "paperwork"), [["form", true]]);
+	assert.deepEqual(listedAt(yard, job, "hooked"), []);
+	const need = unmetNeed(yard.move(job, "paperwork"));
+	assert.equal(versionForNeed(yard.records, need).templateId, named);
+	assert.equal(describeNeed(yard.records, need), "“Consent to tow” must be signed first.");
+	yard.sign(job);
+	yard.move(job, "hooked");
+	assert.equal(yard.move(job, "haul").status, "towing");
+});
+
+test("a consent that is named only after the tow begins leaves the gate listed", () => {
+	const yard = readyYard();
+	const job = jobFollowing(yard, step("haul", "towing", yard.consentForm.templateId));
+	assert.deepEqual(listedAt(yard, job, "on_scene"), [["consent", true]]);
+});
+
+test("a form asked for at two steps is filled twice, and is not offered where it would not count", () => {
+	const yard = readyYard();
+	const form = yard.publish(KEYS_FORM);
+	const job = jobFollowing(
+		yard,
+		step("before", "on_scene", form.templateId),
+		step("after", "on_scene", form.templateId),
+		step("tidy", "on_scene"),
+	);
+	yard.move(job, "before");
+	yard.sign(job, form);
+	assert.deepEqual(listedAt(yard, job, "after"), [["form", false]]);
+	yard.sign(job, form);
+	yard.move(job, "after");
+	assert.deepEqual(listedAt(yard, job, "after"), [["form", true]]);
+	assertRefused(() => yard.move(job, "tidy"), "form_needed");
+	yard.sign(job, form);
+	assert.equal(yard.move(job, "tidy").step, "tidy");
+});
+
+test("a job that stops early needs nothing more, and its invoice goes where it stopped", () => {
+	const yard = readyYard();
+	const [ended, cancelled] = [yard.jobAt("en_route"), yard.jobAt("on_scene")];
+	assert.equal(invoicingStep(ended).key, "delivered");
+	assert.deepEqual(listedAt(yard, ended, "delivered"), [["invoice", false]]);
+	const report = { jobId: ended.id, outcome: "refused", reason: "Wants another firm" };
+	assert.equal(invoicingStep(yard.write(yard.driver, "endJob", report)).key, "en_route");
+	assert.equal(invoicingStep(yard.cancel(cancelled)).key, "on_scene");
+	for (const job of [ended, cancelled]) assert.deepEqual(listedAt(yard, job, "on_scene"), []);
 });

@@ -53,13 +53,15 @@ function changesToSteps(before, after, records) {
 	];
 }
 
+export const chargesInWords = rates => rates.map(rate => quoted(rate.description)).join(", ");
+
 function changeToRates(before, after, records) {
 	const isSame = before && after && notIn(before, after).length + notIn(after, before).length === 0;
 	if (before === after || isSame) return undefined;
 	if (after === null) return "Invoices now start with the rate card's usual charges.";
-	const charges = after.map(id => lookUp(records.rates, id)?.description).filter(Boolean);
+	const charges = after.map(id => lookUp(records.rates, id)).filter(Boolean);
 	return charges.length > 0
-		? `Invoices now start with: ${charges.join(", ")}.`
+		? `Invoices now start with ${chargesInWords(charges)}.`
 		: "Invoices now start empty.";
 }
 

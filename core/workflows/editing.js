@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { positionIn } from "./gates.js";
 import { STANDARD_STEPS, STATUS_LABELS } from "./steps.js";
 import { OPTIONAL_STATUSES, isEarlierStatus, stepName } from "./workflowChecks.js";
 
@@ -13,8 +14,6 @@ export const standardWorkflow = serviceType => ({
 });
 
 export const isSameWorkflow = (one, other) => dequal(editablePart(one), editablePart(other));
-
-const positionIn = (steps, key) => steps.findIndex(step => step.key === key);
 
 /** A fixed step can be renamed, but keeps its place and its status. */
 export function isFixed(steps, key) {

@@ -19,7 +19,7 @@ export function gateBetween(step, following) {
 	if (following?.status === "completed") return "invoice";
 }
 
-const positionIn = (steps, stepKey) => steps.findIndex(({ key }) => key === stepKey);
+export const positionIn = (steps, stepKey) => steps.findIndex(({ key }) => key === stepKey);
 
 /** The consent that a step asks for ahead of the tow. Signing it opens the gate as well. */
 export function consentNamedBy(steps, records) {

@@ -63,6 +63,7 @@ export const publishWorkflow = {
 			publishedAt: at,
 			publishedBy: actor.userId,
 		};
-		return { ...changeTo("workflows", workflow), warnings: consentWarnings(input.steps, records) };
+		const warnings = input.retired ? undefined : consentWarnings(input.steps, records);
+		return { ...changeTo("workflows", workflow), warnings };
 	},
 };
