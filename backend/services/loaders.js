@@ -1,5 +1,8 @@
+import { featuresAt } from "@towing/core/company/features";
 import { versionKey } from "@towing/core/forms/versions";
+import { maySetPrices } from "@towing/core/invoices/permissions";
 import { DOCUMENT_COLLECTIONS } from "@towing/core/records/collections";
+import { timeOfAct } from "@towing/core/values/time";
 import { serviceKeyOf } from "@towing/core/workflows/versions";
 import { Op } from "sequelize";
 import { newestVersionsOf, newestWorkflows } from "./forms.js";
@@ -48,6 +51,10 @@ async function allForms(store) {
 
 const notAmong = ids => ids.length > 0 && { templateId: { [Op.notIn]: ids } };
 
+/** Enough to tell whether any form of a kind is on offer. */
+const anyOnOffer = (kind, { store, company }) =>
+	store.all("templateVersions", { kind, ...notAmong(company.archivedTemplateIds) }, { limit: 1 });
+
 const NEWEST = { order: [["version", "DESC"]], limit: 1 };
 
 const newestWorkflowOf = (store, serviceType) =>
@@ -65,7 +72,6 @@ export const LOADERS = {
 	createTemplate: () => ({}),
 	saveTemplateDraft: named("templates", "templateId"),
 	setAside: () => ({}),
-	endShift: named("shifts", "shiftId"),
 
 	publishTemplate: inTurn(async ({ templateId }, { store }) => {
 		const templates = await store.byKey("templates", templateId);
@@ -102,7 +108,7 @@ export const LOADERS = {
 		};
 	}),
 
-	startShift: inTurn(async ({ inspectionId }, { store, actor }) => {
+	startShift: inTurn(async ({ inspectionId }, { store, actor, company }) => {
 		const [inspection] = await store.byKey("inspections", inspectionId);
 		if (!inspection) return {};
 		const { driverId, truckId, date, submittedAt } = inspection;
@@ -116,18 +122,20 @@ export const LOADERS = {
 				resolvedAt: unresolvedSince,
 			}),
 			shifts: await openShifts(store, actor.userId),
+			templateVersions: await anyOnOffer("inspection", { store, company }),
 		};
 	}),
+
+	endShift: inTurn(async ({ shiftId }, { store, company }) => ({
+		shifts: await store.byKey("shifts", shiftId),
+		templateVersions: await anyOnOffer("inspection", { store, company }),
+	})),
 
 	createJob: async ({ workflowId, serviceType }, { store, company }) => ({
 		workflows: await (workflowId === undefined
 			? newestWorkflowOf(store, serviceType)
 			: store.byKey("workflows", workflowId)),
-		templateVersions: await store.all(
-			"templateVersions",
-			{ kind: "consent", ...notAmong(company.archivedTemplateIds) },
-			{ limit: 1 },
-		),
+		templateVersions: await anyOnOffer("consent", { store, company }),
 	}),
 
 	async assignJob({ jobId, driverId }, { store }) {
@@ -149,10 +157,12 @@ export const LOADERS = {
 		templateVersions: await versionsNamed(store, input),
 	}),
 
-	issueInvoice: async (input, { store }) => ({
-		...(await jobAndDriver(input, store)),
-		invoices: await store.byKey("invoices", input.replacesId, LOCK),
-	}),
+	async issueInvoice(input, { store, actor, company, now }) {
+		const loaded = await jobAndDriver(input, store);
+		const features = featuresAt(company, timeOfAct(input.at, now));
+		if (!maySetPrices(actor, features)) loaded.rates ??= await store.all("rates");
+		return { ...loaded, invoices: await store.byKey("invoices", input.replacesId, LOCK) };
+	},
 
 	async voidInvoice({ invoiceId }, { store }) {
 		const [invoice] = await store.byKey("invoices", invoiceId);

@@ -1,15 +1,34 @@
 import { Refusal } from "../refusals.js";
-import { linesSchema, paymentMethod, readTypedLine } from "./lines.js";
+import { readTypedNumber } from "../values/typedNumbers.js";
+import { linesSchema, paymentMethod, rateCard, readTypedLine } from "./lines.js";
+import { isOnRateCard, maySetPrices } from "./permissions.js";
 import { totalsOf } from "./totals.js";
 
 const problemIn = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
 /**
+ * A line typed before prices were locked may be off the rate card. `rate` is then the card's
+ * charge of the same name, if it has one.
+ */
+function readRateCardLine(typed, records) {
+	const description = typed.description.trim();
+	const unitPrice = readTypedNumber(typed.unitPrice, { money: true }).value;
+	if (isOnRateCard(records, { description, unitPrice })) return readTypedLine(typed);
+	const rate = rateCard(records).find(each => each.description === description);
+	const problem = rate
+		? "This is not the rate card's price, and only the office can set prices."
+		: "This is not on the rate card. Remove it, or ask the office to issue the invoice.";
+	return { problems: {}, offCard: { problem, rate } };
+}
+
+/**
  * An invoice as it is being typed: each line's reading, the `problems` of the whole, and its
  * `totals` while every line can be read.
  */
-export function readTypedInvoice(draft, taxRatePct) {
-	const lines = draft.lines.map(readTypedLine);
+export function readTypedInvoice(draft, { actor, company: { features, taxRatePct }, records }) {
+	const lines = draft.lines.map(typed =>
+		maySetPrices(actor, features) ? readTypedLine(typed) : readRateCardLine(typed, records),
+	);
 	const readable = lines.map(({ line }) => line).filter(Boolean);
 	const problems = {};
 	let totals;
@@ -22,6 +41,7 @@ export function readTypedInvoice(draft, taxRatePct) {
 			problems.lines = error.message;
 		}
 	}
-	problems.paymentMethod = problemIn(paymentMethod, draft.paymentMethod);
+	const offered = features.paymentMethods.find(way => way === draft.paymentMethod);
+	problems.paymentMethod = problemIn(paymentMethod, offered);
 	return { lines, totals, problems };
 }

@@ -38,12 +38,16 @@ export const typedLineFrom = ({ description, qty = 1, unitPrice }) => ({
 	unitPrice: priceAsTyped(unitPrice),
 });
 
-/** A job's invoice starts from its workflow's rates or, after a void, from the invoice it replaces. */
+/**
+ * A job's invoice starts from its workflow's rates or, after a void, from the invoice it replaces.
+ * A call-out starts from neither the tow's rates nor the tow's invoice.
+ */
 export function prefilledLines(records, jobId) {
-	const { rateIds } = records.jobs[jobId];
+	const { rateIds, ending } = records.jobs[jobId];
 	const prefills = rate => (rateIds ? rateIds.includes(rate.id) : rate.prefill);
 	const earlier = allOf(records.invoices).filter(invoice => invoice.jobId === jobId);
 	const voided = earlier.sort(ascendingBy("issuedAt")).at(-1);
+	if (ending) return voided?.issuedAt >= ending.at ? voided.lines.map(typedLineFrom) : [];
 	return (voided?.lines ?? rateCard(records).filter(prefills)).map(typedLineFrom);
 }
 

@@ -37,9 +37,12 @@ export const isClosed = job => CLOSED_STATUSES.includes(job.status);
 export const hasReached = (job, status) =>
 	job.status !== "cancelled" && STATUSES.indexOf(job.status) >= STATUSES.indexOf(status);
 
-export const isUnderWay = job => !isClosed(job) && hasReached(job, "en_route");
+/** Still work for a driver: neither closed nor reported as ended. */
+export const isToDo = job => !isClosed(job) && !job.ending;
+
+export const isUnderWay = job => isToDo(job) && hasReached(job, "en_route");
 
 const positionOf = job => job.steps.findIndex(({ key }) => key === job.step);
 
 export const currentStep = job => job.steps[positionOf(job)];
-export const nextStep = job => (isClosed(job) ? undefined : job.steps[positionOf(job) + 1]);
+export const nextStep = job => (isToDo(job) ? job.steps[positionOf(job) + 1] : undefined);

@@ -3,6 +3,7 @@ import { DRIVERS, MANAGERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
 import { acceptAnswers, filesInAnswers } from "../forms/answers.js";
 import { odometerSchema } from "../inspections/odometer.js";
+import { shiftClosedBy } from "../inspections/postTrip.js";
 import { groundsTruck, judgeInspection } from "../inspections/results.js";
 import { LIMITS } from "../limits.js";
 import { allOf, lookUp } from "../records/collections.js";
@@ -59,6 +60,7 @@ export const submitInspection = {
 		...filledFormShape,
 		truckId: reference("truck"),
 		odometer: odometerSchema,
+		postTrip: z.boolean().optional(),
 		reviewedDefectIds: z.array(reference("defect")).max(LIMITS.templateFields).default([]),
 	}),
 	describe: ({ truckId }, records) => `Inspection of ${records.trucks[truckId].plate}`,
@@ -78,10 +80,12 @@ export const submitInspection = {
 			reviewedDefectIds: input.reviewedDefectIds,
 		};
 		const raised = raiseDefects(record);
+		const shift = input.postTrip && shiftClosedBy(records, record);
 		return {
 			record,
 			changes: {
 				inspections: [record],
+				shifts: shift ? [{ ...shift, postTripId: record.id }] : [],
 				defects: [...raised, ...reviewDefects(input, records)],
 				trucks: raised.some(groundsTruck) ? [{ ...truck, outOfService: true }] : [],
 			},

@@ -1,7 +1,9 @@
+import { featuresAt } from "../company/features.js";
 import { EVERYONE } from "../company/roles.js";
 import { currency, taxRate } from "../company/settings.js";
 import { factsOf } from "../documents/facts.js";
 import { linesSchema, paymentMethod } from "../invoices/lines.js";
+import { mustBeAllowedToBill, voidRefusal } from "../invoices/permissions.js";
 import { totalsOf } from "../invoices/totals.js";
 import { jobToChange, mustNotBeCancelled } from "../jobs/access.js";
 import { lookUp } from "../records/collections.js";
@@ -28,6 +30,18 @@ const voided = (invoice, voidReason, at) => ({
 	voidReason,
 	voidedAt: laterOf(at, invoice.issuedAt),
 });
+
+function mustBeAllowedToVoid(job, { actor, company, at }) {
+	const refusal = voidRefusal(actor, featuresAt(company, at), job);
+	if (refusal) throw refusal;
+}
+
+/** A call-out is billed wherever the job stopped, and dispatch may cancel it before the bill comes. */
+function mustBeBillable(job) {
+	if (job.ending) return;
+	mustNotBeCancelled(job);
+	if (!hasReached(job, "on_scene")) throw new Refusal("invoice_too_early");
+}
 
 /** The live invoice that a reissue voids, if there is one. */
 function invoiceToReplace({ replacesId }, job, records) {
@@ -65,9 +79,10 @@ export const issueInvoice = {
 	decide(input, context) {
 		const { records, company, at, server } = context;
 		const job = jobToChange(input.jobId, context);
-		mustNotBeCancelled(job);
-		if (!hasReached(job, "on_scene")) throw new Refusal("invoice_too_early");
+		mustBeBillable(job);
 		const replaced = invoiceToReplace(input, job, records);
+		if (replaced) mustBeAllowedToVoid(job, context);
+		mustBeAllowedToBill(input, featuresAt(company, at), context);
 		const terms = {
 			taxRatePct: input.taxRatePct ?? company.taxRatePct,
 			currency: input.currency ?? company.currency,
@@ -99,8 +114,7 @@ export const voidInvoice = {
 	decide({ invoiceId, reason }, context) {
 		const invoice = mustExist(lookUp(context.records.invoices, invoiceId), "invoice");
 		const job = jobToChange(invoice.jobId, context);
-		// The office can still void what was billed on a job that it then cancelled.
-		if (context.actor.role === "driver") mustNotBeCancelled(job);
+		mustBeAllowedToVoid(job, context);
 		if (invoice.status === "void") throw new Refusal("invoice_void");
 		const record = voided(invoice, reason, context.at);
 		return { record, changes: { invoices: [record], jobs: [{ ...job, invoiceId: null }] } };

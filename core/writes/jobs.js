@@ -120,7 +120,7 @@ export const assignJob = {
 		if (!canTakeJobs(driver)) {
 			throw invalidFields({ driverId: `${driver.displayName} is not an active driver.` });
 		}
-		if (job.assignedDriverId === driverId) return alreadyDone("jobs", job);
+		if (job.assignedDriverId === driverId && !job.ending) return alreadyDone("jobs", job);
 
 		const formerDrivers = new Set([...job.formerDriverIds, job.assignedDriverId]);
 		const assigned = {
@@ -128,7 +128,7 @@ export const assignJob = {
 			assignedDriverId: driverId,
 			formerDriverIds: [...formerDrivers].filter(id => id && id !== driverId),
 			sequence: nextSequence(records, driverId, job.runDate),
-			// The new driver gets a fresh try.
+			// Whoever is sent gets a fresh try, even the same driver.
 			ending: null,
 		};
 		const firstStep = job.steps.find(({ status }) => status === "assigned");

@@ -1,4 +1,6 @@
+import { featuresAt } from "../company/features.js";
 import { DRIVERS, MANAGERS, hasRole } from "../company/roles.js";
+import { owesPostTrip } from "../inspections/postTrip.js";
 import { openShiftOf, shiftRefusal } from "../inspections/shiftRule.js";
 import { lookUp } from "../records/collections.js";
 import { Refusal, mustExist } from "../refusals.js";
@@ -8,6 +10,10 @@ import { act, creation } from "./inputs.js";
 import { alreadyDone, changeTo } from "./perform.js";
 
 const ended = (shift, at) => ({ ...shift, endedAt: laterOf(at, shift.startedAt) });
+
+function mustNotOwePostTrip(shift, { records, company, at }) {
+	if (owesPostTrip(records, shift, featuresAt(company, at))) throw new Refusal("post_trip_needed");
+}
 
 export const startShift = {
 	route: "POST /shifts",
@@ -37,6 +43,8 @@ export const startShift = {
 		// A driver has one shift at a time: the later one ends the earlier, whichever arrives first.
 		const open = openShiftOf(records, actor.userId);
 		if (open?.startedAt > at) return changeTo("shifts", ended(record, open.startedAt));
+		// In the same truck, the new shift's inspection has just checked what the old shift did to it.
+		if (open && open.truckId !== record.truckId) mustNotOwePostTrip(open, context);
 		return { record, changes: { shifts: open ? [ended(open, at), record] : [record] } };
 	},
 };
@@ -46,9 +54,13 @@ export const endShift = {
 	roles: DRIVERS,
 	schema: act({ shiftId: reference("shift") }),
 	describe: () => "End shift",
-	decide({ shiftId }, { records, actor, at }) {
+	decide({ shiftId }, context) {
+		const { records, actor, at } = context;
 		const shift = mustExist(lookUp(records.shifts, shiftId), "shift");
-		mustExist(shift.driverId === actor.userId || hasRole(actor, MANAGERS), "shift");
-		return shift.endedAt ? alreadyDone("shifts", shift) : changeTo("shifts", ended(shift, at));
+		const isOwn = shift.driverId === actor.userId;
+		mustExist(isOwn || hasRole(actor, MANAGERS), "shift");
+		if (shift.endedAt) return alreadyDone("shifts", shift);
+		if (isOwn) mustNotOwePostTrip(shift, context);
+		return changeTo("shifts", ended(shift, at));
 	},
 };

@@ -1,11 +1,14 @@
+import { typedLineFrom } from "@towing/core/invoices/lines";
 import { amountOfLine } from "@towing/core/invoices/totals";
 import { useState } from "react";
-import { IconButton } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Input, Labelled, Problem } from "../../components/Input";
 import { Inline, Spread, Stack } from "../../components/Layout";
 import { SPACE } from "../../components/scales";
 import { Text } from "../../components/Text";
+
+const Fixed = props => <Text kind="heading" style={{ paddingVertical: SPACE.m }} {...props} />;
 
 /** An input's problem shows once the driver has left it, or has tried to issue. */
 export function InvoiceLine({
@@ -13,6 +16,8 @@ export function InvoiceLine({
 	typed,
 	line,
 	problems,
+	offCard,
+	setsPrices,
 	checked,
 	number,
 	money,
@@ -36,7 +41,13 @@ export function InvoiceLine({
 	return (
 		<Card ref={ref} role="group" aria-label={`Line ${number}`}>
 			<Inline top gap="s">
-				<Stack grow>{input("description", "Charge", { placeholder: "What it is for" })}</Stack>
+				<Stack grow>
+					{setsPrices ? (
+						input("description", "Charge", { placeholder: "What it is for" })
+					) : (
+						<Fixed>{typed.description}</Fixed>
+					)}
+				</Stack>
 				<IconButton label={`Remove line ${number}`} icon="trash-outline" onPress={onRemove} />
 			</Inline>
 			<Inline wrap top gap="s">
@@ -44,20 +55,31 @@ export function InvoiceLine({
 					<Labelled label="Quantity">{input("qty", "Quantity", numeric)}</Labelled>
 				</Spread>
 				<Spread least={80}>
-					<Labelled label="Price">{input("unitPrice", "Price", numeric)}</Labelled>
+					<Labelled label="Price">
+						{setsPrices ? (
+							input("unitPrice", "Price", numeric)
+						) : (
+							<Fixed kind="body">{line ? money(line.unitPrice) : typed.unitPrice}</Fixed>
+						)}
+					</Labelled>
 				</Spread>
 				<Labelled
 					label="Amount"
 					style={{ alignItems: "flex-end", marginLeft: "auto", minWidth: 76 }}
 				>
-					<Text kind="heading" style={{ paddingVertical: SPACE.m }}>
-						{line ? money(amountOfLine(line)) : "–"}
-					</Text>
+					<Fixed>{line ? money(amountOfLine(line)) : "–"}</Fixed>
 				</Labelled>
 			</Inline>
 			{Object.keys(problems).map(key => (
 				<Problem key={key}>{shownProblem(key)}</Problem>
 			))}
+			<Problem>{offCard?.problem}</Problem>
+			{offCard?.rate && (
+				<Button
+					label={`Use ${money(offCard.rate.unitPrice)}`}
+					onPress={() => onChange({ unitPrice: typedLineFrom(offCard.rate).unitPrice })}
+				/>
+			)}
 		</Card>
 	);
 }

@@ -1,12 +1,13 @@
 import { readTypedInvoice } from "@towing/core/invoices/draft";
 import { PAYMENT_LABELS, rateCard, typedLineFrom } from "@towing/core/invoices/lines";
 import { formatMoney } from "@towing/core/invoices/money";
+import { maySetPrices } from "@towing/core/invoices/permissions";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Choices, optionsFrom } from "../../components/Choices";
+import { Choices } from "../../components/Choices";
 import { Dialog } from "../../components/Dialog";
 import { Labelled, Problem } from "../../components/Input";
 import { Divider, Inline, Stack } from "../../components/Layout";
@@ -18,7 +19,7 @@ import { useReveal } from "../../components/useReveal";
 import { leaveDraft } from "../../navigation/leaveDraft";
 import { tell } from "../../services/toasts";
 import { draftChanged, draftDropped } from "../../store/drafts";
-import { useCompany, useDraft, useRecords } from "../../store/hooks";
+import { useCompany, useDraft, useMe, useRecords } from "../../store/hooks";
 import { issueInvoice, keyedLine } from "../../store/invoices";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 import { InvoiceLine } from "./InvoiceLine";
@@ -44,15 +45,21 @@ function Totals({ totals, taxRatePct, money }) {
 	);
 }
 
-function ChargeChooser({ money, onChoose, onClose }) {
+function ChargeChooser({ setsPrices, money, onChoose, onClose }) {
+	const rates = rateCard(useRecords());
+	const stuck = !setsPrices && rates.length === 0;
 	const choose = line => () => {
 		onChoose(keyedLine(line));
 		onClose();
 	};
 	return (
-		<Dialog title="Add a charge" onClose={onClose}>
+		<Dialog
+			title="Add a charge"
+			message={stuck && "The rate card is empty. Ask the office to issue this invoice."}
+			onClose={onClose}
+		>
 			<RowGroup>
-				{rateCard(useRecords()).map(rate => (
+				{rates.map(rate => (
 					<Row
 						key={rate.id}
 						title={rate.description}
@@ -60,7 +67,7 @@ function ChargeChooser({ money, onChoose, onClose }) {
 						onPress={choose(typedLineFrom(rate))}
 					/>
 				))}
-				<Row title="Something else" onPress={choose(BLANK_LINE)} />
+				{setsPrices && <Row title="Something else" onPress={choose(BLANK_LINE)} />}
 			</RowGroup>
 		</Dialog>
 	);
@@ -68,11 +75,15 @@ function ChargeChooser({ money, onChoose, onClose }) {
 
 function Invoice({ draft, job, navigation }) {
 	const dispatch = useDispatch();
-	const { currency, taxRatePct } = useCompany();
+	const actor = useMe();
+	const company = useCompany();
+	const records = useRecords();
+	const { currency, taxRatePct, features } = company;
 	const { scrollRef, anchor, show } = useReveal();
 	const [checked, setChecked] = useState(false);
 	const [dialog, setDialog] = useState();
-	const { lines, totals, problems } = readTypedInvoice(draft, taxRatePct);
+	const { lines, totals, problems } = readTypedInvoice(draft, { actor, company, records });
+	const setsPrices = maySetPrices(actor, features);
 	const money = amount => formatMoney(amount, currency);
 	const change = values => void dispatch(draftChanged({ id: draft.id, ...values }));
 	const replaceLine = (old, ...replacement) =>
@@ -101,7 +112,7 @@ function Invoice({ draft, job, navigation }) {
 	return (
 		<Screen
 			eyebrow={describeVehicle(job.vehicle) || job.customerName}
-			title="Invoice"
+			title={draft.isCallOut ? "Call-out invoice" : "Invoice"}
 			aside={<DraftPill />}
 			scrollRef={scrollRef}
 			onBack={navigation.goBack}
@@ -114,13 +125,18 @@ function Invoice({ draft, job, navigation }) {
 				<InvoiceLine
 					key={typed.key}
 					ref={anchor(typed.key)}
-					{...{ typed, checked, money, number: index + 1, ...lines[index] }}
+					{...{ typed, checked, money, setsPrices, number: index + 1, ...lines[index] }}
 					onChange={values => replaceLine(typed, { ...typed, ...values })}
 					onRemove={() => replaceLine(typed)}
 				/>
 			))}
 			<Stack ref={anchor("lines")}>
 				<Button label="Add a charge" icon="add" onPress={() => setDialog("charges")} />
+				{!setsPrices && (
+					<Text kind="caption" centred>
+						Prices come from the rate card. Only the office can change them.
+					</Text>
+				)}
 				<Problem>{checked && problems.lines}</Problem>
 			</Stack>
 			<Totals totals={totals} taxRatePct={taxRatePct} money={money} />
@@ -131,19 +147,20 @@ function Invoice({ draft, job, navigation }) {
 			>
 				<Choices
 					label="Payment"
-					options={optionsFrom(PAYMENT_LABELS)}
+					options={features.paymentMethods.map(value => ({ value, label: PAYMENT_LABELS[value] }))}
 					value={draft.paymentMethod}
 					onChange={paymentMethod => change({ paymentMethod })}
 				/>
 			</Labelled>
 			{dialog === "charges" && (
 				<ChargeChooser
+					setsPrices={setsPrices}
 					money={money}
 					onChoose={line => change({ lines: [...draft.lines, line] })}
 					onClose={() => setDialog(undefined)}
 				/>
 			)}
-			{dialog === "confirm" && (
+			{dialog === "confirm" && totals && (
 				<Dialog
 					title={`Issue for ${money(totals.total)}?`}
 					message={`Payment: ${PAYMENT_LABELS[draft.paymentMethod].toLowerCase()}. An issued invoice cannot be edited, only voided.`}
