@@ -8,7 +8,14 @@ import { selectRecords } from "./selectors";
 
 export const keyedLine = line => ({ ...line, key: newId() });
 
-export const findInvoiceDraft = (state, jobId) => findDraft(state, { jobId, isInvoice: true });
+/** A call-out has a draft of its own, so the tow's is still there if the job is carried on. */
+const subjectOf = (state, jobId) => ({
+	jobId,
+	isInvoice: true,
+	isCallOut: selectRecords(state).jobs[jobId]?.ending ? true : undefined,
+});
+
+export const findInvoiceDraft = (state, jobId) => findDraft(state, subjectOf(state, jobId));
 
 /** Returns the id of the job's invoice draft, beginning one if need be. */
 export const beginInvoice = jobId => (dispatch, getState) => {
@@ -16,7 +23,7 @@ export const beginInvoice = jobId => (dispatch, getState) => {
 	if (begun) return begun.id;
 	const id = newId();
 	const lines = prefilledLines(selectRecords(getState()), jobId).map(keyedLine);
-	dispatch(draftChanged({ id, jobId, isInvoice: true, lines }));
+	dispatch(draftChanged({ id, ...subjectOf(getState(), jobId), lines }));
 	return id;
 };
 

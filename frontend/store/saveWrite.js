@@ -1,6 +1,7 @@
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { eachChange, keyOf, lookUp } from "@towing/core/records/collections";
 import { parseOrRefuse } from "@towing/core/values/schemas";
+import { isClosed } from "@towing/core/workflows/steps";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { perform } from "@towing/core/writes/perform";
 import { newId } from "../services/ids";
@@ -13,13 +14,13 @@ export const NOT_SAVED = "Not saved. This device is out of space. Free some, the
 
 /**
  * A job can be taken away while its customer is signing. The signature must still be queued, so
- * that the server's refusal sets it aside, and so it is judged against the job as it was.
+ * that the server's refusal sets it aside, and so it is judged against a job that would take it.
  */
 function asIfStillOpen(world, { jobId }) {
 	const job = lookUp(world.records.jobs, jobId);
-	if (!job) return world;
-	const status = job.steps.find(({ key }) => key === job.step).status;
-	const open = { ...job, status: status === "completed" ? "delivered" : status };
+	if (!job || !(isClosed(job) || job.withdrawn)) return world;
+	// Not its own last status: a call-out begun en route may have lost its ending with the job.
+	const open = { ...job, status: "delivered" };
 	return { ...world, records: { ...world.records, jobs: { [jobId]: open } } };
 }
 

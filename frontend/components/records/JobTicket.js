@@ -1,6 +1,6 @@
 import { describeWindow, serviceName } from "@towing/core/jobs/runSheet";
 import { vehicleName } from "@towing/core/jobs/vehicle";
-import { isClosed, isUnderWay } from "@towing/core/workflows/steps";
+import { isToDo, isUnderWay } from "@towing/core/workflows/steps";
 import { memo } from "react";
 import { useSelector } from "react-redux";
 import { selectPendingWrites } from "../../store/selectors";
@@ -26,7 +26,7 @@ export const JobTicket = memo(function JobTicket({ job, position, note, chosen, 
 	const unsent = useSelector(state =>
 		selectPendingWrites(state).some(({ lane }) => lane === job.id),
 	);
-	const urgent = job.priority === "urgent" && !isClosed(job);
+	const urgent = job.priority === "urgent" && isToDo(job);
 	const tone = isUnderWay(job) ? "brand" : "quiet";
 	return (
 		<Card onPress={() => onOpen(job.id)} outline={chosen && "brand"}>
@@ -49,6 +49,11 @@ export const JobTicket = memo(function JobTicket({ job, position, note, chosen, 
 				</Inline>
 			</Inline>
 			<Divider />
+			{job.ending && (
+				<IconLine icon="chatbox-outline" kind="strong">
+					{job.ending.reason}
+				</IconLine>
+			)}
 			<Inline wrap top gap="s">
 				<Spread least={170}>
 					<Addresses job={job} />

@@ -1,3 +1,4 @@
+import { ENDING_LABELS, awaitsDispatch } from "@towing/core/jobs/endings";
 import { STATUS_LABELS, currentStep } from "@towing/core/workflows/steps";
 
 const LOOKS = {
@@ -11,10 +12,16 @@ const LOOKS = {
 	cancelled: { icon: "close-circle", tone: "bad" },
 };
 
-export const jobPill = job => ({
-	...LOOKS[job.status],
-	label: job.status === "cancelled" ? STATUS_LABELS.cancelled : currentStep(job).label,
-});
+export const endingLook = job =>
+	awaitsDispatch(job)
+		? { icon: "hand-left", tone: "waiting" }
+		: { icon: "close-circle", tone: "quiet" };
+
+export function jobPill(job) {
+	if (job.ending) return { ...endingLook(job), label: ENDING_LABELS[job.ending.outcome] };
+	const label = job.status === "cancelled" ? STATUS_LABELS.cancelled : currentStep(job).label;
+	return { ...LOOKS[job.status], label };
+}
 
 export const URGENT_PILL = { label: "Urgent", icon: "flash", tone: "bad" };
 export const UNSENT_PILL = { label: "Not sent yet", icon: "cloud-upload-outline", tone: "waiting" };

@@ -1,3 +1,4 @@
+import { voidRefusal } from "@towing/core/invoices/permissions";
 import { DOCUMENT_COLLECTIONS, lookUp } from "@towing/core/records/collections";
 import { useEffect, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
@@ -6,15 +7,23 @@ import { ReasonDialog } from "../../components/Dialog";
 import { LoadFailure, Skeleton } from "../../components/EmptyState";
 import { SyncPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import { fetchDocument, supplyMissingPdf } from "../../store/documents";
-import { useLoaded, useSave } from "../../store/hooks";
+import { useCompany, useLoaded, useMe, useRecords, useSave } from "../../store/hooks";
 import { selectRecords } from "../../store/selectors";
 import { DocumentView } from "./DocumentView";
 import { GoneScreen } from "./WaitingScreens";
 
-function VoidButton({ invoiceId }) {
+function VoidButton({ invoiceId, jobId }) {
 	const save = useSave();
 	const [asking, setAsking] = useState(false);
+	if (voidRefusal(useMe(), useCompany().features, useRecords().jobs[jobId])) {
+		return (
+			<Text kind="caption" centred>
+				Is this invoice wrong? Ask the office to void it.
+			</Text>
+		);
+	}
 	return (
 		<>
 			<Button tone="bad" label="Void invoice" onPress={() => setAsking(true)} />
@@ -57,7 +66,7 @@ function Document({ kind, id, onBack }) {
 			onBack={onBack}
 			aside={<SyncPill />}
 		>
-			{record.status === "issued" && <VoidButton invoiceId={id} />}
+			{record.status === "issued" && <VoidButton invoiceId={id} jobId={record.jobId} />}
 		</DocumentView>
 	);
 }

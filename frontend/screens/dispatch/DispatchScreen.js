@@ -1,3 +1,4 @@
+import { awaitsDispatch } from "@towing/core/jobs/endings";
 import { inRunOrder } from "@towing/core/jobs/runSheet";
 import { allOf } from "@towing/core/records/collections";
 import { formatWeekday } from "@towing/core/values/time";
@@ -5,14 +6,17 @@ import { isClosed, isUnderWay } from "@towing/core/workflows/steps";
 import { useCallback, useState } from "react";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
+import { Stack } from "../../components/Layout";
 import { JobTicket } from "../../components/records/JobTicket";
 import { SyncNotices } from "../../components/records/SyncStatus";
 import { Section } from "../../components/Row";
 import { Panes, Screen } from "../../components/Screen";
+import { useSettling } from "../../components/useSettling";
 import { useIsDesk } from "../../context/Look";
 import { useTopLevelHeader } from "../../navigation/useTopLevelHeader";
 import { useMoment, useRecords } from "../../store/hooks";
 import { JobDetail } from "../driver/JobScreen";
+import { useCancelEnded } from "./useCancelEnded";
 
 const GROUPS = {
 	Unassigned: job => job.status === "new",
@@ -34,6 +38,24 @@ function JobGroup({ label, jobs, ticket }) {
 			)}
 		</Section>
 	);
+}
+
+function EndedJobs({ jobs, ticket }) {
+	const cancel = useCancelEnded();
+	const settling = useSettling(jobs.map(({ id }) => id).join());
+	const withCancel = job => (
+		<Stack key={job.id} gap="xs">
+			{ticket(job)}
+			<Button
+				tone="bad"
+				icon="close-circle-outline"
+				label={`Cancel job ${job.number}`}
+				disabled={settling}
+				onPress={() => cancel(job)}
+			/>
+		</Stack>
+	);
+	return <JobGroup label="Could not be finished" jobs={jobs} ticket={withCancel} />;
 }
 
 export function DispatchScreen({ navigation, route }) {
@@ -78,6 +100,7 @@ export function DispatchScreen({ navigation, route }) {
 						Create a job and assign it. It appears on the driver's run sheet at once.
 					</EmptyState>
 				)}
+				<EndedJobs jobs={jobs.filter(awaitsDispatch)} ticket={ticket} />
 				{Object.entries(GROUPS).map(([label, belongs]) => (
 					<JobGroup key={label} label={label} jobs={jobs.filter(belongs)} ticket={ticket} />
 				))}

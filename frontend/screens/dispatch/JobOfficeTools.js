@@ -1,7 +1,7 @@
 import { canTakeJobs } from "@towing/core/company/roles";
 import { openShiftOf } from "@towing/core/inspections/shiftRule";
 import { allOf, ascendingBy } from "@towing/core/records/collections";
-import { isClosed } from "@towing/core/workflows/steps";
+import { isToDo } from "@towing/core/workflows/steps";
 import { useState } from "react";
 import { Dialog, ReasonDialog } from "../../components/Dialog";
 import { Pill } from "../../components/Pill";
@@ -9,16 +9,24 @@ import { countOf } from "../../components/records/statusLooks";
 import { Row, RowGroup } from "../../components/Row";
 import { useRecords, useSave } from "../../store/hooks";
 
+const INVOICE_STAYS =
+	"This job's invoice stays live. To bill the next try, void it and issue one for both.";
+
 export function DriverChooser({ job, onClose }) {
 	const records = useRecords();
 	const save = useSave();
-	const openJobs = allOf(records.jobs).filter(each => !isClosed(each));
+	const openJobs = allOf(records.jobs).filter(isToDo);
 	const drivers = allOf(records.members)
 		.filter(canTakeJobs)
 		.map(member => ({ ...member, offShift: !openShiftOf(records, member.userId) }))
 		.sort(ascendingBy("offShift", "role", "displayName"));
 	return (
-		<Dialog title="Assign a driver" closeLabel="Not now" onClose={onClose}>
+		<Dialog
+			title="Assign a driver"
+			message={job.ending && job.invoiceId && INVOICE_STAYS}
+			closeLabel="Not now"
+			onClose={onClose}
+		>
 			<RowGroup>
 				{drivers.map(({ userId, displayName, offShift }) => (
 					<Row
@@ -47,7 +55,8 @@ export function JobOfficeTools({ job, onChooseDriver }) {
 	const driver = useRecords().members[job.assignedDriverId];
 	const save = useSave();
 	const [cancelling, setCancelling] = useState(false);
-	const open = !isClosed(job);
+	// An ended job offers both of these beside its ending.
+	const open = isToDo(job);
 	return (
 		<>
 			<RowGroup label="Dispatch">

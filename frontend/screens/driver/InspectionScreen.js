@@ -1,19 +1,20 @@
-import { latestVersions } from "@towing/core/forms/versions";
 import { allOf, ascendingBy } from "@towing/core/records/collections";
 import { TRUCK_TYPE_LABELS } from "@towing/core/writes/trucks";
-import { useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { EmptyState } from "../../components/EmptyState";
 import { Pill } from "../../components/Pill";
-import { FormChooser } from "../../components/records/FormChooser";
 import { IN_PROGRESS_PILL, OUT_OF_SERVICE_PILL } from "../../components/records/statusLooks";
 import { Row, RowGroup } from "../../components/Row";
 import { Screen } from "../../components/Screen";
-import { beginForm, findDraft } from "../../store/forms";
+import { findDraft } from "../../store/forms";
 import { useRecords } from "../../store/hooks";
+import { useBeginInspection } from "./useBeginInspection";
+
+// Says that it is no post-trip, or it would take up the draft of one.
+const preTripOf = ({ id }) => ({ truckId: id, postTrip: undefined });
 
 function TruckRow({ truck, onPress }) {
-	const begun = useSelector(state => Boolean(findDraft(state, { truckId: truck.id })));
+	const begun = useSelector(state => Boolean(findDraft(state, preTripOf(truck))));
 	const pill = (truck.outOfService && OUT_OF_SERVICE_PILL) || (begun && IN_PROGRESS_PILL);
 	return (
 		<Row
@@ -27,19 +28,13 @@ function TruckRow({ truck, onPress }) {
 }
 
 export function InspectionScreen({ navigation }) {
-	const dispatch = useDispatch();
 	const records = useRecords();
-	const [chosenTruckId, setChosenTruckId] = useState();
-	const forms = latestVersions(records, "inspection");
+	const { forms, begin, chooser } = useBeginInspection();
 	const trucks = allOf(records.trucks)
 		.filter(({ active }) => active)
 		.sort(ascendingBy("outOfService", "plate"));
 	const lacking =
 		(trucks.length === 0 && "a truck") || (forms.length === 0 && "an inspection form");
-
-	const begin = (truckId, version) =>
-		navigation.navigate("Form", { draftId: dispatch(beginForm({ truckId }, version)) });
-	const choose = ({ id }) => (forms.length === 1 ? begin(id, forms[0]) : setChosenTruckId(id));
 
 	return (
 		<Screen eyebrow="Before your shift" title="Pre-trip inspection" onBack={navigation.goBack}>
@@ -50,18 +45,11 @@ export function InspectionScreen({ navigation }) {
 			) : (
 				<RowGroup label="Which truck?">
 					{trucks.map(truck => (
-						<TruckRow key={truck.id} truck={truck} onPress={() => choose(truck)} />
+						<TruckRow key={truck.id} truck={truck} onPress={() => begin(preTripOf(truck))} />
 					))}
 				</RowGroup>
 			)}
-			{chosenTruckId && (
-				<FormChooser
-					title="Which inspection?"
-					versions={forms}
-					onChoose={version => begin(chosenTruckId, version)}
-					onClose={() => setChosenTruckId(undefined)}
-				/>
-			)}
+			{chooser}
 		</Screen>
 	);
 }

@@ -1,8 +1,9 @@
 import { OFFICE, hasRole } from "@towing/core/company/roles";
+import { awaitsDispatch } from "@towing/core/jobs/endings";
 import { describeWindow, serviceName } from "@towing/core/jobs/runSheet";
 import { vehicleName } from "@towing/core/jobs/vehicle";
 import { lookUp } from "@towing/core/records/collections";
-import { hasReached } from "@towing/core/workflows/steps";
+import { hasReached, isUnderWay } from "@towing/core/workflows/steps";
 import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Divider, Inline, Spread } from "../../components/Layout";
@@ -14,10 +15,14 @@ import { SyncNotices, SyncPill } from "../../components/records/SyncStatus";
 import { IconLine } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
+import { useSettling } from "../../components/useSettling";
 import { CAN_NAVIGATE, dial, navigateTo } from "../../services/handOff";
 import { useMe, useRecords } from "../../store/hooks";
 import { DriverChooser, JobOfficeTools } from "../dispatch/JobOfficeTools";
+import { useCancelEnded } from "../dispatch/useCancelEnded";
 import { GoneScreen } from "../common/WaitingScreens";
+import { CantFinish } from "./CantFinish";
+import { JobEnding } from "./JobEnding";
 import { JobSteps } from "./JobSteps";
 import { useJobActions } from "./useJobActions";
 
@@ -65,29 +70,48 @@ function CustomerCard({ job }) {
 	);
 }
 
+/** The main button of a job that was reported as ended, and so has no next step. */
+function useEndedAction(job, onBack) {
+	const me = useMe();
+	const cancel = useCancelEnded();
+	const disabled = useSettling(job.ending?.at);
+	if (!job.ending || job.withdrawn) return undefined;
+	if (!hasRole(me, OFFICE)) return { label: "Go to your run sheet", disabled, onPress: onBack };
+	if (!awaitsDispatch(job)) return undefined;
+	return { label: "Cancel job", tone: "bad", disabled, onPress: () => cancel(job) };
+}
+
 function Job({ job, onBack }) {
 	const me = useMe();
 	const { action, openNeed, choosingDriver, setChoosingDriver } = useJobActions(job);
+	const endedAction = useEndedAction(job, onBack);
+	const chooseDriver = () => setChoosingDriver(true);
 	return (
 		<Screen
 			eyebrow={`${job.number ? `Job ${job.number}` : "New job"} · ${serviceName(job)}`}
 			title={vehicleName(job.vehicle)}
 			aside={<SyncPill />}
 			onBack={onBack}
-			action={action}
+			action={endedAction ?? action}
 		>
 			<SyncNotices />
 			{job.withdrawn && <Notice title="This job is no longer on your run sheet" />}
-			{job.status === "cancelled" && (
+			{job.ending && (
+				<JobEnding
+					job={job}
+					onInvoice={() => openNeed({ type: "invoice" })}
+					onChooseDriver={chooseDriver}
+				/>
+			)}
+			{job.status === "cancelled" && !job.ending && (
 				<Notice tone="bad" title="This job was cancelled">
 					{job.cancelReason}
 				</Notice>
 			)}
 			<CustomerCard job={job} />
 			<JobSteps job={job} onOpenNeed={openNeed} />
-			{hasRole(me, OFFICE) && (
-				<JobOfficeTools job={job} onChooseDriver={() => setChoosingDriver(true)} />
-			)}
+			{isUnderWay(job) && !job.withdrawn && <CantFinish job={job} />}
+			{hasRole(me, OFFICE) && <JobOfficeTools job={job} onChooseDriver={chooseDriver} />}
 			{choosingDriver && <DriverChooser job={job} onClose={() => setChoosingDriver(false)} />}
 		</Screen>
 	);

@@ -1,7 +1,8 @@
+import { awaitsDispatch } from "@towing/core/jobs/endings";
 import { inRunOrder, isOnSheet } from "@towing/core/jobs/runSheet";
 import { allOf } from "@towing/core/records/collections";
 import { formatWeekday } from "@towing/core/values/time";
-import { isClosed } from "@towing/core/workflows/steps";
+import { isToDo } from "@towing/core/workflows/steps";
 import { useCallback, useDeferredValue } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { JobTicket } from "../../components/records/JobTicket";
@@ -21,8 +22,9 @@ export function RunSheetScreen({ navigation }) {
 		.filter(job => job.assignedDriverId === me.userId && !job.withdrawn)
 		.sort(inRunOrder);
 	const sheet = mine.filter(job => isOnSheet(job, today, today));
-	const closed = sheet.filter(isClosed);
-	const later = mine.filter(job => job.runDate > today && !isClosed(job));
+	const toDo = sheet.filter(isToDo);
+	const finished = mine.filter(job => (sheet.includes(job) ? !isToDo(job) : awaitsDispatch(job)));
+	const later = mine.filter(job => job.runDate > today && isToDo(job));
 
 	const open = useCallback(jobId => navigation.navigate("Job", { jobId }), [navigation]);
 	// What fits on the screen is drawn first, and the rest straight after.
@@ -46,17 +48,17 @@ export function RunSheetScreen({ navigation }) {
 			<SyncNotices />
 			<ShiftCard />
 			<Section label={`${formatWeekday(today)} · ${countOf(sheet.length, "job")}`}>
-				{tickets(sheet.filter(job => !isClosed(job)))}
-				{closed.length === sheet.length && (
+				{tickets(toDo)}
+				{toDo.length === 0 && (
 					<EmptyState
 						icon="clipboard-outline"
-						title={closed.length > 0 ? "All done for now" : "No jobs yet"}
+						title={finished.length > 0 ? "All done for now" : "No jobs yet"}
 					>
 						A job appears here as soon as dispatch assigns it to you.
 					</EmptyState>
 				)}
 			</Section>
-			{closed.length > 0 && <Section label="Finished">{tickets(closed)}</Section>}
+			{finished.length > 0 && <Section label="Finished">{tickets(finished)}</Section>}
 			{later.length > 0 && <Section label="Coming up">{tickets(later)}</Section>}
 		</Screen>
 	);

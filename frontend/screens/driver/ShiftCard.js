@@ -9,9 +9,10 @@ import { Notice } from "../../components/Notice";
 import { IconLine } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { useMoment } from "../../store/hooks";
+import { useBeginInspection } from "./useBeginInspection";
 import { SHIFT_NEEDS, useShift } from "./useShift";
 
-function InspectionBadge({ inspection }) {
+function InspectionBadge({ name = "Inspection", inspection }) {
 	const navigation = useNavigation();
 	const { clock } = useMoment();
 	const [icon, tone] = { pass: ["shield-checkmark", "good"], fail: ["warning", "bad"] }[
@@ -22,7 +23,7 @@ function InspectionBadge({ inspection }) {
 			<Spread least={150}>
 				<IconLine icon={icon} tone={tone} kind="strong">
 					{inspection
-						? `Inspection ${describeResult(inspection).toLowerCase()} ${clock(inspection.submittedAt)}`
+						? `${name} ${describeResult(inspection).toLowerCase()} ${clock(inspection.submittedAt)}`
 						: "No inspection today"}
 				</IconLine>
 			</Spread>
@@ -41,12 +42,20 @@ function InspectionBadge({ inspection }) {
 
 export function ShiftCard() {
 	const navigation = useNavigation();
-	const { shift, inspection, truck, need, canSwitch, start, end } = useShift();
+	const { shift, inspection, postTrip, owesPostTrip, truck, need, canSwitch, start, end } =
+		useShift();
+	const { begin, chooser } = useBeginInspection();
 	const { clock } = useMoment();
 	const [ending, setEnding] = useState(false);
 	const inspect = { label: "Inspect a truck", onPress: () => navigation.navigate("Inspection") };
 	const passed = inspection?.result === "pass";
 	const plate = inspection?.facts.truckPlate;
+	const leavesTruckUnchecked = owesPostTrip && inspection?.truckId !== shift.truckId;
+
+	function beginPostTrip() {
+		setEnding(false);
+		begin({ truckId: shift.truckId, postTrip: true });
+	}
 
 	return (
 		<>
@@ -61,15 +70,24 @@ export function ShiftCard() {
 						</Text>
 					</Spread>
 					{shift ? (
-						<Button label="End shift" onPress={() => setEnding(true)} />
+						<Button
+							kind={postTrip ? "solid" : "plain"}
+							label="End shift"
+							onPress={() => setEnding(true)}
+						/>
 					) : (
 						<Button kind="solid" label="Start shift" onPress={start} />
 					)}
 				</Inline>
 				<Divider />
 				<InspectionBadge inspection={inspection} />
+				{postTrip && <InspectionBadge name="Post-trip" inspection={postTrip} />}
 				{canSwitch && (
-					<Button kind="solid" label={`Start a new shift in ${plate}`} onPress={start} />
+					<Button
+						kind="solid"
+						label={`Start a new shift in ${plate}`}
+						onPress={leavesTruckUnchecked ? () => setEnding(true) : start}
+					/>
 				)}
 				{!shift && passed && <Button label="Inspect a different truck" onPress={inspect.onPress} />}
 			</Card>
@@ -79,7 +97,17 @@ export function ShiftCard() {
 				</Notice>
 			)}
 			{shift && need && !canSwitch && <Notice title={SHIFT_NEEDS[need]} action={inspect} />}
-			{ending && (
+			{ending && owesPostTrip && (
+				<Dialog
+					title={`Inspect ${truck.plate} first`}
+					message="Your company requires a post-trip inspection before a shift ends."
+					confirm={{ label: "Start post-trip inspection", onPress: beginPostTrip }}
+					closeLabel="Stay on shift"
+					onClose={() => setEnding(false)}
+				/>
+			)}
+			{chooser}
+			{ending && !owesPostTrip && (
 				<Dialog
 					title="End your shift?"
 					message="You can still finish a job that is under way."

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { owesPostTrip } from "@towing/core/inspections/postTrip";
 import {
 	inspectionsToday,
 	needBeforeNextJob,
@@ -6,7 +7,7 @@ import {
 	shiftRefusal,
 } from "@towing/core/inspections/shiftRule";
 import { warn } from "../../services/toasts";
-import { useMe, useMoment, useRecords, useSave } from "../../store/hooks";
+import { useCompany, useMe, useMoment, useRecords, useSave } from "../../store/hooks";
 
 export const SHIFT_NEEDS = {
 	shift: "Start your shift before you begin a job.",
@@ -19,17 +20,21 @@ export function useShift() {
 	const navigation = useNavigation();
 	const records = useRecords();
 	const { userId } = useMe();
+	const { features } = useCompany();
 	const moment = useMoment();
 	const save = useSave();
 
 	const shift = openShiftOf(records, userId);
 	const inspection =
-		inspectionsToday(records, userId, moment)[0] ?? records.inspections[shift?.inspectionId];
+		inspectionsToday(records, userId, moment).find(({ id }) => id !== shift?.postTripId) ??
+		records.inspections[shift?.inspectionId];
 	const refusal = shiftRefusal(records, inspection, moment);
 
 	return {
 		shift,
 		inspection,
+		postTrip: records.inspections[shift?.postTripId],
+		owesPostTrip: Boolean(shift) && owesPostTrip(records, shift, features),
 		truck: records.trucks[shift?.truckId],
 		need: needBeforeNextJob(records, userId, moment.at),
 		/** A newer pass than the one that the shift is running on. */

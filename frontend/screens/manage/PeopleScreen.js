@@ -22,6 +22,12 @@ const PEOPLE = {
 			props: { inputMode: "email", autoCapitalize: "none", autoComplete: "off" },
 		},
 		{ key: "phone", label: "Phone (optional)", props: { inputMode: "tel", autoComplete: "off" } },
+		{
+			key: "certificateNumber",
+			label: "Certificate number (optional)",
+			help: "A tow driver's certificate. It prints on the consents that they take.",
+			props: { autoCapitalize: "characters", autoComplete: "off" },
+		},
 		{ key: "role", label: "Role", kind: "choice", options: optionsFrom(ROLE_LABELS) },
 	],
 	activeInput: {
