@@ -72,6 +72,7 @@ export const showField = (id, key) => pageTurned({ id, key, reveal: true });
 export const beginFormFrom = ({
 	jobId,
 	truckId,
+	postTrip,
 	templateId,
 	templateVersion,
 	answers,
@@ -84,6 +85,7 @@ export const beginFormFrom = ({
 	return newDraft({
 		jobId,
 		truckId,
+		postTrip,
 		templateId,
 		templateVersion,
 		answers: Object.fromEntries(unsigned),
@@ -118,10 +120,11 @@ export const submitDraft = id => (dispatch, getState) => {
 	const draft = getState().drafts.byId[id];
 	if (draft.jobId)
 		return dispatch(saveWrite("submitForm", world => hashedSubmission(draft, world)));
-	const { truckId, odometer } = draft;
+	const { truckId, postTrip, odometer } = draft;
 	const inspection = ({ records }) => ({
 		...filledForm(draft, records),
 		truckId,
+		postTrip,
 		odometer: readOdometer(odometer).value,
 	});
 	return dispatch(saveWrite("submitInspection", inspection));
