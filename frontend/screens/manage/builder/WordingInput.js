@@ -1,0 +1,43 @@
+import { mergeFieldMenu, withMergeLabels, withMergeNames } from "@towing/core/forms/mergeFields";
+import { useRef, useState } from "react";
+import { Input } from "../../../components/Input";
+import { Inline, Stack } from "../../../components/Layout";
+import { Chip, Menu } from "../../../components/Menu";
+
+/** Wording, with a menu that puts a merge field where the cursor is. */
+export function WordingInput({ label, kind, lines, value = "", onChange }) {
+	const [choosing, setChoosing] = useState(false);
+	const selection = useRef(undefined);
+	const shown = withMergeLabels(value);
+	const change = text => onChange(withMergeNames(text));
+
+	function insert({ text }) {
+		const { start, end } = selection.current ?? { start: shown.length, end: shown.length };
+		selection.current = { start: start + text.length, end: start + text.length };
+		change(shown.slice(0, start) + text + shown.slice(end));
+	}
+
+	return (
+		<Stack gap="s">
+			<Input
+				multiline
+				rows={lines}
+				label={label}
+				value={shown}
+				onChange={change}
+				onSelectionChange={event => (selection.current = event.nativeEvent.selection)}
+			/>
+			<Inline>
+				<Chip label="Insert a detail" icon="code-working" onPress={() => setChoosing(true)} />
+			</Inline>
+			{choosing && (
+				<Menu
+					title="Insert a detail"
+					options={mergeFieldMenu(kind)}
+					onChoose={insert}
+					onClose={() => setChoosing(false)}
+				/>
+			)}
+		</Stack>
+	);
+}

@@ -1,0 +1,92 @@
+import { definitionOf } from "@towing/core/forms/templateChecks";
+import { useEffect, useMemo, useReducer, useState } from "react";
+import { useDispatch, useSelector, useStore } from "react-redux";
+import { editForm, selectDefinition, selectEdit } from "../../../store/formEdits";
+import { linkChanged } from "../../../store/link";
+
+const MOST_UNDOS = 200;
+
+/** What a builder remembers between renders. Its functions never change, so rows need not redraw. */
+function createSession(store, formId, redraw) {
+	const current = () => ({
+		definition: selectDefinition(store.getState(), formId),
+		openKey: session.openKey,
+	});
+	const newsNow = () => selectEdit(store.getState(), formId)?.news?.stamp;
+	let [past, future, typingIn, news] = [[], [], undefined, newsNow()];
+
+	// An earlier copy lacks another manager's changes, and going back to it would wipe them out.
+	function forgetIfOvertaken() {
+		if (news !== newsNow()) [past, future, typingIn, news] = [[], [], undefined, newsNow()];
+	}
+
+	function show({ definition, openKey }) {
+		session.openKey = openKey;
+		store.dispatch(editForm(formId, definition));
+		redraw();
+	}
+
+	const travel = direction => () => {
+		forgetIfOvertaken();
+		const [from, to] = direction === "back" ? [past, future] : [future, past];
+		if (from.length === 0) return;
+		to.push(current());
+		typingIn = undefined;
+		show(from.pop());
+	};
+
+	const session = {
+		openKey: undefined,
+		fields: () => current().definition.fields,
+		open(key) {
+			session.openKey = key;
+			redraw();
+		},
+		/** Changes in a row with the same `typing` name are undone as one. */
+		change(part, { typing, open = session.openKey } = {}) {
+			forgetIfOvertaken();
+			const before = current();
+			if (!typing || typing !== typingIn) past = [...past.slice(1 - MOST_UNDOS), before];
+			[future, typingIn] = [[], typing];
+			show({ definition: { ...before.definition, ...part }, openKey: open });
+		},
+		changeFields(edit, options) {
+			const fields = edit(session.fields());
+			if (fields !== session.fields()) session.change({ fields }, options);
+		},
+		undo: travel("back"),
+		redo: travel("forward"),
+		canUndo: () => past.length > 0 && news === newsNow(),
+		canRedo: () => future.length > 0 && news === newsNow(),
+	};
+	return session;
+}
+
+/** One template's draft as the manager has it, and the `session` that changes it. */
+export function useBuilder(template) {
+	const dispatch = useDispatch();
+	const store = useStore();
+	const [, redraw] = useReducer(count => count + 1, 0);
+	const [session] = useState(() => createSession(store, template.id, redraw));
+	const edit = useSelector(state => selectEdit(state, template.id));
+	const unedited = useMemo(() => definitionOf(template), [template]);
+
+	useEffect(() => {
+		dispatch(linkChanged({ openFormId: template.id }));
+		return () => void dispatch(linkChanged({ openFormId: null }));
+	}, [dispatch, template.id]);
+
+	return { session, edit, definition: edit?.mine ?? unedited };
+}
+
+const SETTLING_TIME = 250;
+
+/** `value` as it last stood still, for work that must not come between one key and the next. */
+export function useSettled(value) {
+	const [settled, setSettled] = useState(value);
+	useEffect(() => {
+		const timer = setTimeout(setSettled, SETTLING_TIME, value);
+		return () => clearTimeout(timer);
+	}, [value]);
+	return settled;
+}
