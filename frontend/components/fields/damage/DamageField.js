@@ -71,7 +71,7 @@ export function DamageField({ field, answer, problem, facts, onChange, onAddPhot
 					kind="strong"
 					tone="good"
 					label={report.none}
-					value={answer?.length === 0}
+					value={answer === marks}
 					onChange={ticked => onChange(ticked ? [] : undefined)}
 				/>
 			)}
