@@ -1,4 +1,5 @@
 import { allOf } from "@towing/core/records/collections";
+import { changesToWorkflow } from "@towing/core/workflows/changes";
 import { copyStarter } from "@towing/core/workflows/copying";
 import { editablePart, isSameWorkflow, standardWorkflow } from "@towing/core/workflows/editing";
 import { latestWorkflowOf, serviceKeyOf } from "@towing/core/workflows/versions";
@@ -11,17 +12,17 @@ export const workflowDraftId = serviceType => `workflow:${serviceKeyOf(serviceTy
 
 export const workflowDraftsIn = drafts => allOf(drafts.byId).filter(({ workflow }) => workflow);
 
-/** A service as its editor sees it. It is `overtaken` if someone published since the edits began. */
+/** A service as its editor sees it. It is `overtaken` if other edits were published meanwhile. */
 export function editingOf(records, draft, serviceType) {
 	const published = latestWorkflowOf(records, serviceType);
-	const publishedId = published?.id ?? null;
-	const basedOnId = draft ? draft.basedOnId : publishedId;
+	const overtaken =
+		Boolean(draft && published) &&
+		draft.basedOnId !== published.id &&
+		changesToWorkflow(published, draft.workflow, records).length > 0;
 	return {
-		published,
-		basedOnId,
+		...{ published, overtaken, edited: Boolean(draft) },
+		basedOnId: overtaken ? draft.basedOnId : (published?.id ?? null),
 		workflow: editablePart(draft?.workflow ?? published ?? standardWorkflow(serviceType)),
-		edited: Boolean(draft),
-		overtaken: basedOnId !== publishedId,
 	};
 }
 

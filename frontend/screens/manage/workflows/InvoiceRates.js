@@ -1,5 +1,6 @@
 import { rateCard } from "@towing/core/invoices/lines";
 import { formatMoney } from "@towing/core/invoices/money";
+import { chargesInWords } from "@towing/core/workflows/changes";
 import { Card } from "../../../components/Card";
 import { Tick } from "../../../components/Choices";
 import { Stack } from "../../../components/Layout";
@@ -33,7 +34,7 @@ export function InvoiceRates({ rateIds, onChange }) {
 				help={
 					rateIds
 						? "Its invoices start with those that you tick."
-						: `Its invoices start with the usual ones: ${usual.map(rate => rate.description).join(", ") || "none"}.`
+						: `Its invoices start with the usual ones: ${chargesInWords(usual) || "none"}.`
 				}
 				value={Boolean(rateIds)}
 				onChange={own => onChange(own ? usual.map(({ id }) => id) : null)}

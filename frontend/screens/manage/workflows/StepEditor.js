@@ -17,7 +17,7 @@ import {
 	jobForms,
 	stepName,
 } from "@towing/core/workflows/workflowChecks";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { Input, Labelled } from "../../../components/Input";
@@ -67,13 +67,14 @@ function StepForms({ ids, onChange }) {
 }
 
 /** A button that cannot do its work says why. */
-function StepTools({ steps, step, onChange }) {
+function StepTools({ steps, step, onChange, onMoved }) {
 	const [deleting, setDeleting] = useState(false);
 	const unless = (obstacle, work) => (obstacle ? warn(obstacle) : work());
 	const move = by =>
-		unless(whyStepCannotMove(steps, step.key, by), () =>
-			onChange(withStepMoved(steps, step.key, by)),
-		);
+		unless(whyStepCannotMove(steps, step.key, by), () => {
+			onChange(withStepMoved(steps, step.key, by));
+			onMoved();
+		});
 	const remove = () => onChange(withoutStep(steps, step.key));
 	return (
 		<Inline wrap gap="s">
@@ -98,7 +99,11 @@ function StepTools({ steps, step, onChange }) {
 	);
 }
 
-export function StepEditor({ steps, step, onChange }) {
+export function StepEditor({ steps, step, onChange, onMoved }) {
+	const nameInput = useRef();
+	const [openedUnnamed] = useState(!step.label);
+	// Not `autoFocus`, which loses to a closing menu as it hands the focus back to its button.
+	useEffect(() => void (openedUnnamed && nameInput.current.focus()), [openedUnnamed]);
 	const change = changes => onChange(withStepChanged(steps, step.key, changes));
 	const fixed = isFixed(steps, step.key);
 	return (
@@ -109,7 +114,7 @@ export function StepEditor({ steps, step, onChange }) {
 						label="Step name"
 						value={step.label}
 						maxLength={STEP_WORDS_LENGTH}
-						autoFocus={!step.label}
+						ref={nameInput}
 						onChange={label => change({ label })}
 					/>
 				</Spread>
@@ -146,7 +151,7 @@ export function StepEditor({ steps, step, onChange }) {
 							/>
 						</Inline>
 					</Labelled>
-					<StepTools steps={steps} step={step} onChange={onChange} />
+					<StepTools steps={steps} step={step} onChange={onChange} onMoved={onMoved} />
 				</>
 			)}
 		</Stack>

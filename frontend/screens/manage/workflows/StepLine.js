@@ -52,7 +52,7 @@ export function Gate({ type, children }) {
 	const { title, reason } = GATES[type];
 	return (
 		<Stop icon="lock-closed" tone="quiet">
-			<Stack gap="none" role="group" aria-label={title}>
+			<Stack gap="xs" role="group" aria-label={title}>
 				<Text kind="strong" tone="quiet">
 					{title} · locked
 				</Text>

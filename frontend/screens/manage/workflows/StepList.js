@@ -38,7 +38,7 @@ function StepHeading({ step, open, onPress }) {
 	return (
 		<Touchable aria-expanded={open} style={{ minHeight: TARGET.least }} onPress={onPress}>
 			<Inline top gap="s">
-				<Stack grow gap="none">
+				<Stack grow gap="xs">
 					<Text kind="heading">{stepName(step)}</Text>
 					<Text kind="caption">{summaryOf(step)}</Text>
 					{!open &&
@@ -81,16 +81,19 @@ function AddStep({ steps, onAdd }) {
 }
 
 /** The steps in order, with the gates between them. One step at a time is open for editing. */
-export function StepList({ steps, problems, openKey, anchor, onOpen, onChange }) {
+export function StepList({ steps, problems, openKey, refusedKey, anchor, show, onOpen, onChange }) {
 	function add(afterKey) {
 		const key = newId();
 		onChange(withStepAdded(steps, afterKey, key));
 		onOpen(key);
+		show(key);
 	}
 
 	const stop = (step, index) => {
 		const open = step.key === openKey;
-		const problem = problems.get(step.key);
+		// A step is not scolded for having no name while the name is about to be typed.
+		const beingNamed = open && !step.label && step.key !== refusedKey;
+		const problem = beingNamed ? undefined : problems.get(step.key);
 		const gate = gateBetween(step, steps[index + 1]);
 		return (
 			<Fragment key={step.key}>
@@ -102,7 +105,14 @@ export function StepList({ steps, problems, openKey, anchor, onOpen, onChange })
 							onPress={() => onOpen(open ? undefined : step.key)}
 						/>
 						<Problem>{problem}</Problem>
-						{open && <StepEditor steps={steps} step={step} onChange={onChange} />}
+						{open && (
+							<StepEditor
+								steps={steps}
+								step={step}
+								onChange={onChange}
+								onMoved={() => show(step.key)}
+							/>
+						)}
 					</Stop>
 				</View>
 				{gate && <Gate type={gate}>{gate === "consent" && <ConsentAtGate steps={steps} />}</Gate>}

@@ -116,7 +116,7 @@ export function RetireDialog({ editing: { published }, onClose }) {
 	return (
 		<Dialog
 			title="Retire this service?"
-			message={`Dispatch will no longer be offered it. ${JOBS_KEEP_STEPS} You can bring it back.`}
+			message={`New jobs will no longer follow this workflow. ${JOBS_KEEP_STEPS} You can bring it back.`}
 			confirm={{
 				label: "Retire",
 				tone: "bad",

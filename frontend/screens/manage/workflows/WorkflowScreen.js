@@ -1,13 +1,14 @@
 import { serviceName } from "@towing/core/jobs/runSheet";
+import { changesToWorkflow } from "@towing/core/workflows/changes";
 import { PRETEND } from "@towing/core/workflows/pretend";
 import { problemsOfSteps, stepName, stepsSchema } from "@towing/core/workflows/workflowChecks";
 import { useReducer, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../../components/Button";
 import { DriverView } from "../../../components/DriverView";
-import { Inline } from "../../../components/Layout";
+import { Inline, Spread } from "../../../components/Layout";
 import { Notice } from "../../../components/Notice";
-import { SyncPill } from "../../../components/records/SyncStatus";
+import { DraftPill, SyncPill } from "../../../components/records/SyncStatus";
 import { Section } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { useReveal } from "../../../components/useReveal";
@@ -21,6 +22,7 @@ import {
 	findRefusedPublish,
 	workflowDraftId,
 } from "../../../store/workflows";
+import { VersionHistory } from "../VersionHistory";
 import { InvoiceRates } from "./InvoiceRates";
 import { StepList } from "./StepList";
 import {
@@ -48,7 +50,28 @@ function TryIt({ editing: { workflow }, onClose }) {
 	);
 }
 
-/** A publish that was queued and then refused comes back as edits, unless there are newer ones. */
+function History({ editing: { workflow, published }, onClose }) {
+	const dispatch = useDispatch();
+	const records = useRecords();
+	const { serviceType } = workflow;
+	function changesOf(version, previous) {
+		const changes = changesToWorkflow(previous, version, records);
+		return previous ? changes : ["Began from the standard steps.", ...changes];
+	}
+	return (
+		<VersionHistory
+			path={`/workflows/${encodeURIComponent(serviceType)}/versions`}
+			onDevice={published}
+			changesOf={changesOf}
+			onRestore={version =>
+				dispatch(editWorkflow(serviceType, { ...version, basedOnId: published.id }))
+			}
+			onClose={onClose}
+		/>
+	);
+}
+
+/** A publish that was queued and then refused can come back as edits. */
 function RefusedPublish({ serviceType }) {
 	const dispatch = useDispatch();
 	const refused = useSelector(state => findRefusedPublish(state, serviceType));
@@ -73,6 +96,7 @@ const OVERLAYS = {
 	overtaken: OvertakenDialog,
 	discard: DiscardDialog,
 	retire: RetireDialog,
+	history: History,
 	tryIt: TryIt,
 };
 
@@ -85,14 +109,17 @@ export function WorkflowScreen({ navigation, route }) {
 	const { whole, ofSteps } = problemsOfSteps(workflow.steps, records);
 	const { scrollRef, anchor, show, toTop } = useReveal();
 	const [openKey, setOpenKey] = useState();
+	const [refusedKey, setRefusedKey] = useState();
 	const [overlay, setOverlay] = useState();
 	const edit = changes => dispatch(editWorkflow(serviceType, changes));
+	const toList = () => navigation.popTo("Workflows");
 	const inUse = published && !published.retired;
 
 	function openIfPossible(name) {
 		const bad = workflow.steps.find(({ key }) => ofSteps.has(key));
 		if (bad) {
 			setOpenKey(bad.key);
+			setRefusedKey(bad.key);
 			show(bad.key);
 			warn(`${stepName(bad)}: ${ofSteps.get(bad.key)}`);
 		} else if (whole) {
@@ -110,15 +137,18 @@ export function WorkflowScreen({ navigation, route }) {
 		<Screen
 			eyebrow="Workflow"
 			title={serviceName(workflow)}
-			aside={<SyncPill />}
-			onBack={navigation.goBack}
+			aside={edited ? <DraftPill /> : <SyncPill />}
+			onBack={toList}
 			scrollRef={scrollRef}
 			action={{ label: published?.retired ? "Bring it back" : "Publish", onPress: publish }}
 		>
 			<Inline wrap gap="s">
-				<WorkflowPills published={published} edited={edited} />
-				<Inline wrap gap="s" style={{ marginLeft: "auto" }}>
-					<Button label="Try it" icon="play-outline" onPress={() => openIfPossible("tryIt")} />
+				<Spread least={110}>
+					<WorkflowPills published={published} edited={edited} />
+				</Spread>
+				<Inline wrap gap="s" style={{ flexGrow: 1, flexShrink: 1 }}>
+					<Button grow label="History" onPress={() => setOverlay("history")} />
+					<Button grow label="Try it" icon="play-outline" onPress={() => openIfPossible("tryIt")} />
 				</Inline>
 			</Inline>
 			{!edited && <RefusedPublish serviceType={serviceType} />}
@@ -134,7 +164,9 @@ export function WorkflowScreen({ navigation, route }) {
 					steps={workflow.steps}
 					problems={ofSteps}
 					openKey={openKey}
+					refusedKey={refusedKey}
 					anchor={anchor}
+					show={show}
 					onOpen={setOpenKey}
 					onChange={steps => edit({ steps })}
 				/>
@@ -149,11 +181,7 @@ export function WorkflowScreen({ navigation, route }) {
 				<Button label="Retire this service" onPress={() => setOverlay("retire")} />
 			)}
 			{Overlay && (
-				<Overlay
-					editing={editing}
-					onGone={navigation.goBack}
-					onClose={() => setOverlay(undefined)}
-				/>
+				<Overlay editing={editing} onGone={toList} onClose={() => setOverlay(undefined)} />
 			)}
 		</Screen>
 	);
