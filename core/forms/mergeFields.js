@@ -54,11 +54,9 @@ const MERGE_FIELDS = Object.assign({}, ...Object.values({ ...JOB_GROUPS, ...OTHE
 
 /** The menu for a kind of form. An inspection has no job to speak of. */
 export const mergeFieldMenu = kind =>
-	Object.entries({ ...(kind !== "inspection" && JOB_GROUPS), ...OTHER_GROUPS }).map(
-		([group, fields]) => ({
-			group,
-			fields: Object.values(fields).map(([label]) => ({ label, text: `{{${label}}}` })),
-		}),
+	Object.entries({ ...(kind !== "inspection" && JOB_GROUPS), ...OTHER_GROUPS }).flatMap(
+		([group, fields]) =>
+			Object.values(fields).map(([label]) => ({ group, label, text: `{{${label}}}` })),
 	);
 
 const PLACEHOLDER = /\{\{([^{}]*)\}\}/g;

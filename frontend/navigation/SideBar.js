@@ -6,7 +6,7 @@ import { Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
 import { useLook } from "../context/Look";
 import { useCompany, useMe } from "../store/hooks";
-import { menuFor } from "./menu";
+import { menuFor, menuScreenOf } from "./menu";
 
 const ITEM = {
 	flexDirection: "row",
@@ -23,7 +23,7 @@ export function SideBar({ openScreens, onOpen }) {
 	const { colours, tones } = useLook();
 	const menu = menuFor(useMe());
 	const onMenu = name => menu.some(({ items }) => items.some(({ screen }) => screen === name));
-	const current = openScreens.findLast(onMenu);
+	const current = openScreens.map(menuScreenOf).findLast(onMenu);
 	const bar = {
 		flexGrow: 0,
 		width: 232,

@@ -34,6 +34,11 @@ const MENU = [
 	},
 ];
 
+// A link can open one of these with nothing beneath it.
+const PARENTS = { Builder: "Forms", Workflow: "Workflows" };
+
+export const menuScreenOf = screen => PARENTS[screen] ?? screen;
+
 export const menuFor = member =>
 	MENU.map(group => ({
 		...group,

@@ -53,7 +53,6 @@ function Publish({ template, definition, published, session, onClose }) {
 	const dispatch = useDispatch();
 	async function onPublish() {
 		const { version } = await dispatch(publishForm(template.id));
-		onClose();
 		tell(`Version ${version} is published.`);
 	}
 	return (

@@ -12,7 +12,7 @@ import { Inline, Stack } from "../../../components/Layout";
 import { Notice } from "../../../components/Notice";
 import { Pill } from "../../../components/Pill";
 import { countOf } from "../../../components/records/statusLooks";
-import { DraftPill, SyncNotices, SyncPill } from "../../../components/records/SyncStatus";
+import { SyncNotices, SyncPill } from "../../../components/records/SyncStatus";
 import { SPACE } from "../../../components/scales";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
@@ -96,7 +96,6 @@ const Standing = memo(function Standing({ published, definition, archived }) {
 			)}
 			<Inline wrap gap="s">
 				<Pill {...standingOf(published, changes)} />
-				<DraftPill />
 				<SyncPill />
 			</Inline>
 		</>
@@ -132,7 +131,8 @@ function Builder({ template, published, archived, onBack }) {
 			onBack={onBack}
 			aside={desk && tools}
 			tools={!desk && tools}
-			action={!desk && { label: publishLabel, onPress: () => show("publish") }}
+			// A phone needs the room for the open field and the keyboard.
+			action={!desk && !session.openKey && { label: publishLabel, onPress: () => show("publish") }}
 		>
 			<Inline gap="xl" style={{ flex: 1, alignItems: "stretch" }}>
 				<Stack grow gap="none">

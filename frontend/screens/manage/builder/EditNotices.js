@@ -5,6 +5,7 @@ import { Dialog } from "../../../components/Dialog";
 import { Notice } from "../../../components/Notice";
 import { IconLine } from "../../../components/Row";
 import { takeInTheirs } from "../../../store/formEdits";
+import { NOT_SAVED } from "../../../store/saveWrite";
 import { selectRecords } from "../../../store/selectors";
 
 /** What stands between this manager's copy and the server's: another's edits, or a refusal. */
@@ -12,9 +13,11 @@ export function EditNotices({ formId, news, clashes, problem, onLeave }) {
 	const dispatch = useDispatch();
 	const [seen, setSeen] = useState();
 	const name = useSelector(state => selectRecords(state).members[news?.by]?.displayName);
+	const unstored = useSelector(state => state.link.drafts === "failed");
 	const keep = side => () => void dispatch(takeInTheirs(formId, side));
 	return (
 		<>
+			{unstored && <Notice tone="bad" title={NOT_SAVED} />}
 			{Boolean(problem) && (
 				<Notice tone="bad" title="Saved on this device only">
 					{problem}

@@ -70,9 +70,9 @@ export const FieldActions = memo(function FieldActions({ fieldKey: key, session 
 		<Inline wrap gap="s">
 			<IconButton label="Move up" icon="arrow-up" onPress={step("up")} />
 			<IconButton label="Move down" icon="arrow-down" onPress={step("down")} />
-			<Chip label="Move to" tone="quiet" onPress={askWhere} />
-			<Chip label="Duplicate" tone="quiet" onPress={() => duplicate(session, key)} />
-			<Chip label="Add below" tone="quiet" onPress={askType} />
+			<Chip label="Move to" tone="text" onPress={askWhere} />
+			<Chip label="Duplicate" tone="text" onPress={() => duplicate(session, key)} />
+			<Chip label="Add below" tone="text" onPress={askType} />
 			<IconButton label="Delete" icon="trash-outline" tone="bad" onPress={askOrRemove} />
 			{menu && <Menu {...menu} onClose={() => setMenu()} />}
 		</Inline>

@@ -74,7 +74,7 @@ export function NameList({ label, help, items, ...dialog }) {
 					<Chip
 						key={index}
 						label={severity ? `${name} · ${severity}` : name}
-						tone={{ major: "bad", minor: "waiting" }[severity] ?? "quiet"}
+						tone={{ major: "bad", minor: "waiting" }[severity] ?? "text"}
 						onPress={() => setOpen({ index })}
 					/>
 				))}
