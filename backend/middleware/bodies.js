@@ -1,7 +1,9 @@
+import { importTooLarge } from "@towing/core/forms/import/importChecklist";
 import { LIMITS } from "@towing/core/limits";
 import { Refusal, invalidFields } from "@towing/core/refusals";
 import express from "express";
 import multer, { MulterError } from "multer";
+import { tooLarge } from "./failures.js";
 
 // Far beyond any record, and far short of what overflows the stack here or in the database.
 const DEEPEST = 100;
@@ -22,13 +24,16 @@ function checkShape({ body }, _response, next) {
 // Whatever its Content-Type says, so that a mislabelled body is read or refused, never ignored.
 export const jsonBody = [express.json({ limit: LIMITS.jsonBytes, type: () => true }), checkShape];
 
-const readUpload = multer({ limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10 } }).single(
-	"file",
-);
+function oneFile(fileSize, refusal) {
+	const readUpload = multer({ limits: { fileSize, files: 1, fields: 10 } }).single("file");
+	return (request, response, next) =>
+		readUpload(request, response, error => {
+			if (error instanceof MulterError && error.code === "LIMIT_FILE_SIZE") return next(refusal());
+			if (!error && request.file) return next();
+			next(invalidFields({ file: "Send one file, as the multipart field “file”." }));
+		});
+}
 
-export const fileBody = (request, response, next) =>
-	readUpload(request, response, error => {
-		if (error instanceof MulterError && error.code === "LIMIT_FILE_SIZE") return next(error);
-		if (!error && request.file) return next();
-		next(invalidFields({ file: "Send one file, as the multipart field “file”." }));
-	});
+export const fileBody = oneFile(LIMITS.fileBytes, () => tooLarge("A file", LIMITS.fileBytes));
+
+export const importBody = oneFile(LIMITS.importBytes, importTooLarge);

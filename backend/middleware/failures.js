@@ -1,11 +1,10 @@
 import { LIMITS } from "@towing/core/limits";
 import { Refusal } from "@towing/core/refusals";
-import { MulterError } from "multer";
 
 // A bad URL or body, a failed precondition, an unknown encoding, a range outside the file.
 const MALFORMED = [400, 412, 415, 416];
 
-const tooLarge = (what, bytes) =>
+export const tooLarge = (what, bytes) =>
 	new Refusal("too_large", `${what} can be up to ${bytes / 1024 / 1024} MB.`);
 
 /** Libraries' complaints about a request, in the catalogue's terms. */
@@ -14,9 +13,6 @@ function asRefusal(error) {
 	if (error.type === "entity.too.large") return tooLarge("A request", LIMITS.jsonBytes);
 	if (error.type === "entity.parse.failed") {
 		return new Refusal("invalid", "The body is not valid JSON.");
-	}
-	if (error instanceof MulterError && error.code === "LIMIT_FILE_SIZE") {
-		return tooLarge("A file", LIMITS.fileBytes);
 	}
 	if (MALFORMED.includes(error.status)) return new Refusal("invalid", error.message);
 }

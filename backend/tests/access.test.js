@@ -32,6 +32,7 @@ const MANAGERS_ONLY = [
 	"POST /rates",
 	"PATCH /rates/:rateId",
 	"POST /templates",
+	"POST /templates/import",
 	"PUT /templates/:templateId/draft",
 	"POST /templates/:templateId/publish",
 	"PATCH /templates/:templateId",

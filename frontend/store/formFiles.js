@@ -1,5 +1,5 @@
 import { definitionAsJson } from "@towing/core/forms/import/definitionFile";
-import { LIMITS } from "@towing/core/limits";
+import { mustFitImport } from "@towing/core/forms/import/importChecklist";
 import { pickFile } from "../services/filePicker";
 import { Unreachable } from "../services/http";
 import { shareJson } from "../services/printer";
@@ -19,7 +19,7 @@ export const importPickedFile =
 	async (_dispatch, _getState, { http }) => {
 		const file = await pickFile();
 		if (!file) return undefined;
-		if (file.size > LIMITS.importBytes) throw new Error("A file to import can be up to 2 MB.");
+		mustFitImport(file.size);
 		return http.upload(file.part, "/templates/import").catch(error => {
 			throw error instanceof Unreachable ? new Error(NO_SIGNAL) : error;
 		});
