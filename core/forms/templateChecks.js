@@ -48,7 +48,7 @@ export const definitionOf = ({ kind, title, fields, authorities = [] }) => ({
 	...{ kind, title, fields, authorities },
 });
 
-const menuOf = kind => mergeFieldMenu(kind).flatMap(({ fields }) => fields.map(({ text }) => text));
+const menuOf = kind => mergeFieldMenu(kind).map(({ text }) => text);
 
 const ABOUT_A_JOB = menuOf("custom").filter(text => !menuOf("inspection").includes(text));
 
