@@ -34,7 +34,9 @@ export const fieldSchema = z.discriminatedUnion(
 
 /** A draft only has to be well formed. Whether it can be filled is checked on publishing. */
 export const draftShape = {
-	kind: z.enum(Object.keys(TEMPLATE_KIND_LABELS)),
+	kind: z.enum(Object.keys(TEMPLATE_KIND_LABELS), {
+		error: ({ input }) => (input === undefined ? "Choose the kind of form." : undefined),
+	}),
 	title: requiredText("the form's title"),
 	fields: z
 		.array(z.unknown())

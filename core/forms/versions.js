@@ -26,3 +26,11 @@ export const latestVersions = (records, kind) =>
 		.filter(version => (!kind || version.kind === kind) && !isArchived(records, version.templateId))
 		.sort(ascendingBy("publishedAt", "id"))
 		.reverse();
+
+/** The title, or else "Title (2)" and so on, so that a second copy can be told from the first. */
+export function unusedTitle(records, title) {
+	const taken = new Set(allOf(records.templates).map(template => template.title));
+	let unused = title;
+	for (let copy = 2; taken.has(unused); copy++) unused = `${title} (${copy})`;
+	return unused;
+}

@@ -3,6 +3,7 @@ import { agreement, photo, requiredWhen, section, text, tick, wording } from "./
 export const consentStarter = {
 	kind: "consent",
 	title: "Consent to tow",
+	about: "The customer sees your rates and signs before the vehicle moves",
 	fields: [
 		section("vehicle", "The vehicle"),
 		photo("photos", "Photos before the tow", { help: "One from each corner." }),

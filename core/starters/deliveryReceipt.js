@@ -15,6 +15,7 @@ const NOBODY = "Nobody was there";
 export const deliveryReceiptStarter = {
 	kind: "custom",
 	title: "Delivery receipt",
+	about: "New damage, and who received the vehicle",
 	fields: [
 		section("condition", "The vehicle at drop-off"),
 		fourCorners("The four corners at drop-off"),

@@ -5,6 +5,7 @@ const OTHER = "Another reason";
 export const destinationChangeStarter = {
 	kind: "custom",
 	title: "Change of destination",
+	about: "The customer approves a new drop-off",
 	fields: [
 		section("change", "The change"),
 		wording("booked", ["Vehicle: {{vehicle}}\nBooked to go to: {{dropoff.address}}"]),

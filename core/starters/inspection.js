@@ -17,6 +17,7 @@ const critical = (key, label, major) => item(key, label, { major, critical: true
 export const inspectionStarter = {
 	kind: "inspection",
 	title: "Daily pre-trip inspection",
+	about: "Brakes, lights, tires and tow gear, before each shift",
 	fields: [
 		section("cab", "Brakes and cab"),
 		critical("service_brakes", "Service brakes", ["Weak or pulling", "Losing air or fluid"]),

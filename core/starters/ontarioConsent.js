@@ -4,7 +4,8 @@ const AGENT = "I act for the owner";
 
 export const ontarioConsentStarter = {
 	kind: "consent",
-	title: "Consent to tow (Ontario)",
+	title: "Ontario towing consent",
+	about: "Adds their rights, certificate numbers and their choice of destination",
 	fields: [
 		section("tow", "The tow"),
 		wording("parties", [

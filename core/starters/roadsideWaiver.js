@@ -22,6 +22,7 @@ const riskOf = (service, key, words) => wording(key, [words], when("work", servi
 export const roadsideWaiverStarter = {
 	kind: "custom",
 	title: "Roadside service waiver",
+	about: "For a boost, lockout, tire, fuel or winch-out",
 	fields: [
 		section("service", "The service"),
 		chooseSeveral("work", "Work asked for", {

@@ -15,6 +15,7 @@ import {
 export const vehicleConditionStarter = {
 	kind: "custom",
 	title: "Vehicle condition at pickup",
+	about: "Four corners, plate, VIN and a damage diagram",
 	fields: [
 		section("outside", "Photos"),
 		fourCorners("The four corners at pickup"),

@@ -1,95 +1,135 @@
+import { changesBetween } from "@towing/core/forms/changes";
 import { TEMPLATE_KIND_LABELS } from "@towing/core/forms/templateChecks";
-import { allOf, ascendingBy } from "@towing/core/records/collections";
+import { isArchived, publishedVersionOf } from "@towing/core/forms/versions";
+import { serviceName } from "@towing/core/jobs/runSheet";
+import { allOf } from "@towing/core/records/collections";
 import { STARTERS } from "@towing/core/starters/starters";
-import { useState } from "react";
+import { workflowsInUse } from "@towing/core/workflows/versions";
+import { useMemo, useState } from "react";
+import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
-import { Stack } from "../../../components/Layout";
+import { EmptyState } from "../../../components/EmptyState";
+import { Inline } from "../../../components/Layout";
 import { Pill } from "../../../components/Pill";
 import { Row, RowGroup } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { useTopLevelHeader } from "../../../navigation/useTopLevelHeader";
+import { tell } from "../../../services/toasts";
 import { useRecords, useSave } from "../../../store/hooks";
+import { KIND_LOOKS } from "./kindLooks";
+import { NewFormDialog } from "./NewFormDialog";
+import { CHECK_THE_LAW, StarterPreview } from "./StarterPreview";
 
-const ICONS = {
-	inspection: "shield-checkmark-outline",
-	consent: "create-outline",
-	custom: "document-text-outline",
-};
-
-const withBlanksNamed = text =>
-	text.replace(/\{\{(.*?)\}\}/g, (_, name) => `[${name.trim().replace(".", " ")}]`);
-
-function Outline({ fields }) {
+function VersionPills({ template, published }) {
+	const changed = useMemo(
+		() => published && changesBetween(published, template).length > 0,
+		[published, template],
+	);
+	if (!published) return <Pill label="Draft" icon="create-outline" tone="waiting" />;
 	return (
-		<Stack gap="xs">
-			{fields.map(({ key, type, label, text, critical }) => (
-				<Text key={key} kind={type === "section" ? "heading" : "body"}>
-					{type === "wording"
-						? withBlanksNamed(text ?? label)
-						: `${label}${critical ? " (critical)" : ""}`}
-				</Text>
-			))}
-		</Stack>
+		<Inline wrap gap="xs" style={{ flexShrink: 1 }}>
+			<Pill label={`Version ${published.version}`} icon="checkmark-circle" tone="good" />
+			{changed && <Pill label="Unpublished changes" icon="create-outline" tone="waiting" />}
+		</Inline>
 	);
 }
 
-export function FormsScreen() {
-	const templates = allOf(useRecords().templates).sort(ascendingBy("title"));
-	const save = useSave();
-	const [shown, setShown] = useState();
-	const close = () => setShown(undefined);
-	const starters = STARTERS.filter(
-		starter => !templates.some(({ title }) => title === starter.title),
-	);
-
-	async function publish() {
-		const templateId = shown.id ?? (await save("createTemplate", shown)).id;
-		await save("publishTemplate", { templateId });
-		close();
-	}
-
-	const row = (form, aside) => (
+function FormRow({ template, onPress }) {
+	const records = useRecords();
+	const kind = TEMPLATE_KIND_LABELS[template.kind];
+	const services = workflowsInUse(records)
+		.filter(({ steps }) => steps.some(step => step.requiredTemplateIds.includes(template.id)))
+		.map(serviceName);
+	return (
 		<Row
-			key={form.id ?? form.title}
-			icon={ICONS[form.kind]}
-			title={form.title}
-			detail={TEMPLATE_KIND_LABELS[form.kind]}
-			aside={aside}
-			onPress={() => setShown(form)}
+			icon={KIND_LOOKS[template.kind].icon}
+			title={template.title}
+			detail={services.length > 0 ? `${kind} · Used in ${services.join(", ")}` : kind}
+			aside={<VersionPills template={template} published={publishedVersionOf(records, template)} />}
+			onPress={onPress}
 		/>
 	);
+}
+
+function ArchivedDialog({ template, onOpen, onClose }) {
+	const save = useSave();
+	async function bringBack() {
+		await save("archiveTemplate", { templateId: template.id, archived: false });
+		onClose();
+		tell(`“${template.title}” is back among your forms.`);
+	}
 	return (
-		<Screen title="Forms" {...useTopLevelHeader()}>
+		<Dialog
+			title={template.title}
+			message="This form is archived, so drivers are not offered it. What was signed on it is kept."
+			confirm={{ label: "Bring back", onPress: bringBack }}
+			onClose={onClose}
+		>
+			<Button label="Open it" onPress={onOpen} />
+		</Dialog>
+	);
+}
+
+export function FormsScreen({ navigation }) {
+	const records = useRecords();
+	const [{ adding, starter, archived }, show] = useState({});
+	const close = () => show({});
+	const templates = allOf(records.templates).sort((a, b) => a.title.localeCompare(b.title));
+	const inUse = templates.filter(({ id }) => !isArchived(records, id));
+
+	function open({ id: templateId }) {
+		close();
+		navigation.navigate("Builder", { templateId });
+	}
+
+	return (
+		<Screen
+			title="Forms"
+			{...useTopLevelHeader()}
+			action={{ label: "New form", icon: "add", onPress: () => show({ adding: true }) }}
+		>
+			{inUse.length === 0 && (
+				<EmptyState icon="documents-outline" title="No forms yet">
+					Drivers need an inspection and a consent. Copy a starter below, or bring in your own
+					checklist with New form.
+				</EmptyState>
+			)}
 			<RowGroup label="Your forms">
-				{templates.map(form =>
-					row(
-						form,
-						form.published ? (
-							<Pill label={`Version ${form.version}`} icon="checkmark-circle" tone="good" />
-						) : (
-							<Pill label="Draft" icon="create-outline" tone="waiting" />
-						),
-					),
-				)}
+				{inUse.map(template => (
+					<FormRow key={template.id} template={template} onPress={() => open(template)} />
+				))}
 			</RowGroup>
-			<RowGroup label="Starters to copy in">{starters.map(starter => row(starter))}</RowGroup>
-			<Text kind="caption">
-				Starters are not legal advice. Check them against the law where you work.
-			</Text>
-			{shown && (
-				<Dialog
-					title={shown.title}
-					confirm={
-						!shown.published && {
-							label: shown.id ? "Publish" : "Copy in and publish",
-							onPress: publish,
-						}
-					}
-					onClose={close}
-				>
-					<Outline fields={shown.fields} />
-				</Dialog>
+			<RowGroup label="Starters to copy in">
+				{STARTERS.map(each => (
+					<Row
+						key={each.title}
+						icon="copy-outline"
+						title={each.title}
+						detail={each.about}
+						onPress={() => show({ starter: each })}
+					/>
+				))}
+			</RowGroup>
+			<Text kind="caption">{CHECK_THE_LAW}</Text>
+			<RowGroup label="Archived">
+				{templates
+					.filter(({ id }) => isArchived(records, id))
+					.map(template => (
+						<Row
+							key={template.id}
+							icon="archive-outline"
+							tone="quiet"
+							title={template.title}
+							detail={TEMPLATE_KIND_LABELS[template.kind]}
+							onPress={() => show({ archived: template })}
+						/>
+					))}
+			</RowGroup>
+			{adding && <NewFormDialog onCreated={open} onClose={close} />}
+			{starter && <StarterPreview starter={starter} onEdit={open} onClose={close} />}
+			{archived && (
+				<ArchivedDialog template={archived} onOpen={() => open(archived)} onClose={close} />
 			)}
 		</Screen>
 	);
