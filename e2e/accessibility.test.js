@@ -42,6 +42,9 @@ for (const colorScheme of ["light", "dark"]) {
 		await assertUsable(driver);
 		await fillConsent(driver);
 		await assertUsable(driver);
+		await driver.tap("Back");
+		await driver.seeScreen("Review");
+		await assertUsable(driver);
 		for (const path of ["run-sheet", "sync", "settings", "inspection"]) {
 			await driver.page.goto(`${product.api.url}/app/${path}`);
 			await driver.page.getByRole("main").waitFor();

@@ -56,14 +56,20 @@ test("a form with all seven field types locks, and its PDF shows each answer as 
 	await driver.see("Choose a date.");
 	await driver.fill({ "A date field": "2027-01-15" });
 	await driver.tap("Next: Review");
+	await driver.tap("Photo 1, From library");
+	await driver.tap("Zoom in");
+	const { width } = await driver.page.getByRole("dialog").locator("img").boundingBox();
+	assert.equal(width, 2 * PHONE.viewport.width);
+	await driver.tap("Close");
 	await driver.tap("Next: Signature");
 	await driver.fill({ "Your full name": "<script>Sample</script>" });
 	await driver.draw(SCRIBBLE);
 	await driver.tap("Agree and sign");
 	await driver.control(/Damage report.*Locked/).waitFor();
 
-	const { answers, pdf } = await submissionOf(company, job);
+	const { answers, libraryPhotos, pdf } = await submissionOf(company, job);
 	assert.equal(answers.number, 12.5);
+	assert.deepEqual(libraryPhotos, answers.photo, "a file chooser is not a camera");
 	const photo = await company.dispatcher.ok(`GET ${answers.photo[0]}`);
 	assert.ok(photo.length < 400_000, "the photo was resized");
 	assert.ok(pdf.bytes.includes(photo), "the PDF holds the photo");
@@ -149,12 +155,17 @@ test("an issued invoice offers only Void, and its reissue starts from its lines"
 	assert.equal((await company.driver.ok(`GET /invoices/${invoiceId}`)).total, 126.5);
 });
 
-test("returning to a form's address after signing says that it is saved", async () => {
+test("a form's addresses lead back to it before it is finished, and to its record afterwards", async () => {
 	const { driver } = await product.driverOnScene();
 	await driver.tap("Start tow");
 	await driver.seeScreen("The vehicle");
 	await driver.page.waitForURL(/form/);
 	const formAddress = driver.page.url();
+	await driver.page.goto(formAddress.replace("/form/", "/sign/"));
+	await driver.see("This is not ready to sign");
+	await driver.tap("Finish the form");
+	await driver.see("Tick this to go on.");
+	await driver.tap("Back");
 	await fillConsent(driver);
 	await signConsent(driver);
 	await driver.page.goto(formAddress);

@@ -13,7 +13,7 @@ const odometerIn = unit => ({
 	...{ required: true, min: 0, whole: true, unit },
 });
 
-const ODOMETERS = { km: odometerIn("kilometres"), mi: odometerIn("miles") };
+const ODOMETERS = { km: odometerIn("Kilometres"), mi: odometerIn("Miles") };
 
 /** Even parts, so that no page is left with one stray question. */
 function split(fields) {

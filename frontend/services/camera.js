@@ -3,7 +3,20 @@ import * as ImagePicker from "expo-image-picker";
 import { wasJustTaken } from "./cameraSource";
 
 const LONGEST_SIDE = 1280;
+const QUALITIES = [0.85, 0.7, 0.55, 0.4];
+const MOST_BYTES = 330_000;
 const PICKER = { mediaTypes: ["images"] };
+
+/** Gravel or a grainy night takes several times the bytes of a plain door, so each is measured. */
+async function saveSmall(image, [compress, ...coarser] = QUALITIES) {
+	const { uri, base64 } = await image.saveAsync({
+		format: SaveFormat.JPEG,
+		compress,
+		base64: true,
+	});
+	const fits = (base64.length * 3) / 4 <= MOST_BYTES;
+	return fits || coarser.length === 0 ? uri : saveSmall(image, coarser);
+}
 
 /** Re-encoding turns HEIC into JPEG, applies the rotation and drops the GPS tags. */
 async function asSmallJpeg(photo) {
@@ -12,8 +25,7 @@ async function asSmallJpeg(photo) {
 		editor.resize(photo.width > photo.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
 	}
 	try {
-		const image = await editor.renderAsync();
-		return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri;
+		return await saveSmall(await editor.renderAsync());
 	} catch (cause) {
 		throw new Error("That picture could not be read. Take a photo, or choose a JPEG or PNG.", {
 			cause,

@@ -23,7 +23,9 @@ const FRAME = {
 	overflow: "hidden",
 };
 
-const TILE = { width: "47%", maxWidth: 180, gap: SPACE.xs };
+// Two across a phone, and four across a desk's column.
+const TILE = { width: "50%", maxWidth: 172, padding: SPACE.xs, gap: SPACE.xs };
+const GRID = { flexDirection: "row", flexWrap: "wrap", margin: -SPACE.xs };
 
 function EmptySlot({ name, onPress }) {
 	const { tones } = useLook();
@@ -107,11 +109,7 @@ export function PhotoTiles({ photos, onTake, onRemove }) {
 			/>
 		);
 	};
-	return (
-		<Inline top wrap>
-			{photos.map(tile)}
-		</Inline>
-	);
+	return <View style={GRID}>{photos.map(tile)}</View>;
 }
 
 /** A plain list of photos. A tap opens one, where it can be retaken or removed. */

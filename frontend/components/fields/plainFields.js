@@ -1,4 +1,5 @@
 import { describeRange } from "@towing/core/forms/ranges";
+import { Platform } from "react-native";
 import { Card } from "../Card";
 import { Tick } from "../Choices";
 import { Input, Problem } from "../Input";
@@ -28,12 +29,19 @@ export const DateField = boxed(WhenInput, () => ({ mode: "date" }));
 
 export const TimeField = boxed(WhenInput, () => ({ mode: "time" }));
 
-/** The decimal keypad has no minus sign on an iPhone, so it is used only where none is needed. */
-export const NumberField = boxed(Input, ({ min, max, unit, whole }) => ({
-	help: describeRange({ min, max, unit }),
-	...(min >= 0
-		? { inputMode: whole ? "numeric" : "decimal" }
-		: { keyboardType: "numbers-and-punctuation" }),
+/** An iPhone's decimal keypad has no minus sign, in the app or in its browser. */
+function keypadFor({ min, max, whole }) {
+	if (min >= 0) return { inputMode: whole ? "numeric" : "decimal" };
+	return Platform.select({
+		ios: { keyboardType: "numbers-and-punctuation" },
+		android: { keyboardType: "numeric" },
+		web: { inputMode: min < 0 || max <= 0 ? "text" : "decimal" },
+	});
+}
+
+export const NumberField = boxed(Input, field => ({
+	help: describeRange(field),
+	...keypadFor(field),
 }));
 
 export function CheckboxField({ field, answer, problem, onChange }) {

@@ -58,7 +58,7 @@ const WordingGaps = memo(function WordingGaps({ pages, facts }) {
 	if (blanks.length === 0) return null;
 	return (
 		<Notice title="The wording has gaps">
-			{`It says “(not given)” for: ${blanks.join("; ")}. You can still sign, or ask the office to fill them in first.`}
+			{`It says “(not given)” for: ${blanks.join("; ")}. You can sign as it is, or ask the office to add these and then open the form again.`}
 		</Notice>
 	);
 });

@@ -2,6 +2,7 @@ import { fieldsWithProblems, pageNearest, readDraft } from "@towing/core/forms/p
 import { findVersion } from "@towing/core/forms/versions";
 import { useEffect, useMemo } from "react";
 import { useDispatch } from "react-redux";
+import { Button } from "../../components/Button";
 import { LibraryPhotos } from "../../components/fields/Photos";
 import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
@@ -81,6 +82,7 @@ function Form({ draft, version, navigation }) {
 					/>
 				)}
 			</LibraryPhotos>
+			{at > 0 && <Button kind="link" label="Finish later" onPress={navigation.goBack} />}
 		</Screen>
 	);
 }

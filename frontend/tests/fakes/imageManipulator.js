@@ -18,7 +18,8 @@ function manipulate(uri) {
 			if (!source?.length) throw new Error("Could not load the image.");
 			const saveAsync = async ({ format = SaveFormat.JPEG } = {}) => {
 				const parts = [Buffer.from(FIRST_BYTES[format], "hex"), Buffer.from(`${source}, ${size}`)];
-				return { uri: writeToCache(format, Buffer.concat(parts)) };
+				const bytes = Buffer.concat(parts);
+				return { uri: writeToCache(format, bytes), base64: bytes.toString("base64") };
 			};
 			return { saveAsync };
 		},

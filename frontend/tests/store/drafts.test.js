@@ -1,4 +1,7 @@
+import { findVersion } from "@towing/core/forms/versions";
 import { consentStarter } from "@towing/core/starters/consent";
+import { changesReceived } from "../../store/cache";
+import { beginFormFrom } from "../../store/forms";
 import { addPhoto } from "../../store/photos";
 import { phone } from "../fakes/phone";
 import { open, pass } from "../support/account";
@@ -13,9 +16,9 @@ beforeEach(async () => {
 	app = await open(company.driver);
 });
 
-async function dieBehindCamera(draftId, key) {
+async function dieBehindCamera(draftId, key, place) {
 	phone.nextPick = "never-returns";
-	app.dispatch(addPhoto(draftId, key));
+	app.dispatch(addPhoto(draftId, key, place));
 	// No timer fires, because Android stops an app's timers behind the camera.
 	while (phone.nextPick === "never-returns") await Promise.resolve();
 	app = await app.restart();
@@ -32,6 +35,36 @@ test("five answers are back after the app dies behind the camera, and the photo 
 		...Object.fromEntries(five),
 		[keys[5]]: { photos: [expect.stringMatching(/^\/media\//)] },
 	});
+});
+
+test("a photo recovered from the library lands in its slot, marked, and a redo keeps the mark", async () => {
+	const id = app.begin({ jobId: job.id }, company.consentForm);
+	phone.cameraAllowed = false;
+	await dieBehindCamera(id, "photos", { index: 2 });
+
+	const { answers, libraryPhotos } = app.draft(id);
+	expect(answers.photos).toEqual([null, null, expect.stringMatching(/^\/media\//)]);
+	expect(libraryPhotos).toEqual([answers.photos[2]]);
+	const redone = app.dispatch(beginFormFrom(app.draft(id)));
+	expect(app.draft(redone)).toMatchObject({ answers, libraryPhotos });
+});
+
+test("two photos asked for in quick succession each land in their own slot", async () => {
+	const id = app.begin({ jobId: job.id }, company.consentForm);
+	await Promise.all([0, 2].map(index => app.dispatch(addPhoto(id, "photos", { index }))));
+	expect(app.draft(id).answers.photos).toEqual([expect.any(String), null, expect.any(String)]);
+});
+
+test("a previewed field that changes type loses its answer, and the others keep theirs", () => {
+	const id = app.begin({ jobId: job.id }, company.consentForm);
+	app.answer(id, "keys", true);
+	app.answer(id, "agreed", true);
+	const version = findVersion(app.records(), company.consentForm);
+	const fields = version.fields.map(field =>
+		field.key === "keys" ? { ...field, type: "photo" } : field,
+	);
+	app.dispatch(changesReceived({ templateVersions: [{ ...version, fields }] }));
+	expect(app.draft(id).answers).toEqual({ agreed: true });
 });
 
 test("a recovered photo never lands on another job's form, whose own photo had failed", async () => {
