@@ -16,10 +16,11 @@ async function mark(driver, { x, y }, kind) {
 	const outline = driver.control(/^Van outline/, "img");
 	const { width, height } = await outline.boundingBox();
 	await outline.tap({ position: { x: x * width, y: y * height } });
-	await driver.tap(kind);
+	await driver.choose(kind);
 }
 
 async function sign(driver, title) {
+	await driver.tap("Done");
 	await driver.tap("Next: Review");
 	await driver.tap("Next: Signature");
 	await driver.fill({ "Your full name": "Sample Customer" });

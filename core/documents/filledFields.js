@@ -43,7 +43,8 @@ function partsOf(field, answer, sources) {
 
 	const shown = type.shown(answer, field);
 	if (shown.marks) return { block: [titleOf(field), damageBlock(shown.marks, sources)] };
-	const photos = (shown.photos ?? []).map(photo => ({ ...photo, label: field.label }));
+	// A photo may land on the page after its question, so each says what it is of.
+	const photos = (shown.photos ?? []).map(({ url, caption = field.label }) => ({ url, caption }));
 	const grid = photoGrid(photos, sources);
 	return grid && !shown.text
 		? { block: [titleOf(field), grid] }

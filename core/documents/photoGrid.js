@@ -1,18 +1,18 @@
 import { markup } from "./html.js";
 import { paragraph, table } from "./parts.js";
 
-function photoCell({ url, caption, label }, { images, libraryPhotos }) {
-	if (!url) return [paragraph(caption, "strong"), paragraph("Not taken", "quiet")];
+function photoCell({ url, caption }, { images, libraryPhotos }) {
+	const picture = images[url]
+		? markup`<img src="${images[url]}" alt="${caption}">`
+		: paragraph(url ? "This photo is not available." : "Not taken", "quiet");
 	return [
-		images[url]
-			? markup`<img src="${images[url]}" alt="${caption ?? label}">`
-			: paragraph("This photo is not available.", "quiet"),
-		caption && paragraph(caption, "strong"),
+		paragraph(caption, "answer"),
+		picture,
 		libraryPhotos.includes(url) && paragraph("From the photo library", "quiet"),
 	];
 }
 
-/** Two across. A photo is `{ url?, caption?, label }`, and one with no URL is a skipped slot. */
+/** Two across. A photo is `{ url?, caption }`, and one with no URL is a skipped slot. */
 export function photoGrid(photos, sources) {
 	const cell = photo => markup`<td width="50%">${photo && photoCell(photo, sources)}</td>`;
 	const rows = Array.from(

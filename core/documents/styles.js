@@ -63,7 +63,7 @@ td.right,th.right{white-space:nowrap}
 .photos{table-layout:fixed}
 .photos td{border:0;padding:4pt 4pt 4pt 0}
 .photos td:last-child{padding:4pt 0 4pt 4pt}
-img{display:block;width:100%;max-height:${PHOTO_BOX.height}pt;object-fit:contain;object-position:left;margin-bottom:2pt}
+img{display:block;width:100%;max-height:${PHOTO_BOX.height}pt;object-fit:contain;object-position:left;margin:2pt 0}
 svg{max-width:100%}
 .diagram svg{width:100%;height:auto}
 ${classes.join("\n")}

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
 import { test } from "node:test";
+import { pinAt } from "../forms/damage/drawing.js";
 import { damageReport } from "../forms/damage/marks.js";
 import { OUTLINES, areaAt, areasOf, spotAt } from "../forms/damage/outlines.js";
 import { marksInDraft } from "../forms/types/damage.js";
@@ -56,6 +57,15 @@ test("a tap is a fraction of the outline at any size, and never outside it", () 
 	const size = { width: 256, height: 371 };
 	assert.deepEqual(spotAt("van", { x: 64, y: 100 }, size), { view: "van", x: 0.25, y: 0.27 });
 	assert.deepEqual(spotAt("van", { x: -3, y: 380 }, size), { view: "van", x: 0, y: 1 });
+});
+
+test("a tap finds the pin under it, on its own outline alone", () => {
+	const near = { ...A_CRACK, x: 0.52 };
+	const taps = [near, { ...near, x: 0.56 }, { ...near, view: "van" }];
+	assert.deepEqual(
+		taps.map(spot => pinAt([A_DENT, A_CRACK], spot)),
+		[1, -1, -1],
+	);
 });
 
 test("earlier marks are lettered and new ones numbered", () => {

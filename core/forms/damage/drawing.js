@@ -26,6 +26,13 @@ export function drawPin({ tag, earlier }, x, y, colours) {
 	];
 }
 
+/** The index of the mark whose pin is uppermost at a spot, or -1. */
+export function pinAt(marks, { view, x, y }) {
+	const { width, height } = OUTLINES[view];
+	const distanceTo = mark => Math.hypot((mark.x - x) * width, (mark.y - y) * height);
+	return marks.findLastIndex(mark => mark.view === view && distanceTo(mark) <= PIN_RADIUS);
+}
+
 /**
  * An outline with a report's marks, as SVG elements `{ tag, attributes, text? }` for the app and
  * the documents alike. `colours` are `{ body, glass, trim, tire, line, mark }`.

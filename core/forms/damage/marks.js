@@ -1,8 +1,8 @@
 import { DAMAGE_LABELS } from "../types/damage.js";
 import { areaAt, outlineOf } from "./outlines.js";
 
-/** "Dent, left front door". A view from another program is all that is known of its place. */
-const describeMark = mark => `${DAMAGE_LABELS[mark.kind]}, ${areaAt(mark) ?? mark.view}`;
+/** The view is all that is known of where a mark from another program is. */
+export const placeOf = mark => areaAt(mark) ?? mark.view;
 
 const lettered = index =>
 	(index >= 26 ? lettered(Math.floor(index / 26) - 1) : "") +
@@ -17,8 +17,8 @@ export function damageReport(marks, { earlierDamage = [] }) {
 	const views = [...new Set(all.map(({ view }) => view))].filter(outlineOf);
 	const listed = (mark, tag) => {
 		const outline = views.length > 1 && outlineOf(mark.view);
-		const words = describeMark(mark) + (outline ? ` (${outline.name.toLowerCase()})` : "");
-		return { ...mark, tag, words };
+		const which = outline ? ` (${outline.name.toLowerCase()})` : "";
+		return { ...mark, tag, words: `${DAMAGE_LABELS[mark.kind]}, ${placeOf(mark)}${which}` };
 	};
 	const followsOn = earlierDamage.length > 0;
 	return {

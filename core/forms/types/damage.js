@@ -34,6 +34,8 @@ export const damage = {
 	shown: marks => ({ marks }),
 };
 
+export const problemOfNote = note => damageMark.shape.note.safeParse(note).error?.issues[0].message;
+
 // A note that is too long is the answer's problem, and no reason to hide its mark.
 const draftMarks = z.array(damageMark.omit({ note: true }));
 

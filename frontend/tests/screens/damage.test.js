@@ -32,13 +32,15 @@ async function touchOutline(locationX, locationY) {
 test("a tap marks a place, and the mark is changed, photographed and removed", async () => {
 	const { onChange, onAddPhoto } = showField();
 	await touchOutline(30, 130.5);
-	await tap("Scratch");
+	await choose("Scratch");
 	await choose("Dent");
 	await type("Note", A_DENT.note);
 	expect(onChange).toHaveBeenLastCalledWith([A_DENT]);
 	await tap(/Add a photo/);
 	expect(onAddPhoto).toHaveBeenCalledWith({ mark: 0 });
+	await tap("Done");
 
+	await touchOutline(32, 128);
 	await tap("Remove mark");
 	await tap("Remove");
 	expect(onChange).toHaveBeenLastCalledWith(undefined);
@@ -53,7 +55,8 @@ test("a mark is added from a list, and those on another outline stay where they 
 	expect(screen.getByText("The car outline has marks")).toBeTruthy();
 	await tap(/Mark from a list/);
 	await tap(/Grille/);
-	await tap("Missing part");
+	await choose("Missing part");
+	await tap("Done");
 	expect(screen.getByLabelText("Mark 2: Missing part, grille (pickup truck)")).toBeTruthy();
 	expect(onChange).toHaveBeenLastCalledWith([A_DENT, expect.objectContaining({ view: "pickup" })]);
 });

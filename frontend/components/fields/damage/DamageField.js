@@ -1,18 +1,18 @@
+import { pinAt } from "@towing/core/forms/damage/drawing";
 import { damageReport } from "@towing/core/forms/damage/marks";
-import { OUTLINES, areaAt, areasOf } from "@towing/core/forms/damage/outlines";
+import { OUTLINES, areasOf } from "@towing/core/forms/damage/outlines";
 import { marksInDraft } from "@towing/core/forms/types/damage";
 import { LIMITS } from "@towing/core/limits";
 import { capitalised } from "@towing/core/values/schemas";
 import { useState } from "react";
 import { Button } from "../../Button";
 import { Tick } from "../../Choices";
-import { Dialog } from "../../Dialog";
 import { Menu, Select } from "../../Menu";
 import { Notice } from "../../Notice";
 import { Text } from "../../Text";
 import { FieldCard } from "../FieldCard";
 import { Diagram } from "./Diagram";
-import { KINDS, MarkEditor } from "./MarkEditor";
+import { MarkDialog } from "./MarkDialog";
 import { MarkList } from "./MarkList";
 
 const VIEWS = Object.entries(OUTLINES).map(([value, { name }]) => ({ value, label: name }));
@@ -42,22 +42,28 @@ export function DamageField({ field, answer, problem, facts, onChange, onAddPhot
 	const marks = marksInDraft(answer);
 	const report = damageReport(marks, facts);
 	const [view, setView] = useState(report.views.at(-1) ?? VIEWS[0].value);
-	const [spot, setSpot] = useState();
-	const [opened, setOpened] = useState();
+	// `at` is the index of the mark that is open. A new one has only its `spot` at first.
+	const [open, setOpen] = useState();
+	const opened = open && (marks[open.at] ?? open.spot);
 	const full = marks.length >= LIMITS.damageMarks;
 	const elsewhere = report.views.filter(other => other !== view);
 
-	function add(kind) {
-		onChange([...marks, { ...spot, kind }]);
-		setOpened(marks.length);
-		setSpot(undefined);
+	const begin = spot => setOpen({ at: marks.length, spot });
+
+	function tapped(spot) {
+		const at = pinAt(marks, spot);
+		if (at >= 0) setOpen({ at });
+		else if (!full) begin(spot);
 	}
 
-	function remove(at) {
-		const kept = marks.filter((_, index) => index !== at);
+	const change = part =>
+		onChange([...marks.slice(0, open.at), { ...opened, ...part }, ...marks.slice(open.at + 1)]);
+
+	function remove() {
+		const kept = marks.filter((_, at) => at !== open.at);
 		// Only the driver says that there is no damage: taking the last mark away does not.
 		onChange(kept.length > 0 ? kept : undefined);
-		setOpened(undefined);
+		setOpen(undefined);
 	}
 
 	return (
@@ -87,33 +93,18 @@ export function DamageField({ field, answer, problem, facts, onChange, onAddPhot
 			<Text kind="caption">
 				{full ? `A diagram holds ${LIMITS.damageMarks} marks at most.` : "Tap where the damage is."}
 			</Text>
-			<Diagram view={view} report={report} onTap={full ? undefined : setSpot} />
-			<MarkList title={report.addedTitle} marks={report.added}>
-				{(mark, at) => (
-					<MarkEditor
-						mark={mark}
-						open={opened === at}
-						onToggle={() => setOpened(opened === at ? undefined : at)}
-						onChange={part =>
-							onChange(marks.map((each, index) => (index === at ? { ...each, ...part } : each)))
-						}
-						onRemove={() => remove(at)}
-						onAddPhoto={place => onAddPhoto({ mark: at, ...place })}
-					/>
-				)}
-			</MarkList>
-			{!full && <AreaMenu view={view} onChoose={setSpot} />}
+			<Diagram view={view} report={report} onTap={tapped} />
+			<MarkList title={report.addedTitle} marks={report.added} onOpen={at => setOpen({ at })} />
+			{!full && <AreaMenu view={view} onChoose={begin} />}
 			<MarkList title={report.earlierTitle} marks={report.earlier} />
-			{spot && (
-				<Dialog
-					title={capitalised(areaAt(spot))}
-					message="What is the damage?"
-					onClose={() => setSpot(undefined)}
-				>
-					{KINDS.map(({ value, label }) => (
-						<Button key={value} kind="solid" label={label} onPress={() => add(value)} />
-					))}
-				</Dialog>
+			{opened && (
+				<MarkDialog
+					mark={opened}
+					onChange={change}
+					onRemove={remove}
+					onAddPhoto={place => onAddPhoto({ mark: open.at, ...place })}
+					onClose={() => setOpen(undefined)}
+				/>
 			)}
 		</FieldCard>
 	);

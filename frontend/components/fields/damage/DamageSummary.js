@@ -1,9 +1,8 @@
 import { damageReport } from "@towing/core/forms/damage/marks";
 import { Stack } from "../../Layout";
 import { Text } from "../../Text";
-import { Photos } from "../Photos";
 import { Diagram } from "./Diagram";
-import { MarkLine, MarkList } from "./MarkList";
+import { MarkList } from "./MarkList";
 
 /** A damage answer, to read and not to change. */
 export function DamageSummary({ marks, facts }) {
@@ -14,14 +13,7 @@ export function DamageSummary({ marks, facts }) {
 			{report.views.map(view => (
 				<Diagram key={view} view={view} report={report} />
 			))}
-			<MarkList title={report.addedTitle} marks={report.added}>
-				{mark => (
-					<>
-						<MarkLine mark={mark} />
-						<Photos urls={mark.photos} />
-					</>
-				)}
-			</MarkList>
+			<MarkList title={report.addedTitle} marks={report.added} />
 			<MarkList title={report.earlierTitle} marks={report.earlier} />
 		</Stack>
 	);

@@ -1,9 +1,13 @@
+import { Icon } from "../../Icon";
 import { Inline, Stack } from "../../Layout";
+import { TARGET } from "../../scales";
 import { Text } from "../../Text";
+import { Touchable } from "../../Touchable";
+import { Photos } from "../Photos";
 import { Pin } from "./Diagram";
 
-export function MarkLine({ mark, children }) {
-	return (
+function MarkLine({ mark, onPress }) {
+	const line = (
 		<Inline gap="s">
 			<Pin mark={mark} />
 			<Stack grow gap="none">
@@ -12,13 +16,23 @@ export function MarkLine({ mark, children }) {
 				</Text>
 				{Boolean(mark.note) && <Text kind="caption">{mark.note}</Text>}
 			</Stack>
-			{children}
+			{onPress && <Icon name="create-outline" />}
 		</Inline>
+	);
+	if (!onPress) return line;
+	return (
+		<Touchable
+			aria-label={`Mark ${mark.tag}: ${mark.words}`}
+			style={{ minHeight: TARGET.least, justifyContent: "center" }}
+			onPress={onPress}
+		>
+			{line}
+		</Touchable>
 	);
 }
 
-/** Marks under a title. `children` draws one, where a line of words is not enough. */
-export function MarkList({ title, marks, children = mark => <MarkLine mark={mark} /> }) {
+/** A report's marks in words, under a title. `onOpen` is given the index of one to change. */
+export function MarkList({ title, marks, onOpen }) {
 	if (marks.length === 0) return null;
 	return (
 		<Stack gap="s">
@@ -26,7 +40,8 @@ export function MarkList({ title, marks, children = mark => <MarkLine mark={mark
 			<Stack gap="s" role="list" aria-label={title}>
 				{marks.map((mark, at) => (
 					<Stack key={mark.tag} gap="s" role="listitem">
-						{children(mark, at)}
+						<MarkLine mark={mark} onPress={onOpen && (() => onOpen(at))} />
+						<Photos urls={mark.photos} />
 					</Stack>
 				))}
 			</Stack>
