@@ -88,6 +88,8 @@ function Job({ job, onBack }) {
 	const chooseDriver = () => setChoosingDriver(true);
 	return (
 		<Screen
+			// An ending shows at the top, so the screen starts from there again.
+			key={job.ending?.outcome}
 			eyebrow={`${job.number ? `Job ${job.number}` : "New job"} · ${serviceName(job)}`}
 			title={vehicleName(job.vehicle)}
 			aside={<SyncPill />}
@@ -109,8 +111,8 @@ function Job({ job, onBack }) {
 				</Notice>
 			)}
 			<CustomerCard job={job} />
-			<JobSteps job={job} onOpenNeed={openNeed} />
 			{isUnderWay(job) && !job.withdrawn && <CantFinish job={job} />}
+			<JobSteps job={job} onOpenNeed={openNeed} />
 			{hasRole(me, OFFICE) && <JobOfficeTools job={job} onChooseDriver={chooseDriver} />}
 			{choosingDriver && <DriverChooser job={job} onClose={() => setChoosingDriver(false)} />}
 		</Screen>

@@ -81,6 +81,7 @@ export function ShiftCard() {
 				</Inline>
 				<Divider />
 				<InspectionBadge inspection={inspection} />
+				{postTrip && <Divider />}
 				{postTrip && <InspectionBadge name="Post-trip" inspection={postTrip} />}
 				{canSwitch && (
 					<Button
@@ -99,9 +100,9 @@ export function ShiftCard() {
 			{shift && need && !canSwitch && <Notice title={SHIFT_NEEDS[need]} action={inspect} />}
 			{ending && owesPostTrip && (
 				<Dialog
-					title={`Inspect ${truck.plate} first`}
+					title="Do your post-trip first"
 					message="Your company requires a post-trip inspection before a shift ends."
-					confirm={{ label: "Start post-trip inspection", onPress: beginPostTrip }}
+					confirm={{ label: `Inspect ${truck.plate}`, onPress: beginPostTrip }}
 					closeLabel="Stay on shift"
 					onClose={() => setEnding(false)}
 				/>

@@ -12,23 +12,23 @@ import { useCompany, useRecords, useSave } from "../../store/hooks";
 const SWITCHES = {
 	driversEditPrices: {
 		label: "Drivers may edit prices",
-		on: "They can change a price and add a charge of their own.",
-		off: "They bill from the rate card, and can change only quantities.",
+		on: "On: they can change a price and add a charge of their own.",
+		off: "Off: they bill from the rate card, and can change only quantities.",
 	},
 	driversVoid: {
 		label: "Drivers may void invoices",
-		on: "They can void an invoice on their own job, and issue a new one.",
-		off: "They are told to ask the office.",
+		on: "On: they can void an invoice on their own job, and issue a new one.",
+		off: "Off: they are told to ask the office.",
 	},
 	postTripRequired: {
 		label: "Post-trip inspection required",
-		on: "A driver inspects the truck again before ending a shift.",
-		off: "A driver can end a shift at any time.",
+		on: "On: a driver inspects the truck again before ending a shift.",
+		off: "Off: a driver can end a shift at any time.",
 	},
 	trackingLinks: {
 		label: "Customer tracking links",
-		on: "Each new job gets a private tracking code. There is no page for customers to open yet.",
-		off: "New jobs get no tracking code.",
+		on: "On: each new job gets a private tracking code. There is no page for customers to open yet.",
+		off: "Off: new jobs get no tracking code.",
 	},
 };
 
