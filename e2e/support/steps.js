@@ -83,3 +83,6 @@ export async function addPhoto(device, within) {
 	).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer: Buffer.from(base64, "base64") });
 	await photos.nth(before).waitFor();
 }
+
+export const openFromMenu = (device, name) =>
+	device.tap(name, "button", device.page.getByRole("navigation"));

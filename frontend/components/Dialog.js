@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsDesk, useLook } from "../context/Look";
 import { Button } from "./Button";
 import { Input } from "./Input";
+import { Inline } from "./Layout";
 import { RADIUS, SPACE } from "./scales";
 import { Text } from "./Text";
 
@@ -18,7 +19,8 @@ export function Dialog({ title, message, confirm, closeLabel = "Back", onClose, 
 		paddingHorizontal: SPACE.s,
 	};
 	const sheet = {
-		flexGrow: 0,
+		flexShrink: 1,
+		overflow: "hidden",
 		alignSelf: "center",
 		width: "100%",
 		maxWidth: 480,
@@ -29,6 +31,13 @@ export function Dialog({ title, message, confirm, closeLabel = "Back", onClose, 
 		borderColor: colours.edge,
 		backgroundColor: colours.card,
 	};
+	// Pinned, so that the way out of a long dialog is always in view.
+	const buttons = {
+		padding: SPACE.m,
+		alignItems: "stretch",
+		borderTopWidth: 1,
+		borderColor: colours.edge,
+	};
 	return (
 		<Modal
 			transparent
@@ -38,19 +47,24 @@ export function Dialog({ title, message, confirm, closeLabel = "Back", onClose, 
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView behavior="padding" style={scrim}>
-				<ScrollView
-					style={sheet}
-					contentContainerStyle={{ padding: SPACE.l, gap: SPACE.m }}
-					keyboardShouldPersistTaps="handled"
-				>
-					<Text kind="title" role="heading" aria-level={2}>
-						{title}
-					</Text>
-					{Boolean(message) && <Text>{message}</Text>}
-					{children}
-					{confirm && <Button kind="main" {...confirm} />}
-					<Button label={closeLabel} onPress={onClose} />
-				</ScrollView>
+				<View style={sheet}>
+					<ScrollView
+						tabIndex={0}
+						style={{ flexGrow: 0 }}
+						contentContainerStyle={{ padding: SPACE.l, gap: SPACE.m }}
+						keyboardShouldPersistTaps="handled"
+					>
+						<Text kind="title" role="heading" aria-level={2}>
+							{title}
+						</Text>
+						{Boolean(message) && <Text>{message}</Text>}
+						{children}
+					</ScrollView>
+					<Inline wrap gap="s" style={buttons}>
+						<Button grow={!confirm} label={closeLabel} onPress={onClose} />
+						{confirm && <Button grow kind="main" {...confirm} />}
+					</Inline>
+				</View>
 			</KeyboardAvoidingView>
 		</Modal>
 	);

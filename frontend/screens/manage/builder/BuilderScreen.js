@@ -131,8 +131,7 @@ function Builder({ template, published, archived, onBack }) {
 			onBack={onBack}
 			aside={desk && tools}
 			tools={!desk && tools}
-			// A phone needs the room for the open field and the keyboard.
-			action={!desk && !session.openKey && { label: publishLabel, onPress: () => show("publish") }}
+			action={!desk && { label: publishLabel, onPress: () => show("publish") }}
 		>
 			<Inline gap="xl" style={{ flex: 1, alignItems: "stretch" }}>
 				<Stack grow gap="none">

@@ -1,8 +1,9 @@
 import { withSettings, withType } from "@towing/core/forms/editing";
 import { memo, useCallback } from "react";
-import { Input, Problem } from "../../../components/Input";
+import { Input } from "../../../components/Input";
 import { Inline, Spread, Stack } from "../../../components/Layout";
 import { Select } from "../../../components/Menu";
+import { IconLine } from "../../../components/Row";
 import { SPACE } from "../../../components/scales";
 import { ConditionEditor } from "./ConditionEditor";
 import { FieldActions } from "./FieldActions";
@@ -67,7 +68,11 @@ export function FieldEditor({ field, position, kind, problem, session }) {
 				)}
 			</Inline>
 			<Rest {...{ field, position, kind, session, set }} />
-			<Problem>{problem}</Problem>
+			{Boolean(problem) && (
+				<IconLine icon="warning" tone="waiting" kind="strong">
+					{problem}
+				</IconLine>
+			)}
 			<FieldActions fieldKey={key} session={session} />
 		</Stack>
 	);

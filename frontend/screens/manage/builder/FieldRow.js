@@ -68,8 +68,8 @@ export const FieldRow = memo(function FieldRow({
 					>
 						{titleOfField(field)}
 					</Text>
-					<Text kind="caption" tone={problem && !wide ? "waiting" : "quiet"} numberOfLines={1}>
-						{caption.filter(Boolean).join(" · ")}
+					<Text kind="caption" tone={problem ? "waiting" : "quiet"} numberOfLines={1}>
+						{problem ?? caption.filter(Boolean).join(" · ")}
 					</Text>
 				</Stack>
 				{wide &&

@@ -13,8 +13,9 @@ export function WordingInput({ label, kind, lines, value = "", onChange }) {
 
 	function insert({ text }) {
 		const { start, end } = selection.current ?? { start: shown.length, end: shown.length };
-		selection.current = { start: start + text.length, end: start + text.length };
-		change(shown.slice(0, start) + text + shown.slice(end));
+		const before = shown.slice(0, start).replace(/[\p{L}\p{N}.,:;}]$/u, "$& ") + text;
+		selection.current = { start: before.length, end: before.length };
+		change(before + shown.slice(end));
 	}
 
 	return (
