@@ -20,8 +20,8 @@ function wellFormed(field, place) {
 }
 
 /** A note for each field that would stop the form from being published. */
-export function notesToMend(fields, placeOf) {
-	const problems = problemsOfFields(fields);
+export function notesToMend({ fields, kind }, placeOf) {
+	const problems = problemsOfFields(fields, kind);
 	return fields.flatMap((field, index) =>
 		problems.has(field.key)
 			? `${placeOf(index)}: mend ${quoted(nameOfField(field))} before you publish. ${problems.get(field.key)}`
@@ -80,7 +80,7 @@ export function startChecklist() {
 		if (fields.every(({ type }) => type === "section")) {
 			throw unreadable("There are no items to import. List one item on each line or row.");
 		}
-		const all = [...notesToMend(fields, index => places[index]), ...notes];
+		const all = [...notesToMend({ fields }, index => places[index]), ...notes];
 		const unlisted = all.splice(MOST_NOTES).length;
 		if (unlisted > 0)
 			all.push(`${counted(unlisted, "more note")} will show once these are mended.`);

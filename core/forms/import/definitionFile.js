@@ -36,5 +36,5 @@ export function definitionInJson(text) {
 	if (twin >= 0) {
 		throw unreadable(`Field ${twin + 1} of this form file has the same key as an earlier one.`);
 	}
-	return { ...data, notes: notesToMend(data.fields, index => `Field ${index + 1}`) };
+	return { ...data, notes: notesToMend(data, index => `Field ${index + 1}`) };
 }
