@@ -11,7 +11,7 @@ const WORKBOOKS = ["xlsx", "xlsm", "xltx", "xltm", "zip"];
 const PASTE = "Copy its list and paste it here instead.";
 const RESAVE = "Save it as .xlsx or CSV, and import that.";
 
-// Only types with a long signature: a list that starts with "BMW" has the first bytes of a bitmap.
+// Only types with a long signature: UTF-16 text, for one, has the first bytes of an MP3.
 const ADVICE = [
 	[["pdf"], `A PDF cannot be imported. ${PASTE}`],
 	[["docx", "docm", "dotx", "odt", "rtf", "pages"], `A Word file cannot be imported. ${PASTE}`],
@@ -38,7 +38,9 @@ export async function importFile(bytes) {
 		maxBytes: bytes.length + 1,
 	});
 	if (!encoding) {
-		throw invalidFields({ file: `This file is not text or an Excel workbook. ${RESAVE}` });
+		throw invalidFields({
+			file: "This file could not be read as text or as an Excel workbook. Save it as .xlsx, or paste its list here.",
+		});
 	}
 	return importText(iconv.decode(bytes, encoding));
 }

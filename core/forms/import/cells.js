@@ -1,8 +1,13 @@
+import { LIMITS } from "../../limits.js";
 import { Refusal } from "../../refusals.js";
+import { counted } from "./summary.js";
 
-const WIDEST = 200;
+export const WIDEST = 200;
+const MOST_ROWS = 20_000;
 const LONGEST_CELL = 20_000;
 const QUOTED_LENGTH = 60;
+
+export const FIELD_LIMIT = `A form can have up to ${counted(LIMITS.templateFields, "field")}, sections included.`;
 
 export const unreadable = message => new Refusal("invalid", message);
 
@@ -20,6 +25,9 @@ export const sameWords = (one = "", other = "") =>
 export const hasLetters = text => /\p{L}/u.test(text);
 
 export const isCapitals = text => text !== text.toLowerCase() && text === text.toUpperCase();
+
+/** A line of dashes, or the like, that only divides one part from the next. */
+export const isRule = text => /^:?[-=_*~—– ]{3,}:?$/.test(text);
 
 export const filledIn = row => row.cells.filter(Boolean);
 
@@ -50,8 +58,8 @@ const tidied = text =>
 		.normalize();
 
 /**
- * The rows that hold something, each `{ number, place, cells, indent }`. `place` is how a note
- * names it, from `placeOf(number)`, and `indent` is how far in its first words start.
+ * The rows that hold something. Of each, `place` is how a note names it, `indent` how far in its
+ * first words start, and `hasTrueNumbers` whether a workbook gave its numbers as such, not as text.
  */
 export function filledRows(grid, placeOf) {
 	const rows = [];
@@ -60,14 +68,19 @@ export function filledRows(grid, placeOf) {
 		const first = texts.findIndex(text => text.trim());
 		if (first < 0) return;
 		const place = placeOf(index + 1);
+		if (rows.length === MOST_ROWS)
+			throw unreadable(`There are more than ${counted(MOST_ROWS, "row")}. ${FIELD_LIMIT}`);
 		if (texts.some(text => text.length > LONGEST_CELL)) {
-			throw unreadable(`${place} holds more than 20,000 characters in one cell. Shorten it.`);
+			throw unreadable(
+				`${place} has a cell of more than ${counted(LONGEST_CELL, "character")}. Shorten it.`,
+			);
 		}
 		const cells = texts.map(text => text && tidied(text));
 		while (cells.at(-1) === "") cells.pop();
 		if (cells.length > WIDEST) throw unreadable(`${place} has more than ${WIDEST} columns.`);
 		const indent = 4 * first + texts[first].search(/\S/);
-		if (cells.length > 0) rows.push({ number: index + 1, place, cells, indent });
+		const hasTrueNumbers = values.some(value => typeof value === "number");
+		if (cells.length > 0) rows.push({ number: index + 1, place, cells, indent, hasTrueNumbers });
 	});
 	return rows;
 }

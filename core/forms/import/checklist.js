@@ -2,7 +2,7 @@ import { dequal } from "dequal";
 import { LIMITS } from "../../limits.js";
 import { nameOfField } from "../fieldTypes.js";
 import { draftShape, fieldSchema, problemsOfFields } from "../templateChecks.js";
-import { oneLine, quoted, unreadable } from "./cells.js";
+import { FIELD_LIMIT, oneLine, quoted, unreadable } from "./cells.js";
 import { counted } from "./summary.js";
 
 const MOST_NOTES = 100;
@@ -51,16 +51,23 @@ export function startChecklist() {
 		return count === 1 && !(stem in {}) ? stem : `${stem}-${count}`;
 	}
 
+	function noteEmptySection() {
+		if (previous?.type !== "section" || previous.text) return;
+		note(`${places.at(-1)}: ${quoted(previous.label)} was read as a section, but has no items.`);
+	}
+
 	function add(given, place) {
 		const section = waitingSection;
 		waitingSection = undefined;
 		if (section && given.type !== "section") add({ type: "section", label: section }, place);
-		if (dequal(given, previous)) return note(`${place} repeats the one above, which was kept.`);
+		if (dequal(given, previous))
+			return note(`${place} repeats the one above, so it was kept once.`);
 		if (fields.length === LIMITS.templateFields) {
 			throw unreadable(
-				`A form can have up to ${counted(LIMITS.templateFields, "field")}, sections included. ${place} is the first that does not fit, so split the list there.`,
+				`${FIELD_LIMIT} ${place} is the first that does not fit, so split the list there.`,
 			);
 		}
+		if (given.type === "section") noteEmptySection();
 		previous = given;
 		const field = wellFormed({ key: keyFor(given), ...withoutBlanks(given) }, place);
 		fields.push(field);
@@ -80,6 +87,7 @@ export function startChecklist() {
 		if (fields.every(({ type }) => type === "section")) {
 			throw unreadable("There are no items to import. List one item on each line or row.");
 		}
+		noteEmptySection();
 		const all = [...notesToMend({ fields }, index => places[index]), ...notes];
 		const unlisted = all.splice(MOST_NOTES).length;
 		if (unlisted > 0)

@@ -2,6 +2,7 @@ import { columnLetter, filledIn, hasLetters, quoted, sameWords, unreadable } fro
 import { columnNamed, flagIn, severityNamed, typeNamed } from "./vocabulary.js";
 
 const ROWS_SEARCHED = 30;
+const LEFT_BLANK = /^[☐□◻❏○_[\]() ]+$/;
 
 const valuesIn = (rows, index) => rows.map(({ cells }) => cells[index]).filter(Boolean);
 
@@ -23,19 +24,31 @@ export const typeColumnIn = rows =>
 			return values.length >= rows.length / 2 && mostly(values, typeNamed);
 		});
 
+function isHeader(rows, at, meanings) {
+	const { cells } = rows[at];
+	if (filledIn(rows[at]).length === 1) {
+		// Among a list's headings, "Items" is one more heading or an item.
+		const isInList = rows.slice(0, at + 1).some(row => filledIn(row).at(-1).endsWith(":"));
+		return meanings.has("item") && !isInList;
+	}
+	if (meanings.has("item") && meanings.size > 1) return true;
+	// "Notes, text, required" is an item, though two of its cells could be headings.
+	const namesType = (cell, index) =>
+		typeNamed(cell) &&
+		[undefined, "result"].includes(columnNamed(cell)) &&
+		typeNamed(rows[at + 1]?.cells[index]);
+	if (cells.some(namesType)) return false;
+	if (meanings.has("item") || (meanings.has("maybeItem") && meanings.size > 1)) return true;
+	return [...meanings].filter(meaning => !["result", "numbering"].includes(meaning)).length > 1;
+}
+
 /** The row of column headings, as `{ at, known }`, where `known` counts those that we understand. */
 export function headerIn(rows) {
 	let best;
 	rows.slice(0, ROWS_SEARCHED).forEach(({ cells }, at) => {
 		const meanings = new Set(cells.map(cell => columnNamed(cell)).filter(Boolean));
-		// "Notes, text, required" is an item, though two of its cells could be headings.
-		const isItem = cells.some(
-			(cell, index) =>
-				typeNamed(cell) && !columnNamed(cell) && typeNamed(rows[at + 1]?.cells[index]),
-		);
 		const known = meanings.size;
-		const isHeader = meanings.has("item") ? known > 1 || !isItem : known > 1 && !isItem;
-		if (isHeader && known > (best?.known ?? 0)) best = { at, known };
+		if (known > (best?.known ?? 0) && isHeader(rows, at, meanings)) best = { at, known };
 	});
 	return best;
 }
@@ -46,7 +59,7 @@ function noteUnused(index, heading, rows, checklist) {
 	const filled = rows.filter(({ cells }) => cells[index]);
 	const [{ place, cells }] = filled;
 	const column = heading
-		? `the column ${quoted(heading)} is not one that a form can use`
+		? `the column ${quoted(heading)} has no place in a form`
 		: `column ${columnLetter(index)} has no heading`;
 	const others = filled.length > 1 ? ", with the rest of that column" : "";
 	checklist.note(`${place}: ${column}, so ${quoted(cells[index])} was left out${others}.`);
@@ -84,8 +97,9 @@ export function columnsUnder(header, rows, checklist) {
 		const meaning = isItemLike ? !hasHelp && "help" : named(index);
 		const isFree = meaning === "options" || !columns.includes(meaning);
 		if (onlyCounts || meaning === "numbering") columns[index] = "numbering";
-		else if (meaning && isFree) columns[index] = meaning;
-		else noteUnused(index, header.cells[index], rows, checklist);
+		else if (meaning && meaning !== "result" && isFree) columns[index] = meaning;
+		else if (!valuesIn(rows, index).every(value => LEFT_BLANK.test(value)))
+			noteUnused(index, header.cells[index], rows, checklist);
 	}
 	return columns;
 }

@@ -5,8 +5,8 @@ import { oneLine, quoted, sameWords } from "./cells.js";
 import { flagIn, severityNamed, typeNamed } from "./vocabulary.js";
 
 const OWN_OPTIONS = { yesNo: "Yes|No", yesNoNa: "Yes|No|N/A" };
-// The first that a cell has divides it. A slash does not divide "N/A" or "1/2".
-const DIVIDERS = [/[|\n]/, /;/, /,(?!\d{3}\b)/, / \/ /, /(?!\/\d|\/a\b)\//i];
+// The first that a cell has divides it. Where they can, they leave "1,000", "N/A" and "1/2" whole.
+const DIVIDERS = [/[|\n]/, /;/, /,(?!\d{3}\b)/, /,/, / \/ /, /(?!\/\d|\/a\b)\//i];
 const DEFECT_DIVIDERS = DIVIDERS.slice(0, 2);
 const NUMBER_AND_UNIT = /^([-\d.,'’ ]*\d) ?([\p{L}%°"][^\d]*)$/u;
 const NOTHING = /^([-–—]|n\/?a|none)$/i;
@@ -74,11 +74,12 @@ function isRequired(entry, type, { marksRequired, hasTypes }, note) {
 }
 
 /** `{ value, unit }` for a cell such as "90" or "90 psi". */
-function limitIn(text, type, note) {
+function limitIn(text, { hasTrueNumbers }, type, note) {
 	if (!said(text)) return {};
 	const signed = text.replace(/^[−–]/, "-");
 	const [, digits = signed, unit] = signed.match(NUMBER_AND_UNIT) ?? [];
-	const { value, problem } = readTypedNumber(digits);
+	// As with a price, "1.200" in a file may be a thousand and more.
+	const { value, problem } = readTypedNumber(digits, { money: !hasTrueNumbers });
 	const isPhotoCount = Number.isInteger(value) && value >= 0 && value <= LIMITS.photosPerField;
 	if (type === "photo" ? isPhotoCount : Number.isFinite(value)) return { value, unit };
 	const advice = type === "photo" ? `Give 0 to ${LIMITS.photosPerField} photos.` : problem;
@@ -87,7 +88,7 @@ function limitIn(text, type, note) {
 }
 
 function rangeOf(entry, type, note) {
-	const [min, max] = [entry.min, entry.max].map(text => limitIn(text, type, note));
+	const [min, max] = [entry.min, entry.max].map(text => limitIn(text, entry, type, note));
 	const unit = said(entry.unit) ?? min.unit ?? max.unit;
 	return { min: min.value, max: max.value, ...(type === "number" && { unit }) };
 }
@@ -95,6 +96,13 @@ function rangeOf(entry, type, note) {
 function optionsIn(text) {
 	const options = said(text) ? partsOf(text, DIVIDERS) : [];
 	return options.length > 0 ? [...new Set(options)] : undefined;
+}
+
+function choiceSettings(entry, note) {
+	const options = optionsIn(entry.options);
+	if (options?.length === 1)
+		note(`${quoted(options[0])} is the only option. Put | between options.`);
+	return [{ options }, ["options"]];
 }
 
 /** For each type, `[the settings that it takes from a row, the columns that they come from]`. */
@@ -117,8 +125,8 @@ const SETTINGS = {
 		{ ...rangeOf(entry, "photo", note), slots: optionsIn(entry.options) },
 		["min", "max", "options"],
 	],
-	choice: entry => [{ options: optionsIn(entry.options) }, ["options"]],
-	multichoice: entry => [{ options: optionsIn(entry.options) }, ["options"]],
+	choice: choiceSettings,
+	multichoice: choiceSettings,
 };
 
 const SETTING_NAMES = {

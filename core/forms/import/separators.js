@@ -1,9 +1,10 @@
 import Papa from "papaparse";
-import { filledIn, filledRows, unreadable } from "./cells.js";
+import { WIDEST, filledIn, filledRows, unreadable } from "./cells.js";
 import { headerIn, typeColumnIn } from "./columns.js";
 
 const SEPARATORS = ["\t", ";", ",", "|"];
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;,| ]*\n/i;
+const CODE_FENCE = /^```\w*$/gm;
 const SAMPLE_ROWS = 200;
 // Papa cannot be told that nothing is quoted, so it is given a quote mark that text never holds.
 const NO_QUOTES = "\0";
@@ -25,17 +26,16 @@ function split(text, delimiter, options) {
 /** How sure it is that `separator` divides these rows. Papa's own guess is misled by title rows. */
 function evidenceFor(separator, text) {
 	const grid = split(text, separator, { preview: SAMPLE_ROWS }).data;
-	const rows = grid.map(cells => ({ cells: cells.slice(0, 200).map(cell => cell.trim()) }));
+	const rows = grid.map(cells => ({ cells: cells.slice(0, WIDEST).map(cell => cell.trim()) }));
 	const filled = rows.filter(row => filledIn(row).length > 0);
 	const header = headerIn(filled);
 	if (header) return 10 + header.known;
 	if (typeColumnIn(filled) !== undefined) return 2;
-	// A sentence has a space after its commas, and a spreadsheet saves rows of one width.
-	const isEven = filled.every(({ cells }) => cells.length === filled[0].cells.length);
+	const [width, ...widths] = filled.map(({ cells }) => cells.length);
+	// A spreadsheet saves rows of one width, and a sentence has a space after each comma.
+	const isEven = width > 1 && widths.length > 0 && widths.every(other => other === width);
 	const isTight = grid.some(cells => cells.slice(1).some(cell => !cell.startsWith(" ")));
-	return filled.length > 1 && isEven && (isTight || separator === "|") && filled[0].cells.length > 1
-		? 1
-		: 0;
+	return isEven && (isTight || separator === "|") ? 1 : 0;
 }
 
 /** With no evidence it is the tab, which leaves each line of a list whole. */
@@ -46,7 +46,7 @@ function separatorOf(text) {
 
 /** Text as rows of cells, numbered as a spreadsheet shows them. */
 export function rowsInText(given) {
-	const lines = given.replace(/\r\n?|[\u2028\u2029\v\f]/g, "\n");
+	const lines = given.replace(/\r\n?|[\u2028\u2029\v\f]/g, "\n").replace(CODE_FENCE, "");
 	const [declaration = "", declared] = lines.match(SEPARATOR_LINE) ?? [];
 	const text = lines.slice(declaration.length);
 	const { data, errors } = split(text, declared ?? separatorOf(text));

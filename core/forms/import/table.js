@@ -1,5 +1,5 @@
-import { filledIn, hasLetters, isCapitals, oneLine, quoted, sameWords } from "./cells.js";
-import { columnsByContent, columnsUnder, headerIn, repeats } from "./columns.js";
+import { filledIn, hasLetters, isCapitals, isRule, oneLine, quoted, sameWords } from "./cells.js";
+import { columnsByContent, columnsUnder, headerIn, repeats, typeColumnIn } from "./columns.js";
 import { defectsIn, fieldFrom } from "./fieldFromRow.js";
 import { isList, readList } from "./list.js";
 import { flagIn } from "./vocabulary.js";
@@ -7,8 +7,8 @@ import { flagIn } from "./vocabulary.js";
 const wordsOf = row => filledIn(row).join(" ");
 
 /** A row's cells by what they mean. Options may have a column each. */
-function entryOf({ cells, place }, columns) {
-	const entry = { place };
+function entryOf({ cells, place, hasTrueNumbers }, columns) {
+	const entry = { place, hasTrueNumbers };
 	columns.forEach((meaning, index) => {
 		if (cells[index]) entry[meaning] = [entry[meaning], cells[index]].filter(Boolean).join("\n");
 	});
@@ -27,6 +27,7 @@ function headingIn(row, entry, next, columns) {
 }
 
 const LISTS = ["defect", "defects", "options"];
+const SINGLE_VALUES = "type required optional critical allowNa help min max unit".split(" ");
 
 /** Whether a row only gives the item above it another defect or option. */
 function continues(entry, first) {
@@ -36,13 +37,13 @@ function continues(entry, first) {
 }
 
 function mergeInto(first, entry, checklist) {
-	const { place, item: _item, section: _section, numbering: _numbering, ...cells } = entry;
-	const { defect, defects, severity, options, ...settings } = cells;
+	const { place, defect, defects, severity, options } = entry;
 	if (defect || defects || severity) first.listed.push(...defectsIn(entry, checklist));
 	if (options && !sameWords(options, first.options)) {
 		first.options = [first.options, options].filter(Boolean).join("\n");
 	}
-	for (const [name, value] of Object.entries(settings)) {
+	for (const name of SINGLE_VALUES.filter(each => entry[each])) {
+		const value = entry[name];
 		// One critical row makes the item critical.
 		if (!first[name] || (name === "critical" && flagIn(value, name))) first[name] = value;
 		else if (name !== "critical" && !sameWords(value, first[name])) {
@@ -96,14 +97,19 @@ function readWithHeader(rows, at, checklist) {
 			`${row.place} is above the column headings, so it was left out: ${quoted(wordsOf(row))}.`,
 		);
 	});
-	const body = rows.slice(at + 1).filter(row => !repeats(header, row));
+	const body = rows
+		.slice(at + 1)
+		.filter(row => !repeats(header, row) && !filledIn(row).every(isRule));
 	if (filledIn(header).length === 1 && isList(body)) readList(body, checklist);
 	else readEntries(body, columnsUnder(header, body, checklist), checklist);
 }
 
 function readWithoutHeader(rows, checklist) {
 	const [first, ...rest] = rows;
-	const hasTitle = filledIn(first).length === 1 && rest[0].number > first.number + 1;
+	// Above rows that each name their section, a lone cell cannot be one.
+	const standsApart =
+		rest[0]?.number > first.number + 1 || (rest[0]?.cells[0] && typeColumnIn(rest) > 1);
+	const hasTitle = filledIn(first).length === 1 && standsApart;
 	if (hasTitle) checklist.title(wordsOf(first), first.place);
 	const body = hasTitle ? rest : rows;
 	readEntries(body, columnsByContent(body, checklist), checklist);

@@ -46,6 +46,9 @@ const columnMeaning = glossary({
 	defects: "defects, faults, deficiencies, possible defects",
 	severity: "severity, defect severity, defect type, defect category, classification, class",
 	allowNa: "allow n/a, n/a allowed, can be n/a",
+	// The columns of a paper sheet that the driver fills in.
+	result: `pass, fail, pass/fail, ok, not ok, n/a, yes, result, status, checked, done, initials,
+		comment, comments, remarks, answer, response`,
 	numbering: "#, no, nr, num, id, ref, item no, item #, item number, order, row, line, seq",
 });
 
