@@ -1,12 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import AxeBuilder from "@axe-core/playwright";
+import { vehicleConditionStarter } from "@towing/core/starters/vehicleCondition";
 import { readyCompany } from "@towing/core/tests/support/company";
 import { DESK, PHONE } from "./support/browser.js";
 import { useProduct } from "./support/product.js";
 import { fillConsent } from "./support/steps.js";
 
 const product = useProduct();
+
+const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 568 } };
 
 /** No serious finding from axe, and nothing past the right edge. */
 async function assertUsable({ page }) {
@@ -32,8 +35,7 @@ async function assertUsable({ page }) {
 
 for (const colorScheme of ["light", "dark"]) {
 	test(`the driver's screens are usable at 320 points, in the ${colorScheme} theme`, async () => {
-		const small = { ...PHONE, viewport: { width: 320, height: 568 }, colorScheme };
-		const { driver } = await product.driverOnScene(small);
+		const { driver } = await product.driverOnScene({ ...SMALL_PHONE, colorScheme });
 		await assertUsable(driver);
 		await driver.tap(/^Invoice/);
 		await assertUsable(driver);
@@ -68,6 +70,9 @@ test("the office's screens are usable on a desk, with a pale yellow brand colour
 		"rates",
 		"people",
 		"forms",
+		"workflows",
+		"workflows/Tow",
+		"features",
 		"company",
 		"set-aside",
 	];
@@ -77,6 +82,23 @@ test("the office's screens are usable on a desk, with a pale yellow brand colour
 		await assertUsable(manager);
 	}
 });
+
+for (const [where, options] of Object.entries({ "a desk": DESK, "a small phone": SMALL_PHONE })) {
+	test(`the builder is usable on ${where}, with several types of field open`, async () => {
+		const company = await readyCompany(product.api);
+		const { templateId } = await company.publish(vehicleConditionStarter);
+		const manager = await product.openAs(company.manager, options);
+		await manager.page.goto(`${product.api.url}/app/forms/${templateId}`);
+		const oneOfEach = new Map(vehicleConditionStarter.fields.map(field => [field.type, field]));
+		for (const { label } of [...oneOfEach.values()].filter(field => field.label)) {
+			await manager.tap("More");
+			await manager.tap("Find a field");
+			await manager.tap(label, "button", manager.page.getByRole("dialog"));
+			await manager.group("Field settings").waitFor();
+			await assertUsable(manager);
+		}
+	});
+}
 
 test("a link pasted into an address wraps, and hides none of it", async () => {
 	const company = await readyCompany(product.api);

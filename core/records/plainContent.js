@@ -1,5 +1,6 @@
 // Ids and the like mean nothing to a reader, and the record's title already says what it was.
-const TECHNICAL = /^(id|at|key|step|strokes|width|height|copyToken|contentHash)$|Ids?$/;
+const TECHNICAL =
+	/^(id|at|key|step|status|stamp|basedOn|strokes|width|height|copyToken|contentHash)$|Ids?$/;
 
 const wordsOf = name =>
 	name
