@@ -1,8 +1,10 @@
 import { Refusal } from "../refusals.js";
 import { readTypedNumber } from "../values/typedNumbers.js";
-import { linesSchema, paymentMethod, rateCard, readTypedLine } from "./lines.js";
-import { isOnRateCard, maySetPrices } from "./permissions.js";
+import { PAYMENT_LABELS, linesSchema, paymentMethod, rateCard, readTypedLine } from "./lines.js";
+import { isOnRateCard } from "./permissions.js";
 import { totalsOf } from "./totals.js";
+
+const NO_LIMITS = { paymentMethods: Object.keys(PAYMENT_LABELS) };
 
 const problemIn = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
@@ -23,11 +25,12 @@ function readRateCardLine(typed, records) {
 
 /**
  * An invoice as it is being typed: each line's reading, the `problems` of the whole, and its
- * `totals` while every line can be read.
+ * `totals` while every line can be read. `ratesIn` is the records whose rate card the lines must
+ * keep to, if prices are locked.
  */
-export function readTypedInvoice(draft, { actor, company: { features, taxRatePct }, records }) {
+export function readTypedInvoice(draft, taxRatePct, { ratesIn, paymentMethods } = NO_LIMITS) {
 	const lines = draft.lines.map(typed =>
-		maySetPrices(actor, features) ? readTypedLine(typed) : readRateCardLine(typed, records),
+		ratesIn ? readRateCardLine(typed, ratesIn) : readTypedLine(typed),
 	);
 	const readable = lines.map(({ line }) => line).filter(Boolean);
 	const problems = {};
@@ -41,7 +44,7 @@ export function readTypedInvoice(draft, { actor, company: { features, taxRatePct
 			problems.lines = error.message;
 		}
 	}
-	const offered = features.paymentMethods.find(way => way === draft.paymentMethod);
+	const offered = paymentMethods.find(way => way === draft.paymentMethod);
 	problems.paymentMethod = problemIn(paymentMethod, offered);
 	return { lines, totals, problems };
 }

@@ -77,15 +77,14 @@ test("a phone that has not heard of a rate's change or retirement can still bill
 
 test("a draft begun before the switches says what to put right", () => {
 	const yard = yardWithRates();
-	flip(yard, { driversEditPrices: false, paymentMethods: ["account"] });
-	const { records, driver: actor } = yard;
 	const typed = (description, unitPrice) => ({ description, qty: "1", unitPrice });
 	const { lines, totals, problems } = readTypedInvoice(
 		{
 			lines: [typed("Hook-up", "$95"), typed("Hook-up", "80"), typed("", "")],
 			paymentMethod: "cash",
 		},
-		{ actor, records, company: records.companies[actor.companyId] },
+		10,
+		{ ratesIn: yard.records, paymentMethods: ["account"] },
 	);
 	assert.deepEqual(lines[0].line, HOOK_UP);
 	assert.equal(lines[1].offCard.rate.unitPrice, 95);

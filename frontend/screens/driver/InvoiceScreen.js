@@ -76,14 +76,16 @@ function ChargeChooser({ setsPrices, money, onChoose, onClose }) {
 function Invoice({ draft, job, navigation }) {
 	const dispatch = useDispatch();
 	const actor = useMe();
-	const company = useCompany();
 	const records = useRecords();
-	const { currency, taxRatePct, features } = company;
+	const { currency, taxRatePct, features } = useCompany();
 	const { scrollRef, anchor, show } = useReveal();
 	const [checked, setChecked] = useState(false);
 	const [dialog, setDialog] = useState();
-	const { lines, totals, problems } = readTypedInvoice(draft, { actor, company, records });
 	const setsPrices = maySetPrices(actor, features);
+	const { lines, totals, problems } = readTypedInvoice(draft, taxRatePct, {
+		ratesIn: !setsPrices && records,
+		paymentMethods: features.paymentMethods,
+	});
 	const money = amount => formatMoney(amount, currency);
 	const change = values => void dispatch(draftChanged({ id: draft.id, ...values }));
 	const replaceLine = (old, ...replacement) =>
