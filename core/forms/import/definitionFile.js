@@ -5,8 +5,8 @@ import { notesToMend } from "./checklist.js";
 
 const definitionSchema = z.object(draftShape).partial({ kind: true, title: true });
 
-/** A form as the text of a file that another company, or this one, can import. */
-export const definitionAsJson = form => `${JSON.stringify(definitionOf(form), null, "\t")}\n`;
+/** Not indented, so that any form small enough to save is small enough to import again. */
+export const definitionAsJson = form => JSON.stringify(definitionOf(form));
 
 /** A list may well begin with "[ ]" or "{{", but never with these. */
 export const looksLikeJson = text => /^\s*(\[\s*)?\{\s*["}]/.test(text);
