@@ -108,7 +108,7 @@ CREATE TABLE jobs (
 	pickup json NOT NULL, dropoff json, "serviceType" text NOT NULL, priority text NOT NULL,
 	"runDate" date NOT NULL, "windowStart" text, "windowEnd" text, sequence integer NOT NULL,
 	"assignedDriverId" uuid REFERENCES members, "formerDriverIds" json NOT NULL,
-	"workflowId" uuid REFERENCES workflows, "rateIds" json, ending json,
+	"workflowId" uuid REFERENCES workflows, "rateIds" json, ending json, "callOutId" uuid,
 	steps json NOT NULL, step text NOT NULL, "stepTimes" json NOT NULL,
 	status text NOT NULL, "statusTimes" json NOT NULL, "lockedForms" json NOT NULL, "invoiceId" uuid,
 	"cancelReason" text, "createdAt" timestamptz NOT NULL, "closedOn" date

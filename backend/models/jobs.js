@@ -20,7 +20,7 @@ export const jobModels = {
 		...each(TEXT, "windowStart windowEnd step status cancelReason"),
 		...each(JSON, "vehicle pickup dropoff formerDriverIds steps stepTimes statusTimes lockedForms"),
 		...each(JSON, "rateIds ending"),
-		...each(UUID, "assignedDriverId invoiceId workflowId"),
+		...each(UUID, "assignedDriverId invoiceId callOutId workflowId"),
 		...each(DATEONLY, "runDate closedOn"),
 		sequence: INTEGER,
 		createdAt: DATE,

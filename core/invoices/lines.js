@@ -40,15 +40,18 @@ export const typedLineFrom = ({ description, qty = 1, unitPrice }) => ({
 
 /**
  * A job's invoice starts from its workflow's rates or, after a void, from the invoice it replaces.
- * A call-out starts from neither the tow's rates nor the tow's invoice.
+ * A call-out starts from neither the tow's rates nor the tow's invoice, and a job that is
+ * carried on adds its rates to the call-out's lines.
  */
 export function prefilledLines(records, jobId) {
-	const { rateIds, ending } = records.jobs[jobId];
+	const { rateIds, ending, callOutId } = records.jobs[jobId];
 	const prefills = rate => (rateIds ? rateIds.includes(rate.id) : rate.prefill);
 	const earlier = allOf(records.invoices).filter(invoice => invoice.jobId === jobId);
-	const voided = earlier.sort(ascendingBy("issuedAt")).at(-1);
-	if (ending) return voided?.issuedAt >= ending.at ? voided.lines.map(typedLineFrom) : [];
-	return (voided?.lines ?? rateCard(records).filter(prefills)).map(typedLineFrom);
+	const last = earlier.sort(ascendingBy("issuedAt")).at(-1);
+	if (ending) return last?.issuedAt >= ending.at ? last.lines.map(typedLineFrom) : [];
+	if (last && last.id !== callOutId) return last.lines.map(typedLineFrom);
+	const callOut = last?.status === "issued" ? last.lines : [];
+	return [...callOut, ...rateCard(records).filter(prefills)].map(typedLineFrom);
 }
 
 /** A draft's line, whose numbers are still text: `{ line?, problems }`. */

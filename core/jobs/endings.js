@@ -15,5 +15,9 @@ export const COMMON_REASONS = {
 
 export const describeEnding = ({ outcome, reason }) => `${ENDING_LABELS[outcome]}: ${reason}`;
 
+/** The id of the live call-out invoice of a job that was then carried on. It does not bill the work. */
+export const overtakenCallOut = ({ ending, invoiceId, callOutId }) =>
+	(!ending && invoiceId === callOutId && invoiceId) || undefined;
+
 /** Reported as ended, and not yet cancelled or given to another driver. */
 export const awaitsDispatch = job => Boolean(job.ending) && !isClosed(job);

@@ -57,6 +57,24 @@ test("after a mis-tap the job carries on from its step", () => {
 	assert.equal(yard.move(job, "on_scene").status, "on_scene");
 });
 
+test("a job that is carried on is not completed on its call-out alone", () => {
+	const yard = readyYard();
+	for (const line of TWO_LINES) yard.write(yard.manager, "addRate", line);
+	yard.write(yard.manager, "editCompany", { features: { driversVoid: false } });
+	const job = end(yard, yard.jobAt("delivered"));
+	const callOut = yard.invoice(job, CALL_OUT);
+	resume(yard, job);
+	assertRefused(() => yard.move(job, "completed"), "invoice_needed");
+	assert.deepEqual(
+		prefilledLines(yard.records, job.id).map(({ description }) => description),
+		["Call-out", "Hook-up", "Towing, per mile"],
+	);
+
+	yard.invoice(job, { replacesId: callOut.id });
+	assert.equal(yard.records.invoices[callOut.id].status, "void");
+	assert.equal(yard.move(job, "completed").status, "completed");
+});
+
 test("sending a driver, even the same one, clears the ending and leaves the invoice live", () => {
 	const yard = readyYard();
 	for (const driver of [yard.hire("driver"), yard.driver]) {

@@ -1,4 +1,5 @@
 import { latestVersionOf, latestVersions } from "../forms/versions.js";
+import { overtakenCallOut } from "../jobs/endings.js";
 import { Refusal } from "../refusals.js";
 import { currentStep, hasReached, nextStep } from "./steps.js";
 
@@ -43,7 +44,8 @@ function countsAt(steps, step, { templateId, step: filledAt }) {
  * What must be done to leave a step: `{ type: "form" | "consent" | "invoice", templateId?, doneBy }`.
  * `doneBy` is the id of the record that met the need.
  */
-export function needsOfStep({ steps, lockedForms, invoiceId }, step) {
+export function needsOfStep(job, step) {
+	const { steps, lockedForms, invoiceId } = job;
 	const lockedForm = matches => lockedForms.findLast(matches)?.id;
 	const needs = step.requiredTemplateIds.map(templateId => ({
 		type: "form",
@@ -52,7 +54,7 @@ export function needsOfStep({ steps, lockedForms, invoiceId }, step) {
 	}));
 	const type = gateBetween(step, steps[positionIn(steps, step.key) + 1]);
 	if (type === "consent") needs.push({ type, doneBy: lockedForm(form => form.kind === type) });
-	if (type === "invoice") needs.push({ type, doneBy: invoiceId });
+	if (type === "invoice") needs.push({ type, doneBy: overtakenCallOut(job) ? null : invoiceId });
 	return needs;
 }
 

@@ -6,6 +6,7 @@ import { linesSchema, paymentMethod } from "../invoices/lines.js";
 import { mustBeAllowedToBill, voidRefusal } from "../invoices/permissions.js";
 import { totalsOf } from "../invoices/totals.js";
 import { jobToChange, mustNotBeCancelled } from "../jobs/access.js";
+import { overtakenCallOut } from "../jobs/endings.js";
 import { lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
 import { reference, requiredText } from "../values/schemas.js";
@@ -81,7 +82,7 @@ export const issueInvoice = {
 		const job = jobToChange(input.jobId, context);
 		mustBeBillable(job);
 		const replaced = invoiceToReplace(input, job, records);
-		if (replaced) mustBeAllowedToVoid(job, context);
+		if (replaced && !overtakenCallOut(job)) mustBeAllowedToVoid(job, context);
 		mustBeAllowedToBill(input, featuresAt(company, at), context);
 		const terms = {
 			taxRatePct: input.taxRatePct ?? company.taxRatePct,
@@ -102,7 +103,8 @@ export const issueInvoice = {
 		const invoices = replaced
 			? [voided(replaced, "Replaced by a new invoice.", at), record]
 			: [record];
-		return { record, changes: { invoices, jobs: [{ ...job, invoiceId: record.id }] } };
+		const billed = { ...job, invoiceId: record.id, ...(job.ending && { callOutId: record.id }) };
+		return { record, changes: { invoices, jobs: [billed] } };
 	},
 };
 

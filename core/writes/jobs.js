@@ -90,6 +90,7 @@ export const createJob = {
 			lockedForms: [],
 			invoiceId: null,
 			ending: null,
+			callOutId: null,
 			cancelReason: null,
 			createdAt: at,
 		};

@@ -1,5 +1,6 @@
 import { factsOf } from "@towing/core/documents/facts";
 import { prefilledLines } from "@towing/core/invoices/lines";
+import { overtakenCallOut } from "@towing/core/jobs/endings";
 import { newCopyToken, newId } from "../services/ids";
 import { draftChanged } from "./drafts";
 import { findDraft } from "./forms";
@@ -31,6 +32,7 @@ export const beginInvoice = jobId => (dispatch, getState) => {
 export const issueInvoice = ({ id, jobId, paymentMethod }, lines) =>
 	saveWrite("issueInvoice", world => ({
 		...{ id, jobId, lines, paymentMethod },
+		replacesId: overtakenCallOut(world.records.jobs[jobId]),
 		taxRatePct: world.company.taxRatePct,
 		currency: world.company.currency,
 		facts: factsOf({ job: world.records.jobs[jobId] }, world),

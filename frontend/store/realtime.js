@@ -26,7 +26,11 @@ export function startRealtime(account) {
 		connect: wake,
 		"records.changed": account.receive,
 		"job.updated": job => account.receive({ jobs: [job] }),
-		"job.assigned": job => tell(`New job: ${job.pickup.address}`),
+		"job.assigned"(job) {
+			tell(`New job: ${job.pickup.address}`);
+			// A job that was another driver's may bring an invoice with it.
+			if (job.invoiceId) account.refresh();
+		},
 		"job.withdrawn": account.refresh,
 		"inspection.failed": ({ facts }) => warn(`${facts.truckPlate} failed its inspection.`),
 		disconnect: reason => reason === "io server disconnect" && account.refresh().then(reconnect),

@@ -2,6 +2,7 @@ import { readTypedInvoice } from "@towing/core/invoices/draft";
 import { PAYMENT_LABELS, rateCard, typedLineFrom } from "@towing/core/invoices/lines";
 import { formatMoney } from "@towing/core/invoices/money";
 import { maySetPrices } from "@towing/core/invoices/permissions";
+import { overtakenCallOut } from "@towing/core/jobs/endings";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
@@ -11,6 +12,7 @@ import { Choices } from "../../components/Choices";
 import { Dialog } from "../../components/Dialog";
 import { Labelled, Problem } from "../../components/Input";
 import { Divider, Inline, Stack } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
 import { DraftPill } from "../../components/records/SyncStatus";
 import { Row, RowGroup } from "../../components/Row";
 import { Screen } from "../../components/Screen";
@@ -123,6 +125,11 @@ function Invoice({ draft, job, navigation }) {
 				onPress: review,
 			}}
 		>
+			{overtakenCallOut(job) && (
+				<Notice title="This replaces the call-out invoice">
+					That one becomes void, so keep its charges here if they still apply.
+				</Notice>
+			)}
 			{draft.lines.map((typed, index) => (
 				<InvoiceLine
 					key={typed.key}

@@ -8,28 +8,14 @@ import {
 	versionForNeed,
 } from "@towing/core/workflows/gates";
 import { isUnderWay, nextStep } from "@towing/core/workflows/steps";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useDispatch } from "react-redux";
+import { useSettling } from "../../components/useSettling";
 import { warn } from "../../services/toasts";
 import { beginForm } from "../../store/forms";
 import { useMe, useRecords, useSave } from "../../store/hooks";
 import { beginInvoice } from "../../store/invoices";
 import { SHIFT_NEEDS, useShift } from "./useShift";
-
-const SETTLING_TIME = 400;
-
-/**
- * True for a moment after `stage` changes. The next step's button appears where the last tap
- * landed, so the bounce of a gloved thumb would otherwise take a step that cannot be undone.
- */
-function useSettling(stage) {
-	const [settled, setSettled] = useState(stage);
-	useEffect(() => {
-		const timer = setTimeout(setSettled, SETTLING_TIME, stage);
-		return () => clearTimeout(timer);
-	}, [stage]);
-	return settled !== stage;
-}
 
 /** The job's main button. When something blocks it, it says why and opens what is missing. */
 export function useJobActions(job) {

@@ -109,7 +109,7 @@ function Builder({ template, published, archived, onBack }) {
 	const previews = useWindowDimensions().width >= ROOM_FOR_PREVIEW;
 	const settled = useSettled(definition);
 	const settledKey = useSettled(session.openKey);
-	const problems = useMemo(() => problemsOfFields(settled.fields), [settled]);
+	const problems = useMemo(() => problemsOfFields(settled.fields, settled.kind), [settled]);
 	useFocusEffect(useCallback(() => watchUndoKeys(session), [session]));
 
 	const publishLabel = `Publish v${template.version + 1}`;
