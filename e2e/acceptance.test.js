@@ -21,7 +21,7 @@ test("acceptance check 3: on scene with no consent, Start tow is refused and ope
 	const { driver, company, job } = await product.driverOnScene();
 	await driver.tap("Start tow");
 	await driver.see("The customer must sign a consent before the tow.");
-	await driver.see("1 of 2 · Consent to tow");
+	await driver.see("1 of 3 · Consent to tow");
 	assert.equal((await company.driver.ok(`GET /jobs/${job.id}`)).status, "on_scene");
 });
 

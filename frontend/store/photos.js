@@ -1,10 +1,9 @@
 import { FIELD_TYPES } from "@towing/core/forms/fieldTypes";
-import { findVersion } from "@towing/core/forms/versions";
 import { lookUp } from "@towing/core/records/collections";
 import { photoSource, photoTakenBeforeRestart, takePhoto } from "../services/camera";
 import { answerChanged, draftChanged } from "./drafts";
+import { selectDraftVersion } from "./paging";
 import { NOT_SAVED } from "./saveWrite";
-import { selectRecords } from "./selectors";
 
 const notSaved = cause => Promise.reject(new Error(NOT_SAVED, { cause }));
 
@@ -12,9 +11,7 @@ const placePhoto =
 	(id, { key, place }, url, fromLibrary) =>
 	(dispatch, getState) => {
 		const draft = getState().drafts.byId[id];
-		const field = findVersion(selectRecords(getState()), draft).fields.find(
-			each => each.key === key,
-		);
+		const field = selectDraftVersion(getState(), id).fields.find(each => each.key === key);
 		const answer = FIELD_TYPES[field.type].withPhoto(lookUp(draft.answers, key), url, place);
 		// The mark goes in first, so that no stored draft has the photo without it.
 		if (fromLibrary)

@@ -14,7 +14,7 @@ const PAGES_AT_A_TIME = 3;
 
 /** How many of `total` pages to draw. It grows between frames, so that a long review opens at once. */
 function useDrawnCount(total) {
-	const [count, setCount] = useState(PAGES_AT_A_TIME);
+	const [count, setCount] = useState(1);
 	useEffect(() => {
 		if (count >= total) return undefined;
 		const timer = setTimeout(() => setCount(count + PAGES_AT_A_TIME));

@@ -1,33 +1,45 @@
-import { fieldsWithProblems, pageNearest, readDraft } from "@towing/core/forms/pages";
-import { findVersion } from "@towing/core/forms/versions";
-import { useEffect, useMemo } from "react";
-import { useDispatch } from "react-redux";
+import { useEffect } from "react";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { LibraryPhotos } from "../../components/fields/Photos";
 import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
 import { useReveal } from "../../components/useReveal";
-import { pageTurned } from "../../store/drafts";
-import { useDraft, useRecords } from "../../store/hooks";
+import { useDraft } from "../../store/hooks";
+import { goBack, goOn, selectPlace, selectReading } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 import { FormPage } from "./FormPage";
 import { FormReview } from "./FormReview";
 
-const START = {};
+// The button is pinned, so a section named with a whole sentence would crowd the questions out.
+const LONGEST_ON_BUTTON = 60;
 
-function Form({ draft, version, navigation }) {
+// Apart from the frame, so that an answer redraws neither the header nor the main button.
+function Body({ draftId, at, position, reveal, navigation }) {
+	const draft = useDraft(draftId);
+	const reading = useSelector(state => selectReading(state, draftId));
+	return (
+		<LibraryPhotos value={draft.libraryPhotos}>
+			{position.review ? (
+				<FormReview
+					changedKey={position.key}
+					facts={draft.facts}
+					{...{ draftId, reading, reveal }}
+				/>
+			) : (
+				<FormPage
+					page={reading.pages[at]}
+					problems={position.checked ? reading.problems : undefined}
+					{...{ draft, reveal, navigation }}
+				/>
+			)}
+		</LibraryPhotos>
+	);
+}
+
+function Form({ draftId, place: { position, at, count, subject, title, nextTitle }, navigation }) {
 	const dispatch = useDispatch();
 	const reveal = useReveal();
-	const { id, answers, truckId, odometer, facts, position = START } = draft;
-	// Not read again for the ink that is being drawn on the screen above.
-	const reading = useMemo(
-		() => readDraft(version, { answers, truckId, odometer, facts }),
-		[version, answers, truckId, odometer, facts],
-	);
-	const { pages, problems } = reading;
-	const { review, fromReview } = position;
-	const at = review ? pages.length : pageNearest(version.fields, pages, position.key);
-	const leadsToReview = fromReview || at === pages.length - 1;
 
 	useEffect(() => {
 		reveal.toTop();
@@ -36,52 +48,20 @@ function Form({ draft, version, navigation }) {
 		if (position.reveal) reveal.show(position.key);
 	}, [reveal, position]);
 
-	const turn = to => void dispatch(pageTurned({ id, ...to }));
-	const toReview = () => turn({ review: true, ...(fromReview && { key: pages[at].key }) });
-
-	function next() {
-		const [unfinished] = fieldsWithProblems(
-			review || leadsToReview ? pages : [pages[at]],
-			problems,
-		);
-		if (unfinished)
-			return turn({
-				key: unfinished.key,
-				reveal: true,
-				checked: true,
-				fromReview: review || fromReview,
-			});
-		if (review) return navigation.navigate("Sign", { draftId: id });
-		return leadsToReview ? toReview() : turn({ key: pages[at + 1].key });
-	}
-
-	function back() {
-		if (fromReview) return toReview();
-		return at > 0 ? turn({ key: pages[at - 1].key }) : navigation.goBack();
-	}
-
-	const following = review ? "Signature" : leadsToReview ? "Review" : pages[at + 1].title;
 	return (
 		<Screen
-			eyebrow={`${at + 1} of ${pages.length + 1} · ${truckId ? facts.truckPlate : version.title}`}
-			title={review ? "Review" : pages[at].title}
-			progress={{ at, of: pages.length + 1 }}
+			eyebrow={`${at + 1} of ${count} · ${subject}`}
+			title={title}
+			progress={{ at, of: count }}
 			aside={<DraftPill />}
 			scrollRef={reveal.scrollRef}
-			onBack={back}
-			action={{ label: `Next: ${following}`, onPress: next }}
+			onBack={() => dispatch(goBack(draftId)) && navigation.goBack()}
+			action={{
+				label: nextTitle.length > LONGEST_ON_BUTTON ? "Next page" : `Next: ${nextTitle}`,
+				onPress: () => dispatch(goOn(draftId)) && navigation.navigate("Sign", { draftId }),
+			}}
 		>
-			<LibraryPhotos value={draft.libraryPhotos}>
-				{review ? (
-					<FormReview draftId={id} changedKey={position.key} {...{ reading, facts, reveal }} />
-				) : (
-					<FormPage
-						page={pages[at]}
-						problems={position.checked ? problems : undefined}
-						{...{ draft, reveal, navigation }}
-					/>
-				)}
-			</LibraryPhotos>
+			<Body {...{ draftId, at, position, reveal, navigation }} />
 			{at > 0 && <Button kind="link" label="Finish later" onPress={navigation.goBack} />}
 		</Screen>
 	);
@@ -89,9 +69,8 @@ function Form({ draft, version, navigation }) {
 
 /** Fills a draft of an inspection or of a job's form, a page at a time, and ends on its review. */
 export function FormScreen({ navigation, route }) {
-	const draft = useDraft(route.params.draftId);
-	const records = useRecords();
-	const version = draft && findVersion(records, draft);
-	if (!version) return <FinishedDraftScreen title="Form" navigation={navigation} route={route} />;
-	return <Form draft={draft} version={version} navigation={navigation} />;
+	const { draftId } = route.params;
+	const place = useSelector(state => selectPlace(state, draftId), shallowEqual);
+	if (!place) return <FinishedDraftScreen title="Form" navigation={navigation} route={route} />;
+	return <Form {...{ draftId, place, navigation }} />;
 }

@@ -1,11 +1,10 @@
 import { describeResult } from "@towing/core/documents/formLayout";
 import { nameOfField } from "@towing/core/forms/fieldTypes";
-import { fieldsWithProblems, readDraft } from "@towing/core/forms/pages";
-import { findVersion } from "@towing/core/forms/versions";
+import { fieldsWithProblems } from "@towing/core/forms/pages";
 import { judgeInspection } from "@towing/core/inspections/results";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { lookUp } from "@towing/core/records/collections";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { EmptyState } from "../../components/EmptyState";
 import { IconLine } from "../../components/Row";
 import { Screen } from "../../components/Screen";
@@ -13,9 +12,10 @@ import { Signing } from "../../components/Signing";
 import { Text } from "../../components/Text";
 import { leaveDraft } from "../../navigation/leaveDraft";
 import { tell } from "../../services/toasts";
-import { answerChanged, draftChanged, draftDropped, pageTurned } from "../../store/drafts";
+import { answerChanged, draftChanged, draftDropped } from "../../store/drafts";
 import { submitDraft } from "../../store/forms";
-import { useDraft, useRecords } from "../../store/hooks";
+import { useDraft } from "../../store/hooks";
+import { selectDraftVersion, selectReading, showProblem } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 
 function InspectionSummary({ draft, version, answers }) {
@@ -76,8 +76,8 @@ export function SignScreen({ navigation, route }) {
 	const { draftId: id, fieldKey: key } = route.params;
 	const dispatch = useDispatch();
 	const draft = useDraft(id);
-	const records = useRecords();
-	const version = draft && findVersion(records, draft);
+	const version = useSelector(state => selectDraftVersion(state, id));
+	const reading = useSelector(state => selectReading(state, id));
 	if (!version)
 		return <FinishedDraftScreen title="Signature" navigation={navigation} route={route} />;
 
@@ -98,12 +98,12 @@ export function SignScreen({ navigation, route }) {
 		);
 	}
 
-	const { pages, problems, answers } = readDraft(version, draft);
+	const { pages, problems, answers } = reading;
 	const [unfinished] = fieldsWithProblems(pages, problems);
 	// A browser's Forward button, or a typed address, can get here early.
 	if (unfinished) {
 		const finish = () => {
-			dispatch(pageTurned({ id, key: unfinished.key, reveal: true, checked: true }));
+			dispatch(showProblem(id, unfinished));
 			toForm();
 		};
 		return (
