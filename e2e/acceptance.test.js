@@ -44,8 +44,7 @@ test("acceptance check 4: a blank signature gets “Signature required”, and n
 		await driver.see("Signature required");
 	}
 	await driver.tap("Back");
-	await driver.tap("Back");
-	await driver.tap("Back");
+	await driver.tap("Finish later");
 	await driver.control(/Consent to tow.*In progress/).waitFor();
 	await synced(driver);
 	assert.deepEqual((await company.driver.ok(`GET /documents?jobId=${job.id}`)).items, []);
