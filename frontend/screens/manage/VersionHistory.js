@@ -5,7 +5,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Dialog } from "../../components/Dialog";
 import { EmptyState, Skeleton } from "../../components/EmptyState";
-import { Inline, Spread, Stack } from "../../components/Layout";
+import { Inline, Stack } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Pill } from "../../components/Pill";
 import { IconLine } from "../../components/Row";
@@ -40,13 +40,13 @@ function VersionCard({ version, previous, newest, changesOf, onRestore }) {
 	const when = formatMoment(publishedAt, offsetAt(publishedAt));
 	return (
 		<Card role="group" aria-label={`Version ${number}`}>
-			<Inline wrap top gap="s">
-				<Spread>
+			<Stack gap="xs">
+				<Inline wrap gap="s">
 					<Text kind="heading">Version {number}</Text>
-					<Text kind="caption">{who ? `${who} · ${when}` : when}</Text>
-				</Spread>
-				{newest && <Pill label="Newest" icon="checkmark-circle" tone="good" />}
-			</Inline>
+					{newest && <Pill label="Newest" icon="checkmark-circle" tone="good" />}
+				</Inline>
+				<Text kind="caption">{who ? `${who} · ${when}` : when}</Text>
+			</Stack>
 			{(previous || number === 1) && <Changes texts={changesOf(version, previous)} />}
 			<Button label="Restore as draft" icon="arrow-undo-outline" onPress={onRestore} />
 		</Card>

@@ -1,27 +1,27 @@
 import { sectionsOf } from "@towing/core/forms/answers";
 import { describeCondition } from "@towing/core/forms/conditions";
 import { marksOfField } from "@towing/core/forms/import/summary";
-import { withMergeLabels } from "@towing/core/forms/mergeFields";
+import { blanksInWording, mergeFieldMenu, withMergeLabels } from "@towing/core/forms/mergeFields";
 import { definitionOf } from "@towing/core/forms/templateChecks";
 import { unusedTitle } from "@towing/core/forms/versions";
 import { useState } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { DriverView } from "../../../components/DriverView";
 import { Inline, Stack } from "../../../components/Layout";
-import { Section } from "../../../components/Row";
-import { SPACE } from "../../../components/scales";
+import { IconLine, Section } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 import { Rehearsal } from "../../../navigation/Rehearsal";
 import { newId } from "../../../services/ids";
 import { tell } from "../../../services/toasts";
 import { rehearseForm } from "../../../store/formRehearsal";
-import { useRecords, useSave } from "../../../store/hooks";
+import { useCompany, useMoment, useRecords, useSave } from "../../../store/hooks";
 
 export const CHECK_THE_LAW =
 	"Starters are not legal advice. Check them against the law where you work.";
+
+const withBlanks = text => withMergeLabels(text).replaceAll("{{", "[").replaceAll("}}", "]");
 
 function OutlineLine({ field, fieldsByKey }) {
 	const { label, text, critical, showIf } = field;
@@ -32,35 +32,37 @@ function OutlineLine({ field, fieldsByKey }) {
 	].filter(Boolean);
 	return (
 		<Stack gap="none">
-			{text ? <Text>{withMergeLabels(text)}</Text> : <Text kind="strong">{label}</Text>}
+			{text ? <Text>{withBlanks(text)}</Text> : <Text kind="strong">{label}</Text>}
 			{marks.length > 0 && <Text kind="caption">{marks.join(" · ")}</Text>}
 		</Stack>
 	);
 }
 
-/** It scrolls by itself, so that the dialog's buttons stay in reach. */
 function Outline({ fields }) {
 	const fieldsByKey = new Map(fields.map(field => [field.key, field]));
 	return (
-		<Card flush>
-			<ScrollView
-				nestedScrollEnabled
-				persistentScrollbar
-				tabIndex={0}
-				role="group"
-				aria-label="Outline"
-				style={{ maxHeight: useWindowDimensions().height * 0.42 }}
-				contentContainerStyle={{ padding: SPACE.m, paddingTop: SPACE.xs, gap: SPACE.m }}
-			>
-				{sectionsOf(fields).map(section => (
-					<Section key={section.heading.key} label={section.heading.label}>
-						{section.fields.map(field => (
-							<OutlineLine key={field.key} field={field} fieldsByKey={fieldsByKey} />
-						))}
-					</Section>
-				))}
-			</ScrollView>
+		<Card>
+			{sectionsOf(fields).map(section => (
+				<Section key={section.heading.key} label={section.heading.label}>
+					{section.fields.map(field => (
+						<OutlineLine key={field.key} field={field} fieldsByKey={fieldsByKey} />
+					))}
+				</Section>
+			))}
 		</Card>
+	);
+}
+
+function MissingDetails({ starter: { kind, fields } }) {
+	const blanks = blanksInWording(fields, { company: useCompany(), date: useMoment().today });
+	const missing = mergeFieldMenu(kind)
+		.filter(({ group, label }) => group === "Company" && blanks.includes(label))
+		.map(({ label }) => label);
+	if (missing.length === 0) return null;
+	return (
+		<IconLine icon="alert-circle" tone="waiting" kind="caption">
+			Add these under Company details, or they print as “(not given)”: {missing.join(", ")}.
+		</IconLine>
 	);
 }
 
@@ -103,7 +105,7 @@ export function StarterPreview({ starter, onEdit, onClose }) {
 			confirm={{ label: "Copy in and publish", onPress: publish }}
 			onClose={onClose}
 		>
-			<Outline fields={starter.fields} />
+			<MissingDetails starter={starter} />
 			<Text kind="caption">{CHECK_THE_LAW}</Text>
 			<Inline wrap gap="s">
 				<Button grow label="Try it" icon="play-outline" onPress={() => setTrying(true)} />
@@ -113,6 +115,7 @@ export function StarterPreview({ starter, onEdit, onClose }) {
 					onPress={() => save("createTemplate", copy).then(onEdit)}
 				/>
 			</Inline>
+			<Outline fields={starter.fields} />
 		</Dialog>
 	);
 }
