@@ -147,7 +147,7 @@ test("an issued invoice offers only Void, and its reissue starts from its lines"
 	await driver.tap("Void invoice");
 	await driver.page.frameLocator("iframe").getByText("Void: Wrong payment method").waitFor();
 	await driver.tap("Back");
-	await driver.tap(/^Invoice.*	later: { word: "Later", icon: "time-outline", tone: "quiet" },/);
+	await driver.tap(/^Invoice.*Later/);
 	await issueInvoice(driver);
 	await driver.see("Invoice ST-0002");
 
