@@ -154,6 +154,11 @@ test("every type can be named as the builder names it, and is implied by a row's
 	assertNotes(result);
 });
 
+test("wording takes merge fields as the builder shows them", () => {
+	const [{ text }] = read("Item,Type", "I release {{Plate}}.,Statement").fields;
+	assert.equal(text, "I release {{vehicle.plate}}.");
+});
+
 test("a paper sheet's numbers, empty boxes and merged headings need no note", () => {
 	const result = read("#,Check,Pass,Fail,Comments", "Boom,,,,", "1,Pins,☐,☐,", "2,Hoses,☐,☐,");
 	assert.deepEqual([outlineOf(result), result.notes], ["[Boom] Pins Hoses", []]);

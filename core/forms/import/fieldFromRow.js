@@ -1,6 +1,7 @@
 import { LIMITS } from "../../limits.js";
 import { readTypedNumber } from "../../values/typedNumbers.js";
 import { FIELD_TYPES } from "../fieldTypes.js";
+import { withMergeNames } from "../mergeFields.js";
 import { oneLine, quoted, sameWords } from "./cells.js";
 import { flagIn, severityNamed, typeNamed } from "./vocabulary.js";
 
@@ -162,8 +163,9 @@ export function fieldFrom(row, sheet, checklist) {
 
 	const label = oneLine(entry.item);
 	const help = sameWords(entry.help, label) ? undefined : said(entry.help);
-	if (type === "wording" && !help) return { type, label: "", text: entry.item };
-	if (type === "wording" || type === "section") return { type, label, text: help };
+	if (type === "wording" && !help) return { type, label: "", text: withMergeNames(entry.item) };
+	if (type === "wording" || type === "section")
+		return { type, label, text: help && withMergeNames(help) };
 	const required = isRequired(entry, type, sheet, note) || undefined;
 	return { type, label, required, help, ...settings };
 }

@@ -33,13 +33,15 @@ export function ImportDialog({ confirmLabel, onImport, onClose }) {
 
 	if (imported) {
 		return (
+			// Its own key, so that it opens at its top.
 			<Dialog
+				key="preview"
 				title="Check the import"
 				confirm={{ label: confirmLabel, onPress: save }}
 				onClose={() => setImported(undefined)}
 			>
-				<ImportPreview {...imported} />
-				<Problem>{problems.save}</Problem>
+				{/* In place of the list, which may be scrolled far from either end. */}
+				{problems.save ? <Problem>{problems.save}</Problem> : <ImportPreview {...imported} />}
 			</Dialog>
 		);
 	}
