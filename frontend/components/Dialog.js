@@ -7,6 +7,7 @@ import { Input } from "./Input";
 import { Inline } from "./Layout";
 import { RADIUS, SPACE } from "./scales";
 import { Text } from "./Text";
+import { ToastHost } from "./ToastHost";
 
 /** Shown for as long as it is rendered. On a phone it sits at the bottom, near the thumb. */
 export function Dialog({ title, message, confirm, closeLabel = "Back", onClose, children }) {
@@ -66,6 +67,8 @@ export function Dialog({ title, message, confirm, closeLabel = "Back", onClose, 
 					</Inline>
 				</View>
 			</KeyboardAvoidingView>
+			{/* A modal covers the app's own host. */}
+			<ToastHost />
 		</Modal>
 	);
 }

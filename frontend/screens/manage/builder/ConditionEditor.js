@@ -1,7 +1,7 @@
 import { operatorsFor, testsIn, valuesFor } from "@towing/core/forms/conditions";
 import { conditionFrom, firstTestOf, joinerOf } from "@towing/core/forms/editing";
 import { nameOfField, takesAnswer } from "@towing/core/forms/fieldTypes";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { IconButton } from "../../../components/Button";
 import { optionsFrom } from "../../../components/Choices";
 import { Input, Labelled } from "../../../components/Input";
@@ -39,7 +39,7 @@ function QuestionChip({ questions, onChoose, ...chip }) {
 				<Menu
 					title="Which earlier question?"
 					empty="A condition looks at an earlier question, and there is none above this one."
-					options={questions().reverse().map(optionFor)}
+					options={questions.map(optionFor).reverse()}
 					onChoose={({ field }) => onChoose(firstTestOf(field))}
 					onClose={() => setOpen(false)}
 				/>
@@ -49,7 +49,7 @@ function QuestionChip({ questions, onChoose, ...chip }) {
 }
 
 function Sentence({ opening, test, questions, onChange, onRemove }) {
-	const source = questions().find(({ key }) => key === test.field);
+	const source = questions.find(({ key }) => key === test.field);
 	const { value: _compared, ...withoutValue } = test;
 	const name = source ? nameOfField(source) : "Choose a question";
 	return (
@@ -86,22 +86,13 @@ function Sentence({ opening, test, questions, onChange, onRemove }) {
 }
 
 /** When a field or a section shows, as sentences made from menus. */
-export const ConditionEditor = memo(function ConditionEditor({
-	fieldKey,
-	noun,
-	showIf,
-	session,
-	set,
-}) {
+export function ConditionEditor({ field: { key: fieldKey, type, showIf }, fields, set }) {
 	const tests = testsIn(showIf);
 	const joiner = joinerOf(showIf);
 	const save = (list, typing) => set({ showIf: conditionFrom(list, joiner) }, typing && "showIf");
 
-	function questions() {
-		const fields = session.fields();
-		const position = fields.findIndex(({ key }) => key === fieldKey);
-		return fields.slice(0, position).filter(takesAnswer);
-	}
+	const position = fields.findIndex(({ key }) => key === fieldKey);
+	const questions = fields.slice(0, position).filter(takesAnswer);
 
 	const opening = index =>
 		index === 0 ? (
@@ -115,7 +106,7 @@ export const ConditionEditor = memo(function ConditionEditor({
 			/>
 		);
 	return (
-		<Labelled label={`Show this ${noun}`}>
+		<Labelled label={`Show this ${type === "section" ? "section" : "field"}`}>
 			<Stack gap="s">
 				{tests.map((test, index) => (
 					<Sentence
@@ -142,4 +133,4 @@ export const ConditionEditor = memo(function ConditionEditor({
 			</Stack>
 		</Labelled>
 	);
-});
+}

@@ -1,6 +1,4 @@
 import { withSettings, withType } from "@towing/core/forms/editing";
-import { memo, useCallback } from "react";
-import { Input } from "../../../components/Input";
 import { Inline, Spread, Stack } from "../../../components/Layout";
 import { Select } from "../../../components/Menu";
 import { IconLine } from "../../../components/Row";
@@ -9,56 +7,38 @@ import { ConditionEditor } from "./ConditionEditor";
 import { FieldActions } from "./FieldActions";
 import { addField } from "./fieldCommands";
 import { FieldSettings } from "./FieldSettings";
+import { TypedInput } from "./TypedInput";
 import { TYPE_OPTIONS } from "./typeLooks";
 
 const LABELS = { section: "Section's name", wording: "Heading (optional)" };
 
-// Everything but the label, so that typing one redraws one input.
-const Rest = memo(
-	function Rest({ field, kind, session, set }) {
-		const noun = field.type === "section" ? "section" : "field";
-		return (
-			<>
-				<FieldSettings {...{ field, kind, session, set }} />
-				<ConditionEditor fieldKey={field.key} showIf={field.showIf} {...{ noun, session, set }} />
-			</>
-		);
-	},
-	(before, after) =>
-		before.kind === after.kind &&
-		before.position === after.position &&
-		Object.keys({ ...before.field, ...after.field }).every(
-			name => name === "label" || before.field[name] === after.field[name],
-		),
-);
-
 /** The open field's settings, under its row. */
-export function FieldEditor({ field, position, kind, problem, session }) {
+export function FieldEditor({ field, fields, kind, problem, session }) {
 	const { key, type } = field;
-	const isSection = type === "section";
-	const set = useCallback(
-		(settings, typing) =>
-			session.changeFields(fields => withSettings(fields, key, settings), {
-				typing: typing && `${key} ${typing}`,
-			}),
-		[session, key],
-	);
+	const set = (settings, typing) =>
+		session.changeFields(fields => withSettings(fields, key, settings), {
+			typing: typing && `${key} ${typing}`,
+		});
+
+	// A checklist is typed as a list: Enter starts the next item.
+	function onEnter({ nativeEvent: { text } }) {
+		if (type === "passfail" && text.trim()) addField(session, type, key);
+	}
+
 	return (
 		<Stack role="group" aria-label="Field settings" style={{ padding: SPACE.l, paddingTop: 0 }}>
 			<Inline wrap gap="s" style={{ alignItems: "flex-end" }}>
 				<Spread least={220}>
-					<Input
+					<TypedInput
 						label={LABELS[type] ?? "Label"}
 						autoFocus={!field.label && !field.text}
 						value={field.label}
 						onChange={label => set({ label }, "label")}
-						// A checklist is typed as a list: Enter starts the next item.
-						onSubmitEditing={() =>
-							type === "passfail" && field.label && addField(session, type, key)
-						}
+						session={session}
+						onSubmitEditing={onEnter}
 					/>
 				</Spread>
-				{!isSection && (
+				{type !== "section" && (
 					<Select
 						label="Type"
 						options={TYPE_OPTIONS}
@@ -67,7 +47,8 @@ export function FieldEditor({ field, position, kind, problem, session }) {
 					/>
 				)}
 			</Inline>
-			<Rest {...{ field, position, kind, session, set }} />
+			<FieldSettings {...{ field, kind, session, set }} />
+			<ConditionEditor {...{ field, fields, set }} />
 			{Boolean(problem) && (
 				<IconLine icon="warning" tone="waiting" kind="strong">
 					{problem}

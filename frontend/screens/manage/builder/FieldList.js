@@ -16,7 +16,7 @@ const opensCard = (fields, index) =>
 	index === 0 || index === fields.length || fields[index].type === "section";
 
 /** A row, drawn as its part of its section's card. */
-const Item = memo(function Item({ first, last, height, position, kind, onEditorHeight, ...row }) {
+const Item = memo(function Item({ first, last, height, fields, kind, onEditorHeight, ...row }) {
 	const { colours, tones } = useLook();
 	const { field, open, problem, session } = row;
 	const card = [
@@ -52,7 +52,7 @@ const Item = memo(function Item({ first, last, height, position, kind, onEditorH
 			</View>
 			{open && (
 				<View onLayout={event => onEditorHeight(event.nativeEvent.layout.height)}>
-					<FieldEditor {...{ field, position, kind, problem, session }} />
+					<FieldEditor {...{ field, fields, kind, problem, session }} />
 				</View>
 			)}
 			{open && <View style={marker} />}
@@ -90,7 +90,7 @@ export function FieldList({ definition, settledFields, problems, session, header
 				{...{ field, open, height, kind, session }}
 				first={opensCard(fields, index)}
 				last={opensCard(fields, index + 1)}
-				position={open ? index : undefined}
+				fields={open ? fields : undefined}
 				held={end - start - 1}
 				condition={field.showIf && describeCondition(field.showIf, byKey)}
 				problem={problems.get(field.key)}

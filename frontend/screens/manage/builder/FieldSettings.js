@@ -1,11 +1,11 @@
 import { withOptionRenamed } from "@towing/core/forms/editing";
 import { FIELD_TYPES, takesAnswer } from "@towing/core/forms/fieldTypes";
 import { unnamedOrRepeated } from "@towing/core/forms/types/settingChecks";
-import { Input } from "../../../components/Input";
 import { Inline, Spread } from "../../../components/Layout";
 import { Switch } from "../../../components/Switch";
 import { NameList } from "./NameList";
 import { NumberInput } from "./NumberInput";
+import { TypedInput } from "./TypedInput";
 import { WordingInput } from "./WordingInput";
 
 const LISTS = {
@@ -58,6 +58,7 @@ export function FieldSettings({ field, kind, session, set }) {
 					label={isSection ? "Words under the heading (optional)" : "Wording"}
 					lines={isSection ? 2 : 8}
 					kind={kind}
+					session={session}
 					{...bound("text")}
 				/>
 			)}
@@ -93,13 +94,22 @@ export function FieldSettings({ field, kind, session, set }) {
 					</Spread>
 					{has("unit") && (
 						<Spread least={90}>
-							<Input label="Unit" autoCapitalize="none" {...bound("unit")} />
+							<TypedInput session={session} label="Unit" autoCapitalize="none" {...bound("unit")} />
 						</Spread>
 					)}
 				</Inline>
 			)}
-			{has("signer") && <Input label="Who signs" placeholder="Receiver" {...bound("signer")} />}
-			{takesAnswer(field) && <Input label="Help text (optional)" {...bound("help")} />}
+			{has("signer") && (
+				<TypedInput
+					session={session}
+					label="Who signs"
+					placeholder="Receiver"
+					{...bound("signer")}
+				/>
+			)}
+			{takesAnswer(field) && (
+				<TypedInput session={session} label="Help text (optional)" {...bound("help")} />
+			)}
 		</>
 	);
 }

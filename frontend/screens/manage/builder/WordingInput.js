@@ -3,13 +3,17 @@ import { useRef, useState } from "react";
 import { Input } from "../../../components/Input";
 import { Inline, Stack } from "../../../components/Layout";
 import { Chip, Menu } from "../../../components/Menu";
+import { useTyped } from "./TypedInput";
 
 /** Wording, with a menu that puts a merge field where the cursor is. */
-export function WordingInput({ label, kind, lines, value = "", onChange }) {
+export function WordingInput({ label, kind, lines, value = "", session, onChange }) {
 	const [choosing, setChoosing] = useState(false);
 	const selection = useRef(undefined);
-	const shown = withMergeLabels(value);
-	const change = text => onChange(withMergeNames(text));
+	const [shown, change] = useTyped(
+		withMergeLabels(value),
+		text => onChange(withMergeNames(text)),
+		session,
+	);
 
 	function insert({ text }) {
 		const { start, end } = selection.current ?? { start: shown.length, end: shown.length };
@@ -26,6 +30,7 @@ export function WordingInput({ label, kind, lines, value = "", onChange }) {
 				label={label}
 				value={shown}
 				onChange={change}
+				onBlur={session.catchUp}
 				onSelectionChange={event => (selection.current = event.nativeEvent.selection)}
 			/>
 			<Inline>

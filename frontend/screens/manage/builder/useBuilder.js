@@ -5,6 +5,7 @@ import { editForm, selectDefinition, selectEdit } from "../../../store/formEdits
 import { linkChanged } from "../../../store/link";
 
 const MOST_UNDOS = 200;
+const TYPING_PAUSE = 300;
 
 /** What a builder remembers between renders. Its functions never change, so rows need not redraw. */
 function createSession(store, formId, redraw) {
@@ -14,6 +15,16 @@ function createSession(store, formId, redraw) {
 	});
 	const newsNow = () => selectEdit(store.getState(), formId)?.news?.stamp;
 	let [past, future, typingIn, news] = [[], [], undefined, newsNow()];
+
+	let held;
+
+	/** Takes in the typing that is being held. Everything else that reads or changes the form does this first. */
+	function catchUp() {
+		const waiting = held;
+		held = undefined;
+		clearTimeout(waiting?.timer);
+		waiting?.commit();
+	}
 
 	// An earlier copy lacks another manager's changes, and going back to it would wipe them out.
 	function forgetIfOvertaken() {
@@ -27,6 +38,7 @@ function createSession(store, formId, redraw) {
 	}
 
 	const travel = direction => () => {
+		catchUp();
 		forgetIfOvertaken();
 		const [from, to] = direction === "back" ? [past, future] : [future, past];
 		if (from.length === 0) return;
@@ -37,13 +49,24 @@ function createSession(store, formId, redraw) {
 
 	const session = {
 		openKey: undefined,
-		fields: () => current().definition.fields,
+		fields() {
+			catchUp();
+			return current().definition.fields;
+		},
+		catchUp,
+		atNextPause(input, commit) {
+			if (held?.input !== input) catchUp();
+			clearTimeout(held?.timer);
+			held = { input, commit, timer: setTimeout(catchUp, TYPING_PAUSE) };
+		},
 		open(key) {
+			catchUp();
 			session.openKey = key;
 			redraw();
 		},
 		/** Changes in a row with the same `typing` name are undone as one. */
 		change(part, { typing, open = session.openKey } = {}) {
+			catchUp();
 			forgetIfOvertaken();
 			const before = current();
 			if (!typing || typing !== typingIn) past = [...past.slice(1 - MOST_UNDOS), before];
@@ -73,15 +96,18 @@ export function useBuilder(template) {
 
 	useEffect(() => {
 		dispatch(linkChanged({ openFormId: template.id }));
-		return () => void dispatch(linkChanged({ openFormId: null }));
-	}, [dispatch, template.id]);
+		return () => {
+			session.catchUp();
+			dispatch(linkChanged({ openFormId: null }));
+		};
+	}, [dispatch, session, template.id]);
 
 	return { session, edit, definition: edit?.mine ?? unedited };
 }
 
-const SETTLING_TIME = 250;
+const SETTLING_TIME = 150;
 
-/** `value` as it last stood still, for work that must not come between one key and the next. */
+/** `value` as it last stood still, for work that must not come between a tap and its answer. */
 export function useSettled(value) {
 	const [settled, setSettled] = useState(value);
 	useEffect(() => {
