@@ -26,5 +26,8 @@ export async function listTemplateVersions({ templateId, cursor }, caller) {
 	return caller.store.page("templateVersions", { templateId }, { ...NEWEST_FIRST, cursor });
 }
 
-export const listWorkflowVersions = ({ serviceType, cursor }, { store }) =>
-	store.page("workflows", { serviceKey: serviceKeyOf(serviceType) }, { ...NEWEST_FIRST, cursor });
+export async function listWorkflowVersions({ serviceType, cursor }, { store }) {
+	const ofService = { serviceKey: serviceKeyOf(serviceType) };
+	mustExist((await store.all("workflows", ofService, { limit: 1 }))[0], "workflow");
+	return store.page("workflows", ofService, { ...NEWEST_FIRST, cursor });
+}

@@ -40,7 +40,7 @@ test("an impossible or malformed workflow gets 422, naming the step", async () =
 	assert.match((await fieldsOf(stepsAround(step("x", "cancelled"))))["steps.4.status"], /one of/);
 	assert.match((await fieldsOf("seven")).steps, /list of steps/);
 	assert.match((await fieldsOf(STANDARD_STEPS, {}, "- -")).serviceType, /letter or a digit/);
-	assert.deepEqual(await versionsOf(manager), []);
+	assertRefused(await manager.send("GET /workflows/tow/versions"), 404, "not_found");
 });
 
 test("a service is found as people type it, whatever its characters", async () => {
@@ -116,7 +116,7 @@ test("another company's forms, rates and workflows cannot be named or seen", asy
 		const reply = await ours.dispatcher.send("POST /jobs", { ...A_TOW, workflowId });
 		assertRefused(reply, 404, "not_found");
 	}
-	assert.deepEqual(await versionsOf(ours.manager), []);
+	assertRefused(await ours.manager.send("GET /workflows/tow/versions"), 404, "not_found");
 	assert.deepEqual((await ours.jobAt("assigned")).steps, STANDARD_STEPS);
 });
 

@@ -1,10 +1,9 @@
 import { z } from "zod";
 import { invalidFields } from "../refusals.js";
+import { capitalised } from "./words.js";
 
 // PostgreSQL cannot store a NUL or half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
-
-export const capitalised = words => words[0].toUpperCase() + words.slice(1);
 
 /** Trimmed text that may be empty. `noun` reads like "the plate". */
 export const looseText = (noun, max = 200) =>

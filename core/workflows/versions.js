@@ -45,15 +45,17 @@ export const stepsFor = (records, serviceType) =>
 export const hasDropoff = steps =>
 	tows(steps) || steps.some(({ status }) => status === "delivered");
 
+/** The names of the services whose workflows ask for a template. */
+export const servicesNeeding = (records, templateId) =>
+	workflowsInUse(records)
+		.filter(({ steps }) => steps.some(step => step.requiredTemplateIds.includes(templateId)))
+		.map(serviceName);
+
 /** Why a template cannot be archived, or nothing if it can. */
 export function whyFormIsNeeded(records, { id, title }) {
-	const needing = workflowsInUse(records).filter(({ steps }) =>
-		steps.some(({ requiredTemplateIds }) => requiredTemplateIds.includes(id)),
-	);
-	if (needing.length > 0) {
-		const services = needing.map(serviceName).join(", ");
+	const services = servicesNeeding(records, id).join(", ");
+	if (services)
 		return `“${title}” is a step's form in: ${services}. Take it out of the workflow first.`;
-	}
 	const [first, ...others] = latestVersions(records, "consent");
 	if (first?.templateId === id && others.length === 0) {
 		return `“${title}” is your only consent, and no tow can start without one. Publish another first.`;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { factsSchema } from "../documents/facts.js";
-import { filesInAnswers } from "../forms/answers.js";
+import { acceptAnswers, filesInAnswers } from "../forms/answers.js";
 import { findVersion } from "../forms/versions.js";
 import { fileUrl } from "../records/files.js";
 import { mustExist } from "../refusals.js";
@@ -23,10 +23,15 @@ export const filledFormShape = {
 	...documentShape,
 };
 
-/** Which of a form's photos were chosen from the phone's library, and not taken on the spot. */
-export function libraryPhotosIn({ fields, answers }, claimed) {
-	const fromLibrary = new Set(claimed);
-	return [...new Set(filesInAnswers(fields, answers))].filter(url => fromLibrary.has(url));
+/** What a filled form keeps, on a job or on a truck, so that it can be shown again. */
+export function filledContent(input, { title, fields }) {
+	const { templateId, templateVersion, signature, facts } = input;
+	const answers = acceptAnswers(fields, input.answers);
+	const fromLibrary = new Set(input.libraryPhotos);
+	const libraryPhotos = [...new Set(filesInAnswers(fields, answers))].filter(url =>
+		fromLibrary.has(url),
+	);
+	return { templateId, templateVersion, title, fields, answers, libraryPhotos, signature, facts };
 }
 
 export const versionNamedBy = (input, records) =>

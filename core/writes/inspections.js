@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { DRIVERS, MANAGERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
-import { acceptAnswers, filesInAnswers } from "../forms/answers.js";
+import { filesInAnswers } from "../forms/answers.js";
 import { odometerSchema } from "../inspections/odometer.js";
 import { shiftClosedBy } from "../inspections/postTrip.js";
 import { groundsTruck, judgeInspection } from "../inspections/results.js";
@@ -13,22 +13,17 @@ import { optionalText, reference } from "../values/schemas.js";
 import { dayOf } from "../values/time.js";
 import {
 	creation,
+	filledContent,
 	filledFormShape,
-	libraryPhotosIn,
 	lockedRecord,
 	versionNamedBy,
 } from "./inputs.js";
 
 function inspectionContent(input, { version, at }) {
-	const answers = acceptAnswers(version.fields, input.answers);
-	const { failedCount, result } = judgeInspection(version.fields, answers);
-	const { truckId, templateId, templateVersion, odometer, signature, facts } = input;
-	return {
-		...{ truckId, templateId, templateVersion, odometer, signature, facts },
-		...{ title: version.title, fields: version.fields, answers, failedCount, result },
-		libraryPhotos: libraryPhotosIn({ fields: version.fields, answers }, input.libraryPhotos),
-		submittedAt: at,
-	};
+	const filled = filledContent(input, version);
+	const { failedCount, result } = judgeInspection(filled.fields, filled.answers);
+	const { truckId, odometer } = input;
+	return { ...filled, truckId, odometer, failedCount, result, submittedAt: at };
 }
 
 const raiseDefects = inspection =>

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { DRIVERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
-import { acceptAnswers, filesInAnswers } from "../forms/answers.js";
+import { filesInAnswers } from "../forms/answers.js";
 import { marksIn } from "../forms/types/damage.js";
 import { jobToChange, mustBeOpen } from "../jobs/access.js";
 import { Refusal, invalidFields } from "../refusals.js";
@@ -11,24 +11,19 @@ import { filesInSignature } from "../signatures/ink.js";
 import { reference, timestamp } from "../values/schemas.js";
 import {
 	creation,
+	filledContent,
 	filledFormShape,
-	libraryPhotosIn,
 	lockedRecord,
 	versionNamedBy,
 } from "./inputs.js";
 
-function submissionContent(input, { version, at }) {
-	const { jobId, templateId, templateVersion, signature, facts } = input;
-	const answers = acceptAnswers(version.fields, input.answers);
-	return {
-		...{ jobId, templateId, templateVersion, signature, facts },
-		...{ kind: version.kind, title: version.title, fields: version.fields },
-		answers,
-		libraryPhotos: libraryPhotosIn({ fields: version.fields, answers }, input.libraryPhotos),
-		authority: input.authority ?? null,
-		signedAt: input.signedAt ?? at,
-	};
-}
+const submissionContent = (input, { version, at }) => ({
+	...filledContent(input, version),
+	jobId: input.jobId,
+	kind: version.kind,
+	authority: input.authority ?? null,
+	signedAt: input.signedAt ?? at,
+});
 
 function checkedHash(content, claimed) {
 	const hash = contentHashOf(content);

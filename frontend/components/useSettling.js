@@ -1,16 +1,19 @@
 import { useEffect, useState } from "react";
 
-const SETTLING_TIME = 400;
+const THUMB_BOUNCE = 400;
+
+/** `value` as it last stood still for `time`. */
+export function useSettled(value, time) {
+	const [settled, setSettled] = useState(value);
+	useEffect(() => {
+		const timer = setTimeout(setSettled, time, value);
+		return () => clearTimeout(timer);
+	}, [value, time]);
+	return settled;
+}
 
 /**
  * True for a moment after `stage` changes. Another button then lies where the last tap landed, so
  * the bounce of a gloved thumb would otherwise do something that cannot be undone.
  */
-export function useSettling(stage) {
-	const [settled, setSettled] = useState(stage);
-	useEffect(() => {
-		const timer = setTimeout(setSettled, SETTLING_TIME, stage);
-		return () => clearTimeout(timer);
-	}, [stage]);
-	return settled !== stage;
-}
+export const useSettling = stage => useSettled(stage, THUMB_BOUNCE) !== stage;

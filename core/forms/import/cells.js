@@ -1,13 +1,13 @@
 import { LIMITS } from "../../limits.js";
 import { Refusal } from "../../refusals.js";
-import { counted } from "./summary.js";
+import { countOf } from "../../values/words.js";
 
 export const WIDEST = 200;
 const MOST_ROWS = 20_000;
 const LONGEST_CELL = 20_000;
 const QUOTED_LENGTH = 60;
 
-export const FIELD_LIMIT = `A form can have up to ${counted(LIMITS.templateFields, "field")}, sections included.`;
+export const FIELD_LIMIT = `A form can have up to ${countOf(LIMITS.templateFields, "field")}, sections included.`;
 
 export const unreadable = message => new Refusal("invalid", message);
 
@@ -69,10 +69,10 @@ export function filledRows(grid, placeOf) {
 		if (first < 0) return;
 		const place = placeOf(index + 1);
 		if (rows.length === MOST_ROWS)
-			throw unreadable(`There are more than ${counted(MOST_ROWS, "row")}. ${FIELD_LIMIT}`);
+			throw unreadable(`There are more than ${countOf(MOST_ROWS, "row")}. ${FIELD_LIMIT}`);
 		if (texts.some(text => text.length > LONGEST_CELL)) {
 			throw unreadable(
-				`${place} has a cell of more than ${counted(LONGEST_CELL, "character")}. Shorten it.`,
+				`${place} has a cell of more than ${countOf(LONGEST_CELL, "character")}. Shorten it.`,
 			);
 		}
 		const cells = texts.map(text => text && tidied(text));

@@ -3,7 +3,7 @@ import { LIMITS } from "../../limits.js";
 import { nameOfField } from "../fieldTypes.js";
 import { draftShape, fieldSchema, problemsOfFields } from "../templateChecks.js";
 import { FIELD_LIMIT, oneLine, quoted, unreadable } from "./cells.js";
-import { counted } from "./summary.js";
+import { countOf } from "../../values/words.js";
 
 const MOST_NOTES = 100;
 const LIST_NAMES = { options: "options", defects: "defects", slots: "named photos" };
@@ -91,7 +91,7 @@ export function startChecklist() {
 		const all = [...notesToMend({ fields }, index => places[index]), ...notes];
 		const unlisted = all.splice(MOST_NOTES).length;
 		if (unlisted > 0)
-			all.push(`${counted(unlisted, "more note")} will show once these are mended.`);
+			all.push(`${countOf(unlisted, "more note")} will show once these are mended.`);
 		return { ...(title && { title }), fields, notes: all };
 	}
 

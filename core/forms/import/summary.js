@@ -1,9 +1,7 @@
+import { countOf } from "../../values/words.js";
 import { FIELD_TYPES } from "../fieldTypes.js";
 
-export const counted = (count, noun) =>
-	`${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
-
-const ifAny = (count, noun) => count > 0 && counted(count, noun);
+const ifAny = (count, noun) => count > 0 && countOf(count, noun);
 
 const inOneLine = parts => parts.filter(Boolean).join(" · ");
 
@@ -13,7 +11,7 @@ export function countsOfFields(fields) {
 	const defects = fields.reduce((sum, { defects = [] }) => sum + defects.length, 0);
 	return inOneLine([
 		ifAny(sections, "section"),
-		counted(fields.length - sections, "item"),
+		countOf(fields.length - sections, "item"),
 		ifAny(defects, "listed defect"),
 	]);
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { countOf } from "@towing/core/values/words";
 import { useSelector } from "react-redux";
 import { setRenewing } from "../../store/device";
 import { useDeviceDispatch } from "../../store/hooks";
@@ -9,7 +10,6 @@ import { Notice } from "../Notice";
 import { Pill } from "../Pill";
 import { TARGET } from "../scales";
 import { Touchable } from "../Touchable";
-import { countOf } from "./statusLooks";
 
 const PRETEND_PILL = { label: "Pretend", icon: "play-outline" };
 

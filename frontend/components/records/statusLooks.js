@@ -33,5 +33,3 @@ export const SEVERITY_PILLS = {
 	major: { label: "Major", icon: "alert-circle", tone: "bad" },
 	minor: { label: "Minor", icon: "alert-circle-outline", tone: "waiting" },
 };
-
-export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;

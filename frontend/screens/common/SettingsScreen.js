@@ -1,10 +1,10 @@
 import { ROLE_LABELS } from "@towing/core/company/roles";
+import { countOf } from "@towing/core/values/words";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { Choices, optionsFrom } from "../../components/Choices";
 import { Dialog } from "../../components/Dialog";
-import { countOf } from "../../components/records/statusLooks";
 import { Row, RowGroup, Section } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { prefer, signOut } from "../../store/device";

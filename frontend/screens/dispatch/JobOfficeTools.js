@@ -1,11 +1,11 @@
 import { canTakeJobs } from "@towing/core/company/roles";
 import { openShiftOf } from "@towing/core/inspections/shiftRule";
 import { allOf, ascendingBy } from "@towing/core/records/collections";
+import { countOf } from "@towing/core/values/words";
 import { isToDo } from "@towing/core/workflows/steps";
 import { useState } from "react";
 import { Dialog, ReasonDialog } from "../../components/Dialog";
 import { Pill } from "../../components/Pill";
-import { countOf } from "../../components/records/statusLooks";
 import { Row, RowGroup } from "../../components/Row";
 import { useRecords, useSave } from "../../store/hooks";
 

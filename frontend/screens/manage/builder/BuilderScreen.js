@@ -3,6 +3,7 @@ import { changesBetween } from "@towing/core/forms/changes";
 import { TEMPLATE_KIND_LABELS, problemsOfFields } from "@towing/core/forms/templateChecks";
 import { isArchived, publishedVersionOf } from "@towing/core/forms/versions";
 import { lookUp } from "@towing/core/records/collections";
+import { countOf } from "@towing/core/values/words";
 import { memo, useCallback, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
@@ -11,11 +12,11 @@ import { EmptyState } from "../../../components/EmptyState";
 import { Inline, Stack } from "../../../components/Layout";
 import { Notice } from "../../../components/Notice";
 import { Pill } from "../../../components/Pill";
-import { countOf } from "../../../components/records/statusLooks";
 import { SyncNotices, SyncPill } from "../../../components/records/SyncStatus";
 import { SPACE } from "../../../components/scales";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
+import { useSettled } from "../../../components/useSettling";
 import { useIsDesk } from "../../../context/Look";
 import { watchUndoKeys } from "../../../services/undoKeys";
 import { useRecords } from "../../../store/hooks";
@@ -25,10 +26,12 @@ import { EditNotices } from "./EditNotices";
 import { addField } from "./fieldCommands";
 import { FieldList } from "./FieldList";
 import { LivePreview } from "./LivePreview";
-import { useBuilder, useSettled } from "./useBuilder";
+import { useBuilder } from "./useBuilder";
 
 // The side bar, a list that is wide enough to work in, and a phone.
 const ROOM_FOR_PREVIEW = 1150;
+// The checks and the preview must not come between a tap and its answer.
+const AFTER_PAINT = 150;
 
 function standingOf(published, changes) {
 	if (published && changes === 0)
@@ -107,8 +110,8 @@ function Builder({ template, published, archived, onBack }) {
 	const [dialog, show] = useState();
 	const desk = useIsDesk();
 	const previews = useWindowDimensions().width >= ROOM_FOR_PREVIEW;
-	const settled = useSettled(definition);
-	const settledKey = useSettled(session.openKey);
+	const settled = useSettled(definition, AFTER_PAINT);
+	const settledKey = useSettled(session.openKey, AFTER_PAINT);
 	const problems = useMemo(() => problemsOfFields(settled.fields, settled.kind), [settled]);
 	useFocusEffect(useCallback(() => watchUndoKeys(session), [session]));
 

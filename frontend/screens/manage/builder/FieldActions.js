@@ -1,10 +1,10 @@
 import { nearestGaps, spanOf, withMoved, without } from "@towing/core/forms/editing";
 import { nameOfField } from "@towing/core/forms/fieldTypes";
+import { countOf } from "@towing/core/values/words";
 import { memo, useState } from "react";
 import { IconButton } from "../../../components/Button";
 import { Inline } from "../../../components/Layout";
 import { Chip, Menu } from "../../../components/Menu";
-import { countOf } from "../../../components/records/statusLooks";
 import { addField, duplicate } from "./fieldCommands";
 import { TYPE_OPTIONS } from "./typeLooks";
 

@@ -1,11 +1,11 @@
 import { FIELD_TYPES } from "@towing/core/forms/fieldTypes";
 import { withMergeLabels } from "@towing/core/forms/mergeFields";
+import { countOf } from "@towing/core/values/words";
 import { memo } from "react";
 import { View } from "react-native";
 import { Icon, Tile } from "../../../components/Icon";
 import { Inline, Stack } from "../../../components/Layout";
 import { Pill } from "../../../components/Pill";
-import { countOf } from "../../../components/records/statusLooks";
 import { SPACE } from "../../../components/scales";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";

@@ -104,15 +104,3 @@ export function useBuilder(template) {
 
 	return { session, edit, definition: edit?.mine ?? unedited };
 }
-
-const SETTLING_TIME = 150;
-
-/** `value` as it last stood still, for work that must not come between a tap and its answer. */
-export function useSettled(value) {
-	const [settled, setSettled] = useState(value);
-	useEffect(() => {
-		const timer = setTimeout(setSettled, SETTLING_TIME, value);
-		return () => clearTimeout(timer);
-	}, [value]);
-	return settled;
-}

@@ -1,10 +1,9 @@
 import { changesBetween } from "@towing/core/forms/changes";
 import { TEMPLATE_KIND_LABELS } from "@towing/core/forms/templateChecks";
 import { isArchived, publishedVersionOf } from "@towing/core/forms/versions";
-import { serviceName } from "@towing/core/jobs/runSheet";
 import { allOf } from "@towing/core/records/collections";
 import { STARTERS } from "@towing/core/starters/starters";
-import { workflowsInUse } from "@towing/core/workflows/versions";
+import { servicesNeeding } from "@towing/core/workflows/versions";
 import { useMemo, useState } from "react";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
@@ -38,9 +37,7 @@ function VersionPills({ template, published }) {
 function FormRow({ template, onPress }) {
 	const records = useRecords();
 	const kind = TEMPLATE_KIND_LABELS[template.kind];
-	const services = workflowsInUse(records)
-		.filter(({ steps }) => steps.some(step => step.requiredTemplateIds.includes(template.id)))
-		.map(serviceName);
+	const services = servicesNeeding(records, template.id);
 	return (
 		<Row
 			icon={KIND_LOOKS[template.kind].icon}
