@@ -1,20 +1,4 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { fitsField } from "@towing/core/forms/draftShapes";
-import { versionKey } from "@towing/core/forms/versions";
-import { allOf, lookUp } from "@towing/core/records/collections";
-import { changesReceived } from "./cache";
-
-/** A form that is being previewed can change under its answers. A published one never does. */
-function dropMisfitAnswers(state, { payload: { templateVersions = [] } }) {
-	for (const { id, fields } of templateVersions) {
-		for (const { answers } of allOf(state.byId).filter(draft => versionKey(draft) === id)) {
-			for (const field of fields) {
-				const answer = lookUp(answers, field.key);
-				if (answer !== undefined && !fitsField(field, answer)) delete answers[field.key];
-			}
-		}
-	}
-}
 
 /** Work in progress. A draft's id becomes its record's, so it cannot be submitted twice. */
 export const draftsSlice = createSlice({
@@ -46,7 +30,6 @@ export const draftsSlice = createSlice({
 			delete state.byId[id];
 		},
 	},
-	extraReducers: builder => builder.addCase(changesReceived, dropMisfitAnswers),
 });
 
 export const { draftChanged, answerChanged, pageTurned, draftDropped } = draftsSlice.actions;

@@ -1,9 +1,9 @@
-import { versionKey } from "@towing/core/forms/versions";
+import { findVersion, versionKey } from "@towing/core/forms/versions";
 import { PRETEND } from "@towing/core/workflows/pretend";
 import { changesReceived } from "./cache";
 import { draftChanged } from "./drafts";
 import { beginForm, factsFor, findDraft } from "./forms";
-import { worldOf } from "./selectors";
+import { selectRecords, worldOf } from "./selectors";
 
 const NAMED = { templateId: PRETEND.templateId, templateVersion: 1 };
 
@@ -26,8 +26,17 @@ export const rehearseForm = definition => dispatch => {
 
 /** Swaps in an edited form and keeps the answers so far. Gives the draft, if it is still open. */
 export const reviseRehearsedForm = definition => (dispatch, getState) => {
-	dispatch(changesReceived({ templateVersions: [pretendVersion(definition)] }));
 	const draft = findDraft(getState(), NAMED);
-	if (draft) dispatch(draftChanged({ id: draft.id, facts: factsFor(draft, worldOf(getState())) }));
+	if (!draft) return undefined;
+	const before = findVersion(selectRecords(getState()), NAMED).fields;
+	const types = new Map(definition.fields.map(({ key, type }) => [key, type]));
+	// A control cannot hold the answer of another type.
+	const kept = before.filter(
+		({ key, type }) => Object.hasOwn(draft.answers, key) && types.get(key) === type,
+	);
+	const answers = Object.fromEntries(kept.map(({ key }) => [key, draft.answers[key]]));
+	dispatch(draftChanged({ id: draft.id, answers }));
+	dispatch(changesReceived({ templateVersions: [pretendVersion(definition)] }));
+	dispatch(draftChanged({ id: draft.id, facts: factsFor(draft, worldOf(getState())) }));
 	return draft;
 };

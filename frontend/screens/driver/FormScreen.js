@@ -5,6 +5,7 @@ import { LibraryPhotos } from "../../components/fields/Photos";
 import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
 import { useReveal } from "../../components/useReveal";
+import { useSettling } from "../../components/useSettling";
 import { useDraft } from "../../store/hooks";
 import { goBack, goOn, selectPlace, selectReading } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
@@ -40,6 +41,8 @@ function Body({ draftId, at, position, reveal, navigation }) {
 function Form({ draftId, place: { position, at, count, subject, title, nextTitle }, navigation }) {
 	const dispatch = useDispatch();
 	const reveal = useReveal();
+	// Or a bounced tap on "Next: Review" would skip the review.
+	const justReached = useSettling(position.review) && position.review;
 
 	useEffect(() => {
 		reveal.toTop();
@@ -59,6 +62,7 @@ function Form({ draftId, place: { position, at, count, subject, title, nextTitle
 			action={{
 				label: nextTitle.length > LONGEST_ON_BUTTON ? "Next page" : `Next: ${nextTitle}`,
 				onPress: () => dispatch(goOn(draftId)) && navigation.navigate("Sign", { draftId }),
+				disabled: justReached,
 			}}
 		>
 			<Body {...{ draftId, at, position, reveal, navigation }} />

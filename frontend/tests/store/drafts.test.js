@@ -1,6 +1,8 @@
-import { findVersion } from "@towing/core/forms/versions";
+import { withType } from "@towing/core/forms/editing";
 import { consentStarter } from "@towing/core/starters/consent";
-import { changesReceived } from "../../store/cache";
+import { answerChanged } from "../../store/drafts";
+import { rehearseForm, reviseRehearsedForm } from "../../store/formRehearsal";
+import { openRehearsal } from "../../store/rehearsal";
 import { beginFormFrom } from "../../store/forms";
 import { addPhoto } from "../../store/photos";
 import { phone } from "../fakes/phone";
@@ -56,15 +58,16 @@ test("two photos asked for in quick succession each land in their own slot", asy
 });
 
 test("a previewed field that changes type loses its answer, and the others keep theirs", () => {
-	const id = app.begin({ jobId: job.id }, company.consentForm);
-	app.answer(id, "keys", true);
-	app.answer(id, "agreed", true);
-	const version = findVersion(app.records(), company.consentForm);
-	const fields = version.fields.map(field =>
-		field.key === "keys" ? { ...field, type: "photo" } : field,
+	const { dispatch, getState } = app.dispatch(openRehearsal());
+	const { draftId: id } = dispatch(rehearseForm(consentStarter)).params;
+	for (const key of ["keys", "agreed"]) dispatch(answerChanged({ id, key, answer: true }));
+	dispatch(
+		reviseRehearsedForm({
+			...consentStarter,
+			fields: withType(consentStarter.fields, "keys", "photo"),
+		}),
 	);
-	app.dispatch(changesReceived({ templateVersions: [{ ...version, fields }] }));
-	expect(app.draft(id).answers).toEqual({ agreed: true });
+	expect(getState().drafts.byId[id].answers).toEqual({ agreed: true });
 });
 
 test("a recovered photo never lands on another job's form, whose own photo had failed", async () => {
