@@ -21,6 +21,14 @@
 			#root {
 				display: flex;
 			}
+			[data-touchable] {
+				cursor: pointer;
+				touch-action: manipulation;
+				user-select: none;
+			}
+			[data-touchable]:is(:active, [aria-disabled]) {
+				opacity: 0.65;
+			}
 		</style>
 	</head>
 	<body>
