@@ -1,6 +1,6 @@
 import js from "@eslint/js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import imports from "eslint-plugin-import-x";
+import imports, { createNodeResolver } from "eslint-plugin-import-x";
 import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
@@ -45,13 +45,18 @@ export default defineConfig([
 	js.configs.recommended,
 	{
 		plugins: { import: imports },
-		settings: { "import-x/ignore": ["node_modules"] },
+		settings: {
+			"import-x/ignore": ["node_modules"],
+			// Follows the workspace's link, so that names imported from core are checked too.
+			"import-x/resolver-next": [createNodeResolver()],
+		},
 		rules: {
 			eqeqeq: "error",
 			"prefer-const": "error",
 			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
 			"import/no-cycle": ["error", { ignoreExternal: true }],
 			"import/named": "error",
+			"import/no-unresolved": ["error", { ignore: ["^(?!\\.|@towing/)"] }],
 		},
 	},
 	{

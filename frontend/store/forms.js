@@ -7,7 +7,6 @@ import { contentHashOf } from "@towing/core/signatures/contentHash";
 import { parseOrRefuse } from "@towing/core/values/schemas";
 import { HOUR, shiftedBy } from "@towing/core/values/time";
 import { WRITES } from "@towing/core/writes/catalogue";
-import { libraryPhotosIn } from "@towing/core/writes/inputs";
 import { newCopyToken, newId } from "../services/ids";
 import { draftChanged, draftDropped, pageTurned } from "./drafts";
 import { recoverPhoto } from "./photos";
@@ -100,7 +99,7 @@ function filledForm(draft, records) {
 	const { answers } = checkTypedAnswers(fields, draft.answers);
 	return {
 		...{ id, templateId, templateVersion, signature, facts, answers },
-		libraryPhotos: libraryPhotosIn({ fields, answers }, draft.libraryPhotos),
+		libraryPhotos: draft.libraryPhotos,
 		copyToken: newCopyToken(),
 	};
 }

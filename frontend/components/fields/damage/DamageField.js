@@ -3,7 +3,7 @@ import { damageReport } from "@towing/core/forms/damage/marks";
 import { OUTLINES, areasOf } from "@towing/core/forms/damage/outlines";
 import { marksInDraft } from "@towing/core/forms/types/damage";
 import { LIMITS } from "@towing/core/limits";
-import { capitalised } from "@towing/core/values/schemas";
+import { capitalised } from "@towing/core/values/words";
 import { useState } from "react";
 import { Button } from "../../Button";
 import { Tick } from "../../Choices";

@@ -1,7 +1,7 @@
 import { placeOf } from "@towing/core/forms/damage/marks";
 import { DAMAGE_LABELS, problemOfNote } from "@towing/core/forms/types/damage";
 import { LIMITS } from "@towing/core/limits";
-import { capitalised } from "@towing/core/values/schemas";
+import { capitalised } from "@towing/core/values/words";
 import { useState } from "react";
 import { Button } from "../../Button";
 import { Choices, optionsFrom } from "../../Choices";
