@@ -108,6 +108,7 @@ test("a manager is shown another's change, and chooses where they clash", async 
 	await manager.context.setOffline(false);
 
 	await manager.see("Other Manager changed the same things");
+	await manager.see("Renamed “Electric horn” to “Air horn”");
 	await manager.tap("Keep mine");
 	await serverHas(["Air horn", ...LABELS.slice(1), "Dollies"]);
 	assert.equal(await manager.control("Undo").isDisabled(), true);

@@ -43,7 +43,7 @@ test("damage marked at pickup is shown at drop-off, and the PDF sets the new apa
 
 	await openForm(driver, "At drop-off");
 	await driver.see("Dent, left side door");
-	await driver.control("No new damage", "checkbox").waitFor();
+	await driver.control("No other damage", "checkbox").waitFor();
 	await mark(driver, { x: 0.6, y: 0.93 }, "Scratch");
 	await addPhoto(driver);
 	await sign(driver, "At drop-off");
@@ -51,7 +51,7 @@ test("damage marked at pickup is shown at drop-off, and the PDF sets the new apa
 	const pdfs = await pdfsOfJob(company.dispatcher, job.id, 2);
 	const dropOff = pdfs.find(({ text }) => text.includes("At drop-off"));
 	for (const words of [
-		"New damage 1. Scratch, rear bumper",
+		"Marked on this form 1. Scratch, rear bumper",
 		"Marked earlier on this job A. Dent, left side door <b>Palm sized</b>",
 	])
 		assert.ok(dropOff.text.includes(words), `No “${words}” in ${dropOff.text}`);

@@ -48,11 +48,12 @@ async function buildConsent(manager) {
 	await manager.fill({ Wording: "Winching may mark the vehicle with plate" });
 	await manager.tap("Insert a detail");
 	await manager.tap(/^Plate$/);
+	await manager.page.locator("textarea:focus").pressSequentially(".");
 	await showWhen(manager, "Where is the vehicle?", "In a ditch");
 
 	const preview = manager.page.getByRole("region", { name: "What the driver sees" });
 	await manager.choose("In a ditch", preview);
-	await preview.getByText("Winching may mark the vehicle with plate SMPL 101").waitFor();
+	await preview.getByText("Winching may mark the vehicle with plate SMPL 101.").waitFor();
 	await manager.tap("Publish v1");
 	await manager.tap("Publish version 1");
 	await manager.see("Version 1 is live");
@@ -107,7 +108,7 @@ test("a job is done on a consent and a workflow that were built through the scre
 		({ kind }) => kind === "submission",
 	);
 	const shown =
-		"Where is the vehicle? In a ditch Distance to winch 12.5 metres Winching may mark the vehicle with plate ABCD 123 Signature";
+		"Where is the vehicle? In a ditch Distance to winch 12.5 metres Winching may mark the vehicle with plate ABCD 123. Signature";
 	assert.ok(text.includes(shown), text);
 	assert.doesNotMatch(text, /lane/);
 	await synced(driver);

@@ -51,9 +51,12 @@ async function allForms(store) {
 
 const notAmong = ids => ids.length > 0 && { templateId: { [Op.notIn]: ids } };
 
-/** Enough to tell whether any form of a kind is on offer. */
-const anyOnOffer = (kind, { store, company }) =>
-	store.all("templateVersions", { kind, ...notAmong(company.archivedTemplateIds) }, { limit: 1 });
+const anyConsentOnOffer = (store, company) =>
+	store.all(
+		"templateVersions",
+		{ kind: "consent", ...notAmong(company.archivedTemplateIds) },
+		{ limit: 1 },
+	);
 
 const NEWEST = { order: [["version", "DESC"]], limit: 1 };
 
@@ -108,7 +111,7 @@ export const LOADERS = {
 		};
 	}),
 
-	startShift: inTurn(async ({ inspectionId }, { store, actor, company }) => {
+	startShift: inTurn(async ({ inspectionId }, { store, actor }) => {
 		const [inspection] = await store.byKey("inspections", inspectionId);
 		if (!inspection) return {};
 		const { driverId, truckId, date, submittedAt } = inspection;
@@ -122,20 +125,16 @@ export const LOADERS = {
 				resolvedAt: unresolvedSince,
 			}),
 			shifts: await openShifts(store, actor.userId),
-			templateVersions: await anyOnOffer("inspection", { store, company }),
 		};
 	}),
 
-	endShift: inTurn(async ({ shiftId }, { store, company }) => ({
-		shifts: await store.byKey("shifts", shiftId),
-		templateVersions: await anyOnOffer("inspection", { store, company }),
-	})),
+	endShift: named("shifts", "shiftId"),
 
 	createJob: async ({ workflowId, serviceType }, { store, company }) => ({
 		workflows: await (workflowId === undefined
 			? newestWorkflowOf(store, serviceType)
 			: store.byKey("workflows", workflowId)),
-		templateVersions: await anyOnOffer("consent", { store, company }),
+		templateVersions: await anyConsentOnOffer(store, company),
 	}),
 
 	async assignJob({ jobId, driverId }, { store }) {

@@ -47,7 +47,7 @@ function partsOf(field, answer, sources) {
 	const photos = (shown.photos ?? []).map(({ url, caption = field.label }) => ({ url, caption }));
 	const grid = photoGrid(photos, sources);
 	return grid && !shown.text
-		? { block: [titleOf(field), grid] }
+		? { block: [photos.some(({ caption }) => caption !== field.label) && titleOf(field), grid] }
 		: { row: answerRow(field, shown), block: grid };
 }
 

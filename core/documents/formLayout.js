@@ -1,4 +1,5 @@
 import { filesInAnswers } from "../forms/answers.js";
+import { describeVehicle } from "../jobs/vehicle.js";
 import { AUTHORITY_LABELS } from "../signatures/authority.js";
 import { isoTime } from "../values/time.js";
 import { filledFields } from "./filledFields.js";
@@ -20,6 +21,14 @@ function closingSignature(
 		heading(authority ? "Driver's attestation" : "Signature"),
 		signatureBlock(signature),
 		paragraph(`Signed ${momentIn(facts, time)}`, "quiet"),
+		// The signature may fall on a page of its own.
+		facts.job &&
+			paragraph(
+				[facts.job.number && `Job ${facts.job.number}`, describeVehicle(facts.job.vehicle)]
+					.filter(Boolean)
+					.join(" · "),
+				"small",
+			),
 		paragraph(`${title}, version ${templateVersion}`, "small"),
 		contentHash && paragraph(`SHA-256 ${contentHash}`, "small"),
 	]}</div>`;

@@ -53,7 +53,8 @@ function labelOfValue(source, value) {
 
 /** Why a test could never be judged. `source` is the field that it names, if that comes earlier. */
 export function problemOfTest({ op, value }, source) {
-	if (!source || !takesAnswer(source)) return "Its condition must name an earlier question.";
+	if (!source || !takesAnswer(source))
+		return "Its condition must name an earlier question, and that one is gone or now comes later.";
 	if (op === "answered") return undefined;
 	const name = `“${nameOfField(source)}”`;
 	if (!operatorsFor(source)[op]) return `Its condition cannot compare ${name} that way.`;
@@ -62,7 +63,7 @@ export function problemOfTest({ op, value }, source) {
 }
 
 function describeTest({ op, value }, source) {
-	if (!source || !takesAnswer(source)) return "a question that is gone";
+	if (!source || !takesAnswer(source)) return "(a deleted question)";
 	const words = operatorsFor(source)[op];
 	const compared = words && op !== "answered" && (labelOfValue(source, value) || "…");
 	return [nameOfField(source), words ?? "…", compared].filter(Boolean).join(" ");

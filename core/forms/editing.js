@@ -17,11 +17,17 @@ export const newField = (type, key) => ({
 export const withSettings = (fields, key, settings) =>
 	fields.map(field => (field.key === key ? withoutUnset({ ...field, ...settings }) : field));
 
-/** Keeps the settings that every field has, and those that mean the same in both types. */
-export function withType(fields, key, type) {
-	const retyped = ({ label, help, showIf, required, options, text }) => {
+/**
+ * Keeps the settings that every field has, and those that mean the same in both types. `formerly` is
+ * the field as it last was in this type, whose own settings come back.
+ */
+export function withType(fields, key, type, formerly = {}) {
+	const retyped = field => {
+		const { label, showIf } = field;
+		const { help, required, options, text } = { ...formerly, ...field };
 		const { settings = {} } = FIELD_TYPES[type];
 		return withoutUnset({
+			...formerly,
 			...{ key, label, type, showIf },
 			...(takesAnswer({ type }) && { required, help }),
 			...(settings.options && { options }),

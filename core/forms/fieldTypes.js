@@ -51,8 +51,8 @@ export const FIELD_TYPES = {
 	number: {
 		name: "Number",
 		settings: {
-			min: z.number().optional(),
-			max: z.number().optional(),
+			min: z.number("Its lowest answer must be a number.").optional(),
+			max: z.number("Its highest answer must be a number.").optional(),
 			unit: looseText("the unit", 20).optional(),
 		},
 		answer: z.number({ error: "Enter a number." }),

@@ -1,11 +1,6 @@
-import { latestVersions } from "../forms/versions.js";
 import { openShiftOf } from "./shiftRule.js";
 
-/** With no inspection form on offer nothing is owed, or the shift could never end. */
-export const owesPostTrip = (records, shift, features) =>
-	features.postTripRequired &&
-	!shift.postTripId &&
-	latestVersions(records, "inspection").length > 0;
+export const owesPostTrip = (shift, features) => features.postTripRequired && !shift.postTripId;
 
 /** The open shift that an inspection can close: the driver's, in that truck, begun before it. */
 export function shiftClosedBy(records, { driverId, truckId, submittedAt }) {

@@ -77,7 +77,7 @@ test("earlier marks are lettered and new ones numbered", () => {
 		[0, 25, 26, 27].map(at => earlier[at].tag),
 		["A", "Z", "AA", "AB"],
 	);
-	assert.deepEqual([none, damageReport([], {}).none], ["No new damage", "No damage"]);
+	assert.deepEqual([none, damageReport([], {}).none], ["No other damage", "No damage"]);
 });
 
 test("marks on two outlines say which, and an unknown view is listed with no drawing", () => {

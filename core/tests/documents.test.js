@@ -143,8 +143,11 @@ test("a later diagram sets new marks apart from the pickup's, in shape and in wo
 	);
 	const earlier = "Marked earlier on this job|A. Dent, left front door|Palm sized|";
 	assertShows(textOf("submission", clean), "|Body damage|No damage|");
-	assertShows(textOf("submission", unchanged), `|A|No new damage|${earlier}`);
-	assertShows(textOf("submission", worse), `|A|1|New damage|1. Crack, windshield|${earlier}`);
+	assertShows(textOf("submission", unchanged), `|A|No other damage|${earlier}`);
+	assertShows(
+		textOf("submission", worse),
+		`|A|1|Marked on this form|1. Crack, windshield|${earlier}`,
+	);
 	assertShows(
 		documentHtml({ kind: "submission", record: worse }),
 		'<rect x="39" y="199.8"',

@@ -83,6 +83,10 @@ test("any field can become any other type, and can still be saved", () => {
 		}
 	}
 	assert.deepEqual(withType(FIELDS, "fuel", "multichoice")[1].options, ["Full", "Low"]);
+	assert.deepEqual(
+		withType(withType(FIELDS, "fuel", "number"), "fuel", "choice", FIELDS[1]),
+		FIELDS,
+	);
 });
 
 test("a new condition starts as the likeliest sentence", () => {

@@ -215,10 +215,11 @@ test("an archived form is no longer offered, can still be finished, and can be b
 	assert.equal(latestVersions(yard.records, "custom").length, 1);
 });
 
-test("the only consent cannot be archived, nor a form that a workflow needs", () => {
+test("the only consent or inspection cannot be archived, nor a form that a workflow needs", () => {
 	const yard = readyYard();
 	const archive = archiverOf(yard);
 	assert.match(refusalOf(() => archive(yard.consentForm)).message, /only consent/);
+	assert.match(refusalOf(() => archive(yard.inspectionBody())).message, /only inspection/);
 	const second = yard.publish(consentStarter);
 	const steps = STANDARD_STEPS.map(step =>
 		step.key === "on_scene" ? { ...step, requiredTemplateIds: [second.templateId] } : step,

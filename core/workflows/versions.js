@@ -1,4 +1,4 @@
-import { latestVersions } from "../forms/versions.js";
+import { latestVersionOf, latestVersions } from "../forms/versions.js";
 import { serviceName } from "../jobs/runSheet.js";
 import { allOf, ascendingBy } from "../records/collections.js";
 import { tows } from "./gates.js";
@@ -51,13 +51,16 @@ export const servicesNeeding = (records, templateId) =>
 		.filter(({ steps }) => steps.some(step => step.requiredTemplateIds.includes(templateId)))
 		.map(serviceName);
 
+const NEEDED_TO_START = { consent: "tow", inspection: "shift" };
+
 /** Why a template cannot be archived, or nothing if it can. */
 export function whyFormIsNeeded(records, { id, title }) {
 	const services = servicesNeeding(records, id).join(", ");
 	if (services)
 		return `“${title}” is a step's form in: ${services}. Take it out of the workflow first.`;
-	const [first, ...others] = latestVersions(records, "consent");
-	if (first?.templateId === id && others.length === 0) {
-		return `“${title}” is your only consent, and no tow can start without one. Publish another first.`;
+	const kind = latestVersionOf(records, id)?.kind;
+	const stops = NEEDED_TO_START[kind];
+	if (stops && latestVersions(records, kind).every(({ templateId }) => templateId === id)) {
+		return `“${title}” is your only ${kind}, and no ${stops} can start without one. Publish another first.`;
 	}
 }

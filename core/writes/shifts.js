@@ -11,8 +11,8 @@ import { alreadyDone, changeTo } from "./perform.js";
 
 const ended = (shift, at) => ({ ...shift, endedAt: laterOf(at, shift.startedAt) });
 
-function mustNotOwePostTrip(shift, { records, company, at }) {
-	if (owesPostTrip(records, shift, featuresAt(company, at))) throw new Refusal("post_trip_needed");
+function mustNotOwePostTrip(shift, { company, at }) {
+	if (owesPostTrip(shift, featuresAt(company, at))) throw new Refusal("post_trip_needed");
 }
 
 export const startShift = {

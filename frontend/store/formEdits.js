@@ -1,3 +1,4 @@
+import { changesBetween } from "@towing/core/forms/changes";
 import { mergeDrafts } from "@towing/core/forms/merging";
 import { definitionOf } from "@towing/core/forms/templateChecks";
 import { allOf } from "@towing/core/records/collections";
@@ -13,6 +14,7 @@ import { selectRecords } from "./selectors";
  *   mine            the definition as the manager has it
  *   base, stamp     the server's draft that it grew from
  *   changes, landed how many changes there have been, and how many of them the server has
+ *   typing          whether the builder holds keys that are not in `mine` yet
  *   sent            `{ stamp, basedOn, changes }` of the last save that was queued
  *   problem         why it cannot be sent
  *   news            `{ stamp, by }` of the last edit by someone else that was taken in
@@ -35,12 +37,30 @@ const isQueued = (state, formId) =>
 		name === "saveTemplateDraft" ? input.templateId === formId : input.id === formId,
 	);
 
+function editOf(state, formId) {
+	const { stamp, ...template } = selectRecords(state).templates[formId];
+	const base = definitionOf(template);
+	const begun = { id: draftIdOf(formId), formId, base, mine: base, stamp, changes: 0, landed: 0 };
+	return selectEdit(state, formId) ?? begun;
+}
+
 export const editForm = (formId, mine) => (dispatch, getState) => {
-	const template = selectRecords(getState()).templates[formId];
-	const begun = { formId, base: definitionOf(template), stamp: template.stamp, landed: 0 };
-	const edit = selectEdit(getState(), formId) ?? { ...begun, changes: 0 };
-	dispatch(draftChanged({ ...edit, id: draftIdOf(formId), mine, changes: edit.changes + 1 }));
+	const edit = editOf(getState(), formId);
+	dispatch(draftChanged({ ...edit, mine, changes: edit.changes + 1, typing: false }));
 };
+
+/** Another manager's draft waits for the typing to be handed in, or the typing would overwrite it. */
+export const beginTyping = formId => (dispatch, getState) =>
+	dispatch(draftChanged({ ...editOf(getState(), formId), typing: true }));
+
+/** What keeping this manager's side of the clashes would change in the other's. */
+export function selectClashingChanges(state, formId) {
+	const { base, mine } = selectEdit(state, formId);
+	const sides = { base, mine, theirs: definitionOf(serverDraftOf(state, formId)) };
+	return changesBetween(mergeDrafts(sides, "theirs").merged, mergeDrafts(sides, "mine").merged).map(
+		({ text }) => text,
+	);
+}
 
 /** Takes in another manager's draft. With no `prefer`red side, a clash waits for the manager. */
 export const takeInTheirs = (formId, prefer) => (dispatch, getState) => {
@@ -95,10 +115,12 @@ const settle = formId => (dispatch, getState) => {
 	const edit = selectEdit(state, formId);
 	const template = serverDraftOf(state, formId);
 	if (!edit || !template || isQueued(state, formId)) return;
-	const { id, stamp, sent, changes, landed, news, clashes } = edit;
+	const { id, stamp, sent, changes, landed, news, clashes, typing } = edit;
+	const isOpen = state.link.openFormId === formId;
+	if (typing && isOpen) return;
 	if (template.stamp === stamp) {
 		// While the builder is open it keeps its own copy, which is not trimmed under the cursor.
-		if (changes === landed && state.link.openFormId !== formId) dispatch(draftDropped(id));
+		if (changes === landed && !isOpen) dispatch(draftDropped(id));
 	} else if (template.stamp === sent?.stamp) {
 		const base = definitionOf(template);
 		dispatch(draftChanged({ id, base, stamp: sent.stamp, landed: sent.changes, sent: null }));

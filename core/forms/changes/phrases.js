@@ -38,9 +38,14 @@ export function listChanges(was, now, { name, noun, labelOf = item => item, chan
 	const added = pairs.filter(({ from }) => from === undefined).map(pair => pair.now);
 	const named = items =>
 		`the ${noun}${items.length > 1 ? "s" : ""} ${items.map(item => quoted(labelOf(item))).join(", ")}`;
+	const inPlace =
+		added.length === 1 && removed.length === 1 && now.indexOf(added[0]) === was.indexOf(removed[0]);
+	const renamed =
+		inPlace && `Replaced ${named(removed)} of ${name} with ${quoted(labelOf(added[0]))}`;
 	return [
-		added.length > 0 && `Added ${named(added)} to ${name}`,
-		removed.length > 0 && `Removed ${named(removed)} from ${name}`,
+		renamed,
+		!renamed && added.length > 0 && `Added ${named(added)} to ${name}`,
+		!renamed && removed.length > 0 && `Removed ${named(removed)} from ${name}`,
 		!keptTheirOrder(kept) && `Reordered the ${noun}s of ${name}`,
 		...kept.map(pair => changeOf?.(pair.was, pair.now)),
 	].filter(Boolean);

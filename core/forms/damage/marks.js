@@ -20,13 +20,14 @@ export function damageReport(marks, { earlierDamage = [] }) {
 		const which = outline ? ` (${outline.name.toLowerCase()})` : "";
 		return { ...mark, tag, words: `${DAMAGE_LABELS[mark.kind]}, ${placeOf(mark)}${which}` };
 	};
+	// Never "new": a second form before the tow would then seem to blame the company.
 	const followsOn = earlierDamage.length > 0;
 	return {
 		views,
 		earlier: earlierDamage.map((mark, at) => ({ ...listed(mark, lettered(at)), earlier: true })),
 		added: marks.map((mark, at) => listed(mark, String(at + 1))),
 		earlierTitle: "Marked earlier on this job",
-		addedTitle: followsOn ? "New damage" : "Damage",
-		none: followsOn ? "No new damage" : "No damage",
+		addedTitle: followsOn ? "Marked on this form" : "Damage",
+		none: followsOn ? "No other damage" : "No damage",
 	};
 }

@@ -5,7 +5,8 @@ import { looseText } from "../../values/schemas.js";
 import { invertedRange, unnamedOrRepeated } from "./settingChecks.js";
 
 const TOO_MANY = `Keep ${LIMITS.photosPerField} photos at most.`;
-const photoCount = z.int().min(0).max(LIMITS.photosPerField).optional();
+const A_COUNT = `A number of photos is from 0 to ${LIMITS.photosPerField}.`;
+const photoCount = z.int(A_COUNT).min(0, A_COUNT).max(LIMITS.photosPerField, A_COUNT).optional();
 
 export const photoList = z.array(fileUrl).max(LIMITS.photosPerField, TOO_MANY);
 

@@ -42,7 +42,14 @@ export const JobTicket = memo(function JobTicket({ job, position, note, chosen, 
 					<Spread least={130}>
 						<Text kind="heading">{vehicleName(job.vehicle)}</Text>
 						<Text kind="caption">
-							{[serviceName(job), describeWindow(job), note].filter(Boolean).join(" · ")}
+							{[
+								vehicleName(job.vehicle) !== job.vehicle.plate && job.vehicle.plate,
+								serviceName(job),
+								describeWindow(job),
+								note,
+							]
+								.filter(Boolean)
+								.join(" · ")}
 						</Text>
 					</Spread>
 					<Pill {...jobPill(job)} />

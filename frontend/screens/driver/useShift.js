@@ -34,7 +34,7 @@ export function useShift() {
 		shift,
 		inspection,
 		postTrip: records.inspections[shift?.postTripId],
-		owesPostTrip: Boolean(shift) && owesPostTrip(records, shift, features),
+		owesPostTrip: Boolean(shift) && owesPostTrip(shift, features),
 		truck: records.trucks[shift?.truckId],
 		need: needBeforeNextJob(records, userId, moment.at),
 		/** A newer pass than the one that the shift is running on. */

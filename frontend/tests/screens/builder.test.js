@@ -22,6 +22,9 @@ test("a manager adds a conditional field on a phone, and publishes it", async ()
 	await tap("Add field");
 	await tap(/^Number/);
 	await type("Label", "Litres added");
+	await type("Highest", "1oo");
+	await tap("Publish v2");
+	await tap(/must be a number/);
 	await type("Highest", "12,5");
 	await tap("Add a condition");
 	await tap(/^Fuel$/, { inside: group("Which earlier question?") });

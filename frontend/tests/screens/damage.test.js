@@ -64,6 +64,6 @@ test("a mark is added from a list, and those on another outline stay where they 
 test("it starts on the outline of the earlier marks, whatever shape its answer has", async () => {
 	const { onChange } = showField("", { earlierDamage: [{ ...A_DENT, view: "van" }] });
 	expect(screen.getByLabelText("Van outline with 1 mark")).toBeTruthy();
-	await tick(/No new damage/);
+	await tick(/No other damage/);
 	expect(onChange).toHaveBeenLastCalledWith([]);
 });

@@ -57,8 +57,8 @@ test("two photos asked for in quick succession each land in their own slot", asy
 	expect(app.draft(id).answers.photos).toEqual([expect.any(String), null, expect.any(String)]);
 });
 
-test("a previewed field that changes type loses its answer, and the others keep theirs", () => {
-	const { dispatch, getState } = app.dispatch(openRehearsal());
+test("a previewed field that changes type loses its answer, and the others keep theirs", async () => {
+	const { dispatch, getState } = (await open(company.manager)).dispatch(openRehearsal());
 	const { draftId: id } = dispatch(rehearseForm(consentStarter)).params;
 	for (const key of ["keys", "agreed"]) dispatch(answerChanged({ id, key, answer: true }));
 	dispatch(

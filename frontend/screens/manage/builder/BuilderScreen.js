@@ -106,7 +106,7 @@ const Standing = memo(function Standing({ published, definition, archived }) {
 });
 
 function Builder({ template, published, archived, onBack }) {
-	const { session, edit, definition } = useBuilder(template);
+	const { session, definition } = useBuilder(template);
 	const [dialog, show] = useState();
 	const desk = useIsDesk();
 	const previews = useWindowDimensions().width >= ROOM_FOR_PREVIEW;
@@ -140,9 +140,7 @@ function Builder({ template, published, archived, onBack }) {
 				<Stack grow gap="none">
 					<EditNotices
 						formId={template.id}
-						news={edit?.news}
-						clashes={edit?.clashes}
-						problem={edit?.problem?.message}
+
 						onLeave={onBack}
 					/>
 					<FieldList

@@ -1,15 +1,25 @@
 import { useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { Notice } from "../../../components/Notice";
 import { IconLine } from "../../../components/Row";
-import { takeInTheirs } from "../../../store/formEdits";
+import { selectClashingChanges, selectEdit, takeInTheirs } from "../../../store/formEdits";
 import { NOT_SAVED } from "../../../store/saveWrite";
 import { selectRecords } from "../../../store/selectors";
 
+function ClashingChanges({ formId }) {
+	const changes = useSelector(state => selectClashingChanges(state, formId), shallowEqual);
+	return changes.map((change, index) => (
+		<IconLine key={index} icon="git-compare-outline">
+			{change}
+		</IconLine>
+	));
+}
+
 /** What stands between this manager's copy and the server's: another's edits, or a refusal. */
-export function EditNotices({ formId, news, clashes, problem, onLeave }) {
+export function EditNotices({ formId, onLeave }) {
+	const { news, clashes, problem } = useSelector(state => selectEdit(state, formId)) ?? {};
 	const dispatch = useDispatch();
 	const [seen, setSeen] = useState();
 	const name = useSelector(state => selectRecords(state).members[news?.by]?.displayName);
@@ -20,7 +30,7 @@ export function EditNotices({ formId, news, clashes, problem, onLeave }) {
 			{unstored && <Notice tone="bad" title={NOT_SAVED} />}
 			{Boolean(problem) && (
 				<Notice tone="bad" title="Saved on this device only">
-					{problem}
+					{problem.message}
 				</Notice>
 			)}
 			{news && !clashes && news.stamp !== seen && (
@@ -35,15 +45,11 @@ export function EditNotices({ formId, news, clashes, problem, onLeave }) {
 			{clashes && (
 				<Dialog
 					title={`${name} changed the same things`}
-					message="Choose whose changes to keep for these. All your other changes, and theirs, are kept either way."
+					message="All your other changes, and theirs, are kept either way. Keeping yours does this to theirs:"
 					closeLabel="Decide later"
 					onClose={onLeave}
 				>
-					{clashes.map(what => (
-						<IconLine key={what} icon="git-compare-outline">
-							{what}
-						</IconLine>
-					))}
+					<ClashingChanges formId={formId} />
 					<Button kind="solid" label="Keep mine" onPress={keep("mine")} />
 					<Button kind="solid" label="Keep theirs" onPress={keep("theirs")} />
 				</Dialog>

@@ -1,4 +1,5 @@
 import { withSettings, withType } from "@towing/core/forms/editing";
+import { useRef } from "react";
 import { Inline, Spread, Stack } from "../../../components/Layout";
 import { Select } from "../../../components/Menu";
 import { IconLine } from "../../../components/Row";
@@ -16,9 +17,15 @@ const LABELS = { section: "Section's name", wording: "Heading (optional)" };
 export function FieldEditor({ field, fields, kind, problem, session }) {
 	const { key, type } = field;
 	const set = (settings, typing) =>
-		session.changeFields(fields => withSettings(fields, key, settings), {
+		session.changeFields(all => withSettings(all, key, settings), {
 			typing: typing && `${key} ${typing}`,
 		});
+
+	const formerly = useRef({});
+	function retype(chosen) {
+		formerly.current[type] = field;
+		session.changeFields(all => withType(all, key, chosen, formerly.current[chosen]));
+	}
 
 	// A checklist is typed as a list: Enter starts the next item.
 	function onEnter({ nativeEvent: { text } }) {
@@ -39,12 +46,7 @@ export function FieldEditor({ field, fields, kind, problem, session }) {
 					/>
 				</Spread>
 				{type !== "section" && (
-					<Select
-						label="Type"
-						options={TYPE_OPTIONS}
-						value={type}
-						onChange={chosen => session.changeFields(fields => withType(fields, key, chosen))}
-					/>
+					<Select label="Type" options={TYPE_OPTIONS} value={type} onChange={retype} />
 				)}
 			</Inline>
 			<FieldSettings {...{ field, kind, session, set }} />

@@ -9,6 +9,8 @@ import { useTyped } from "./TypedInput";
 export function WordingInput({ label, kind, lines, value = "", session, onChange }) {
 	const [choosing, setChoosing] = useState(false);
 	const selection = useRef(undefined);
+	const input = useRef();
+	const [caret, setCaret] = useState();
 	const [shown, change] = useTyped(
 		withMergeLabels(value),
 		text => onChange(withMergeNames(text)),
@@ -20,6 +22,9 @@ export function WordingInput({ label, kind, lines, value = "", session, onChange
 		const before = shown.slice(0, start).replace(/[\p{L}\p{N}.,:;}]$/u, "$& ") + text;
 		selection.current = { start: before.length, end: before.length };
 		change(before + shown.slice(end));
+		setCaret(selection.current);
+		// After the closing menu has handed the focus back to its button.
+		setTimeout(() => input.current?.focus());
 	}
 
 	return (
@@ -31,7 +36,12 @@ export function WordingInput({ label, kind, lines, value = "", session, onChange
 				value={shown}
 				onChange={change}
 				onBlur={session.catchUp}
-				onSelectionChange={event => (selection.current = event.nativeEvent.selection)}
+				ref={input}
+				selection={caret}
+				onSelectionChange={({ nativeEvent }) => {
+					selection.current = nativeEvent.selection;
+					setCaret(undefined);
+				}}
 			/>
 			<Inline>
 				<Chip label="Insert a detail" icon="code-working" onPress={() => setChoosing(true)} />

@@ -1,7 +1,7 @@
 import { definitionOf } from "@towing/core/forms/templateChecks";
 import { useEffect, useMemo, useReducer, useState } from "react";
 import { useDispatch, useSelector, useStore } from "react-redux";
-import { editForm, selectDefinition, selectEdit } from "../../../store/formEdits";
+import { beginTyping, editForm, selectDefinition, selectEdit } from "../../../store/formEdits";
 import { linkChanged } from "../../../store/link";
 
 const MOST_UNDOS = 200;
@@ -55,7 +55,10 @@ function createSession(store, formId, redraw) {
 		},
 		catchUp,
 		atNextPause(input, commit) {
-			if (held?.input !== input) catchUp();
+			if (held?.input !== input) {
+				catchUp();
+				store.dispatch(beginTyping(formId));
+			}
 			clearTimeout(held?.timer);
 			held = { input, commit, timer: setTimeout(catchUp, TYPING_PAUSE) };
 		},
@@ -91,7 +94,7 @@ export function useBuilder(template) {
 	const store = useStore();
 	const [, redraw] = useReducer(count => count + 1, 0);
 	const [session] = useState(() => createSession(store, template.id, redraw));
-	const edit = useSelector(state => selectEdit(state, template.id));
+	const mine = useSelector(state => selectEdit(state, template.id)?.mine);
 	const unedited = useMemo(() => definitionOf(template), [template]);
 
 	useEffect(() => {
@@ -102,5 +105,5 @@ export function useBuilder(template) {
 		};
 	}, [dispatch, session, template.id]);
 
-	return { session, edit, definition: edit?.mine ?? unedited };
+	return { session, definition: mine ?? unedited };
 }

@@ -8,6 +8,7 @@ import { Stack } from "../../../components/Layout";
 import { IconLine, Row, RowGroup, Section } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 import { ShortList } from "../ShortList";
+import { MissingDetails } from "./MissingDetails";
 
 const FIRST_SHOWN = 8;
 
@@ -76,6 +77,7 @@ function ChangesDialog({ definition, published, onPublish, onClose }) {
 			confirm={{ label: `Publish version ${(before?.version ?? 0) + 1}`, onPress: publish }}
 			onClose={onClose}
 		>
+			<MissingDetails form={definition} />
 			<Section label={before ? `Changed since version ${before.version}` : "The first version"}>
 				<Stack gap="s">
 					<ShortList items={changes} first={FIRST_SHOWN}>

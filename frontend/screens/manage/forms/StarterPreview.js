@@ -1,7 +1,7 @@
 import { sectionsOf } from "@towing/core/forms/answers";
 import { describeCondition } from "@towing/core/forms/conditions";
 import { marksOfField } from "@towing/core/forms/import/summary";
-import { blanksInWording, mergeFieldMenu, withMergeLabels } from "@towing/core/forms/mergeFields";
+import { withMergeLabels } from "@towing/core/forms/mergeFields";
 import { definitionOf } from "@towing/core/forms/templateChecks";
 import { unusedTitle } from "@towing/core/forms/versions";
 import { useState } from "react";
@@ -10,13 +10,14 @@ import { Card } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { DriverView } from "../../../components/DriverView";
 import { Inline, Stack } from "../../../components/Layout";
-import { IconLine, Section } from "../../../components/Row";
+import { Section } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 import { Rehearsal } from "../../../navigation/Rehearsal";
 import { newId } from "../../../services/ids";
 import { tell } from "../../../services/toasts";
 import { rehearseForm } from "../../../store/formRehearsal";
-import { useCompany, useMoment, useRecords, useSave } from "../../../store/hooks";
+import { useRecords, useSave } from "../../../store/hooks";
+import { MissingDetails } from "./MissingDetails";
 
 export const CHECK_THE_LAW =
 	"Starters are not legal advice. Check them against the law where you work.";
@@ -50,19 +51,6 @@ function Outline({ fields }) {
 				</Section>
 			))}
 		</Card>
-	);
-}
-
-function MissingDetails({ starter: { kind, fields } }) {
-	const blanks = blanksInWording(fields, { company: useCompany(), date: useMoment().today });
-	const missing = mergeFieldMenu(kind)
-		.filter(({ group, label }) => group === "Company" && blanks.includes(label))
-		.map(({ label }) => label);
-	if (missing.length === 0) return null;
-	return (
-		<IconLine icon="alert-circle" tone="waiting" kind="caption">
-			Add these under Company details, or they print as “(not given)”: {missing.join(", ")}.
-		</IconLine>
 	);
 }
 
@@ -105,7 +93,7 @@ export function StarterPreview({ starter, onEdit, onClose }) {
 			confirm={{ label: "Copy in and publish", onPress: publish }}
 			onClose={onClose}
 		>
-			<MissingDetails starter={starter} />
+			<MissingDetails form={starter} />
 			<Text kind="caption">{CHECK_THE_LAW}</Text>
 			<Inline wrap gap="s">
 				<Button grow label="Try it" icon="play-outline" onPress={() => setTrying(true)} />

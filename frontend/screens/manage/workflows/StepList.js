@@ -61,7 +61,15 @@ function ConsentAtGate({ steps }) {
 	return <Text tone="waiting">{NO_CONSENT_PUBLISHED}</Text>;
 }
 
+const BEFORE_CONSENT =
+	"Before the consent is signed. A step that moves the vehicle should count as Towing.";
+
 function AddStep({ steps, onAdd }) {
+	const placeAfter = step => ({
+		step,
+		label: `After ${stepName(step)}`,
+		detail: gateBetween(step, steps[steps.indexOf(step) + 1]) === "consent" && BEFORE_CONSENT,
+	});
 	const [placing, setPlacing] = useState(false);
 	const begin = () =>
 		steps.length < LIMITS.workflowSteps ? setPlacing(true) : warn(TOO_MANY_STEPS);
@@ -71,7 +79,7 @@ function AddStep({ steps, onAdd }) {
 			{placing && (
 				<Menu
 					title="Where does it go?"
-					options={stepsToAddAfter(steps).map(step => ({ step, label: `After ${stepName(step)}` }))}
+					options={stepsToAddAfter(steps).map(placeAfter)}
 					onChoose={({ step }) => onAdd(step.key)}
 					onClose={() => setPlacing(false)}
 				/>
