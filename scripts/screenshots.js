@@ -1,11 +1,11 @@
-// Redraws the README's picture from the demo: npm run screenshots
+// Redraws the manual's pictures from the demo: npm run screenshots
 import { mkdtemp, rm } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { demoSettings } from "../backend/config/settings.js";
 import { startServer } from "../backend/server.js";
 import { PHONE, launchBrowser, openDevice } from "../e2e/support/browser.js";
-import { SCRIBBLE, fillConsent, synced } from "../e2e/support/steps.js";
+import { SCRIBBLE, fillConsent, openFromMenu, synced } from "../e2e/support/steps.js";
 import { ROOT } from "./steps.js";
 
 const dataDir = await mkdtemp(path.join(os.tmpdir(), "towing-screenshots-"));
@@ -49,6 +49,17 @@ await sheet.setContent(
 	`<body style="margin:20px;display:flex;gap:20px;background:#cfcac2">${pictures.join("")}`,
 );
 await sheet.screenshot({ path: path.join(ROOT, "docs/screens.png") });
+
+const manager = await openDevice(browser, `${server.url}/app/`, {
+	viewport: { width: 1400, height: 860 },
+});
+await manager.tap("Manager");
+await openFromMenu(manager, "Forms");
+await manager.tap(/^Consent to tow.*Version/);
+await manager.tick("It is already damaged");
+await manager.tap(/^Describe the damage/);
+await manager.page.waitForTimeout(1500);
+await manager.page.screenshot({ path: path.join(ROOT, "docs/builder.png") });
 
 await browser.close();
 await server.close();

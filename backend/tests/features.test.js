@@ -69,7 +69,7 @@ test("any number of jobs can be without a tracking token", async () => {
 	);
 });
 
-test("a shift ends only after its post-trip, unless there is no form to fill", async () => {
+test("a shift ends only after its post-trip", async () => {
 	const company = await companyWith({ postTripRequired: true });
 	const { manager, driver, startShift, inspectionBody } = company;
 	const end = ({ id }) => driver.send(`POST /shifts/${id}/end`);

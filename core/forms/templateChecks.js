@@ -11,7 +11,7 @@ import { optionList } from "./types/choices.js";
 export const TEMPLATE_KIND_LABELS = {
 	inspection: "Inspection",
 	consent: "Consent",
-	custom: "Form",
+	custom: "Job form",
 };
 
 // Strict, so that a setting this release does not know is refused and not quietly lost.

@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 import pg from "pg";
 import { readSettings } from "../../config/settings.js";
+import { createCluster } from "../../database/embedded.js";
 import { startServer } from "../../server.js";
 import { newSetupToken } from "../../services/setup.js";
 
@@ -20,6 +23,23 @@ export async function emptyFolder() {
 		environment: { DATA_DIR },
 		remove: () => rm(DATA_DIR, { recursive: true, force: true }),
 	};
+}
+
+// A new install empties this, so it is never from another version of PGlite.
+const BLANK_CLUSTER = fileURLToPath(
+	new URL("../../../node_modules/.cache/blank-cluster", import.meta.url),
+);
+
+/** Making a cluster takes seconds, so test servers copy one. Each still runs the migrations. */
+async function copyBlankCluster(dataDir) {
+	if (!existsSync(BLANK_CLUSTER)) {
+		const mine = `${BLANK_CLUSTER}-${process.pid}`;
+		await mkdir(path.dirname(mine), { recursive: true });
+		await createCluster(mine);
+		// Another test file may have got there first.
+		await rename(mine, BLANK_CLUSTER).catch(() => rm(mine, { recursive: true }));
+	}
+	await cp(BLANK_CLUSTER, path.join(dataDir, "database"), { recursive: true });
 }
 
 /** An empty data folder, and an empty PostgreSQL database too if TEST_DATABASE_URL names a server. */
@@ -58,6 +78,7 @@ export async function callOverHttp(url, { method, path: route, headers = {}, bod
 /** The real server on a free loopback port. The in-memory API has the first three members too. */
 export async function startTestServer(environment = {}) {
 	const storage = await emptyStorage();
+	if (!storage.environment.DATABASE_URL) await copyBlankCluster(storage.environment.DATA_DIR);
 	const printed = [];
 	const settings = readSettings({ PORT: "0", ...storage.environment, ...environment });
 	const server = await startServer(settings, { print: line => printed.push(line) });
