@@ -4,7 +4,7 @@ import { TEMPLATE_KIND_LABELS, problemsOfFields } from "@towing/core/forms/templ
 import { isArchived, publishedVersionOf } from "@towing/core/forms/versions";
 import { lookUp } from "@towing/core/records/collections";
 import { countOf } from "@towing/core/values/words";
-import { memo, useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
 import { PhoneFrame } from "../../../components/DriverView";
@@ -110,6 +110,8 @@ function Builder({ template, published, archived, onBack }) {
 	const [dialog, show] = useState();
 	const desk = useIsDesk();
 	const previews = useWindowDimensions().width >= ROOM_FOR_PREVIEW;
+	// The list is drawn first, and the preview straight after.
+	const listIsDrawn = useDeferredValue(true, false);
 	const settled = useSettled(definition, AFTER_PAINT);
 	const settledKey = useSettled(session.openKey, AFTER_PAINT);
 	const problems = useMemo(() => problemsOfFields(settled.fields, settled.kind), [settled]);
@@ -154,7 +156,7 @@ function Builder({ template, published, archived, onBack }) {
 					<Stack gap="s" style={{ paddingVertical: SPACE.l }}>
 						<Text kind="label">What the driver sees · try it</Text>
 						<PhoneFrame>
-							<LivePreview definition={settled} openKey={settledKey} />
+							{listIsDrawn && <LivePreview definition={settled} openKey={settledKey} />}
 						</PhoneFrame>
 					</Stack>
 				)}
