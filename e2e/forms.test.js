@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { boundsOf } from "@towing/core/signatures/ink";
 import { readyCompany } from "@towing/core/tests/support/company";
-import { DESK, PHONE } from "./support/browser.js";
+import { DESK, PHONE, eventually } from "./support/browser.js";
 import { pdfsOfJob } from "./support/pdfs.js";
 import { useProduct } from "./support/product.js";
 import {
@@ -32,7 +32,7 @@ async function submissionOf(company, job) {
 	return { ...(await company.dispatcher.ok(`GET /form-submissions/${pdf.id}`)), pdf };
 }
 
-test("a form with all seven field types locks, and its PDF shows each answer as typed", async () => {
+test("a form with the seven basic field types locks, and its PDF shows each answer as typed", async () => {
 	const { driver, company, job } = await product.driverOnScene();
 	await company.publish(EVERY_TYPE);
 	await driver.tap("Add a form");
@@ -83,6 +83,36 @@ test("a form with all seven field types locks, and its PDF shows each answer as 
 	]) {
 		assert.ok(pdf.text.includes(words), `${words} in ${pdf.text}`);
 	}
+});
+
+test("a required field that is off screen is scrolled to, and a hidden one is not asked for", async () => {
+	const { driver, company } = await product.driverOnScene();
+	const text = (label, settings) => ({ key: label, label, type: "text", ...settings });
+	const fields = [
+		text("Note 0"),
+		text("Hidden", { required: true, showIf: { field: "Note 0", op: "answered" } }),
+		...Array.from({ length: 10 }, (_, index) => text(`Note ${index + 1}`)),
+		text("Keys left with", { required: true }),
+	];
+	await company.publish({ kind: "custom", title: "Sample notes", fields });
+	await driver.tap("Add a form");
+	await driver.tap("Sample notes");
+	const question = driver.group("Keys left with");
+	const bottomOf = async part => {
+		const { y, height } = await part.boundingBox();
+		return y + height;
+	};
+	const { y: fold } = await driver.control("Next: Review").boundingBox();
+	assert.ok((await bottomOf(question)) > fold);
+
+	await driver.tap("Next: Review");
+	await eventually(
+		async () => (await bottomOf(question.getByText("Fill this in."))) < fold,
+		"the error in view",
+	);
+	await driver.fill({ "Keys left with": "The yard" });
+	await driver.tap("Next: Review");
+	await driver.seeScreen("Review");
 });
 
 test("ink survives turning the phone and reloading, and stays whole", async () => {

@@ -50,7 +50,7 @@ async function signAs(name, button) {
 	await tap(button);
 }
 
-test("a form with all seven field types is filled, locked and printed", async () => {
+test("a form with the seven basic field types is filled, locked and printed", async () => {
 	await tap(/Add a form/);
 	await tap(/Damage report/);
 	await tap("Next: Review");
