@@ -4,7 +4,14 @@ import { readyCompany } from "@towing/core/tests/support/company";
 import { DESK } from "./support/browser.js";
 import { pdfsOfJob } from "./support/pdfs.js";
 import { useProduct } from "./support/product.js";
-import { SCRIBBLE, issueInvoice, openFromMenu, synced } from "./support/steps.js";
+import {
+	SCRIBBLE,
+	fillConsent,
+	issueInvoice,
+	openFromMenu,
+	signConsent,
+	synced,
+} from "./support/steps.js";
 
 const product = useProduct();
 
@@ -117,4 +124,31 @@ test("a job is done on a consent and a workflow that were built through the scre
 		[status, steps[4].label, Object.keys(stepTimes).length],
 		["completed", "Winching", 8],
 	);
+});
+
+test("an unpublished workflow is tried to its end, through both gates, and nothing is saved", async () => {
+	const company = await readyCompany(product.api);
+	const before = await company.manager.ok("GET /sync");
+	const manager = await product.openAs(company.manager);
+	await manager.tap(/^Workflows/);
+	await manager.tap("New service");
+	await manager.fill({ "Service name": "Recovery" });
+	await manager.tap("Add service");
+	await manager.tap("Try it");
+
+	for (const button of ["Start driving", "Arrived on scene", "Start tow"])
+		await manager.tap(button);
+	await fillConsent(manager);
+	await signConsent(manager);
+	for (const button of ["Start tow", "Vehicle delivered", "Complete job"])
+		await manager.tap(button);
+	await issueInvoice(manager);
+	await manager.tap("Complete job");
+	await manager.control(/^Complete job$/).waitFor({ state: "hidden" });
+
+	await manager.tap("Close");
+	await manager.page.goto(`${product.api.url}/app/home`);
+	await synced(manager);
+	assert.deepEqual((await company.manager.ok("GET /sync")).records, before.records);
+	assert.deepEqual((await company.manager.ok("GET /documents")).items, []);
 });

@@ -25,7 +25,7 @@ export const towStarter = {
 	steps: [...SETTING_OUT, standard("on_scene", vehicleConditionStarter), ...HAULING],
 };
 
-export const accidentRecoveryStarter = {
+const accidentRecoveryStarter = {
 	serviceType: "Accident recovery",
 	about: "Make the scene safe, record the damage, recover, then tow.",
 	steps: [

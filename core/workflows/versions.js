@@ -23,7 +23,7 @@ export function latestWorkflows(records) {
 export const latestWorkflowOf = (records, serviceType) =>
 	latestWorkflows(records).find(({ serviceKey }) => serviceKey === serviceKeyOf(serviceType));
 
-export const workflowsInUse = records => latestWorkflows(records).filter(({ retired }) => !retired);
+const workflowsInUse = records => latestWorkflows(records).filter(({ retired }) => !retired);
 
 /** What a new job of this service follows. With none, it takes the standard steps. */
 export function workflowFor(records, serviceType) {
