@@ -13,6 +13,8 @@ export const LIMITS = {
 	amount: 1_000_000,
 	signaturePoints: 20_000,
 	photosPerField: 20,
+	defectsShown: 100,
+	remarksPerDefect: 10,
 	odometer: 9_999_999,
 	pageSize: 100,
 };

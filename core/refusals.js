@@ -20,6 +20,7 @@ const CATALOGUE = {
 	truck_out_of_service: [409, "This truck is out of service."],
 	post_trip_needed: [409, "Do your post-trip inspection before you end the shift."],
 	defect_closed: [409, "This defect has already been resolved."],
+	defect_seen_since: [409, "A driver found this defect still there after you signed it off."],
 	job_reassigned: [409, "Dispatch gave this job to another driver."],
 	job_cancelled: [409, "Dispatch cancelled this job."],
 	job_completed: [409, "This job is already completed."],

@@ -6,11 +6,12 @@ const FILLED = `"templateId" uuid NOT NULL, "templateVersion" integer NOT NULL, 
 	fields json NOT NULL, answers json NOT NULL, "libraryPhotos" json NOT NULL,
 	signature json NOT NULL, "submittedAt" timestamptz NOT NULL`;
 const DEFINITION = `kind text NOT NULL, title text NOT NULL, fields json NOT NULL,
-	authorities json NOT NULL, version integer NOT NULL`;
+	authorities json NOT NULL, "truckTypes" json NOT NULL, version integer NOT NULL`;
 const PUBLISHED = `"publishedAt" timestamptz NOT NULL, "publishedBy" uuid NOT NULL REFERENCES members`;
 
 const JOB_PLATE = `facts->'job'->'vehicle'->>'plate'`;
 const TRUCK_PLATE = `facts->>'truckPlate'`;
+const REPAIR_TITLE = `'Repair certificate: ' || (facts->'defects'->0->>'label')`;
 
 // Lower case, with no spaces or dashes. A space then parts the texts, so no match spans two.
 const searchTextOf = (...texts) =>
@@ -45,7 +46,7 @@ CREATE TABLE "signIns" (
 const SETTINGS = `
 CREATE TABLE trucks (
 	id uuid PRIMARY KEY, ${OWNED}, plate text NOT NULL, type text NOT NULL,
-	active boolean NOT NULL, "outOfService" boolean NOT NULL
+	active boolean NOT NULL, "outOfService" boolean NOT NULL, "lastOdometer" json, "lastPreTrip" json
 );
 CREATE INDEX ON trucks ("companyId");
 CREATE TABLE rates (
@@ -74,32 +75,51 @@ const FLEET = `
 CREATE TABLE inspections (
 	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, ${FILLED},
 	"driverId" uuid NOT NULL REFERENCES members, "truckId" uuid NOT NULL REFERENCES trucks,
-	date date NOT NULL, odometer integer NOT NULL, "failedCount" integer NOT NULL,
-	result text NOT NULL, "reviewedDefectIds" json NOT NULL, ${searchableBy("title", TRUCK_PLATE)}
+	purpose text NOT NULL, "formTitle" text NOT NULL, date date NOT NULL, odometer integer,
+	"startedAt" timestamptz, "durationSeconds" bigint, place json, flags json NOT NULL,
+	"failedCount" integer NOT NULL, result text NOT NULL, "defectIds" json NOT NULL,
+	"reviewedDefectIds" json NOT NULL, "confirmedDefectIds" json NOT NULL,
+	${searchableBy("title", TRUCK_PLATE)}
 );
 CREATE INDEX ON inspections ("driverId", date);
 CREATE INDEX ON inspections ("companyId", "submittedAt", id);
+CREATE INDEX ON inspections ("truckId", "submittedAt", id);
 CREATE INDEX ON inspections ("copyToken");
 CREATE TABLE defects (
 	id text PRIMARY KEY, ${OWNED}, "truckId" uuid NOT NULL REFERENCES trucks,
-	"inspectionId" uuid NOT NULL REFERENCES inspections, "fieldKey" text NOT NULL,
-	label text NOT NULL, description text NOT NULL, severity text NOT NULL, state text NOT NULL,
-	"reportedBy" uuid NOT NULL REFERENCES members, "reportedAt" timestamptz NOT NULL,
-	"receivedAt" timestamptz NOT NULL, "resolvedAt" timestamptz
+	"inspectionId" uuid NOT NULL REFERENCES inspections, "templateId" uuid NOT NULL,
+	"fieldKey" text NOT NULL, label text NOT NULL, faults json NOT NULL, note text NOT NULL,
+	photos json NOT NULL, description text NOT NULL, severity text NOT NULL, state text NOT NULL,
+	"reportedBy" uuid NOT NULL REFERENCES members, "reporterName" text NOT NULL,
+	"reportedAt" timestamptz NOT NULL, "receivedAt" timestamptz NOT NULL,
+	remarks json NOT NULL, "timesConfirmed" integer NOT NULL, "confirmedAt" timestamptz,
+	repair json, "resolvedAt" timestamptz, "reviewId" uuid REFERENCES inspections
 );
-CREATE INDEX ON defects ("truckId", severity);
+CREATE INDEX ON defects ("truckId", "reportedAt", id);
 CREATE INDEX ON defects ("companyId", state);
 CREATE TABLE repairs (
-	id uuid PRIMARY KEY, ${OWNED}, ${AUTHORED}, "defectId" text NOT NULL UNIQUE REFERENCES defects,
-	outcome text NOT NULL, note text NOT NULL, signature json NOT NULL, "signedAt" timestamptz NOT NULL
+	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, "defectId" text NOT NULL UNIQUE REFERENCES defects,
+	"truckId" uuid NOT NULL REFERENCES trucks, outcome text NOT NULL, note text NOT NULL,
+	"mechanicName" text NOT NULL, signature json NOT NULL, "signedAt" timestamptz NOT NULL,
+	${searchableBy(REPAIR_TITLE, TRUCK_PLATE)}
 );
+CREATE INDEX ON repairs ("companyId", "signedAt", id);
+CREATE INDEX ON repairs ("truckId", "signedAt", id);
+CREATE INDEX ON repairs ("copyToken");
 CREATE TABLE shifts (
 	id uuid PRIMARY KEY, ${OWNED}, "driverId" uuid NOT NULL REFERENCES members,
 	"truckId" uuid NOT NULL REFERENCES trucks, "inspectionId" uuid NOT NULL REFERENCES inspections,
 	"inspectedAt" timestamptz NOT NULL, "startedAt" timestamptz NOT NULL, "endedAt" timestamptz,
-	"postTripId" uuid REFERENCES inspections
+	"driverName" text NOT NULL, "postTripId" uuid REFERENCES inspections
 );
-CREATE UNIQUE INDEX ON shifts ("companyId", "driverId") WHERE "endedAt" IS NULL;`;
+CREATE UNIQUE INDEX ON shifts ("companyId", "driverId") WHERE "endedAt" IS NULL;
+CREATE INDEX ON shifts ("driverId", "startedAt");
+CREATE TABLE alerts (
+	id text PRIMARY KEY, ${OWNED}, "userId" uuid NOT NULL REFERENCES members, kind text NOT NULL,
+	"subjectId" uuid NOT NULL, "truckId" uuid REFERENCES trucks, title text NOT NULL, body text NOT NULL,
+	"raisedAt" timestamptz NOT NULL, "readAt" timestamptz
+);
+CREATE INDEX ON alerts ("userId", "raisedAt", id) WHERE "readAt" IS NULL;`;
 
 const JOBS = `
 CREATE TABLE jobs (
@@ -111,8 +131,10 @@ CREATE TABLE jobs (
 	"workflowId" uuid REFERENCES workflows, "rateIds" json, ending json, "callOutId" uuid,
 	steps json NOT NULL, step text NOT NULL, "stepTimes" json NOT NULL,
 	status text NOT NULL, "statusTimes" json NOT NULL, "lockedForms" json NOT NULL, "invoiceId" uuid,
-	"cancelReason" text, "createdAt" timestamptz NOT NULL, "closedOn" date
+	"cancelReason" text, "createdAt" timestamptz NOT NULL, "closedOn" date,
+	"truckId" uuid REFERENCES trucks, "begunAt" timestamptz
 );
+CREATE INDEX ON jobs ("truckId", "begunAt") WHERE "truckId" IS NOT NULL;
 CREATE INDEX ON jobs ("companyId", "runDate", sequence, "createdAt", id);
 CREATE INDEX ON jobs ("assignedDriverId", "runDate");
 CREATE INDEX ON jobs ("companyId", "closedOn");
@@ -165,6 +187,9 @@ CREATE VIEW documents AS
 	SELECT id, "companyId", 'inspection', false, NULL::uuid, "authorId", title,
 		${TRUCK_PLATE}, "searchText", "submittedAt", "receivedAt", "copyToken", "pdfUrl"
 	FROM inspections UNION ALL
+	SELECT id, "companyId", 'repair', false, NULL::uuid, "authorId", ${REPAIR_TITLE},
+		${TRUCK_PLATE}, "searchText", "signedAt", "receivedAt", "copyToken", "pdfUrl"
+	FROM repairs UNION ALL
 	SELECT id, "companyId", 'invoice', false, "jobId", "authorId", number,
 		${JOB_PLATE}, "searchText", "issuedAt", "receivedAt", "copyToken", "pdfUrl"
 	FROM invoices UNION ALL
@@ -203,8 +228,8 @@ CREATE TRIGGER locked BEFORE UPDATE ON "${table}" FOR EACH ROW EXECUTE FUNCTION 
 CREATE TRIGGER kept BEFORE DELETE OR TRUNCATE ON "${table}" EXECUTE FUNCTION refuse_change();`;
 
 const LOCKS = [
-	...["inspections", "submissions", "invoices"].map(lockWith("allow_only_pdf_or_void")),
-	...["templateVersions", "workflows", "repairs", "setAside", "files", "auditEvents"].map(
+	...["inspections", "repairs", "submissions", "invoices"].map(lockWith("allow_only_pdf_or_void")),
+	...["templateVersions", "workflows", "setAside", "files", "auditEvents"].map(
 		lockWith("refuse_change"),
 	),
 ];

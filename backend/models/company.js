@@ -3,7 +3,7 @@ import { BOOLEAN, DATE, DECIMAL, INTEGER, JSON, TEXT, UUID, each, key, owned } f
 const definition = {
 	version: INTEGER,
 	...each(TEXT, "kind title"),
-	...each(JSON, "fields authorities"),
+	...each(JSON, "fields authorities truckTypes"),
 };
 
 export const companyModels = {

@@ -20,10 +20,10 @@ export const jobModels = {
 		...each(TEXT, "windowStart windowEnd step status cancelReason"),
 		...each(JSON, "vehicle pickup dropoff formerDriverIds steps stepTimes statusTimes lockedForms"),
 		...each(JSON, "rateIds ending"),
-		...each(UUID, "assignedDriverId invoiceId callOutId workflowId"),
+		...each(UUID, "assignedDriverId invoiceId callOutId workflowId truckId"),
 		...each(DATEONLY, "runDate closedOn"),
 		sequence: INTEGER,
-		createdAt: DATE,
+		...each(DATE, "createdAt begunAt"),
 	},
 	submissions: {
 		...owned(),

@@ -12,4 +12,5 @@ export const fleetRoutes = [
 	write("resolveDefect"),
 	write("startShift"),
 	write("endShift"),
+	write("readAlert"),
 ];

@@ -40,6 +40,10 @@ async function jobAndDriver({ jobId, facts }, store) {
 	return { jobs, rates, members, shifts, trucks: await store.byKey("trucks", shifts[0]?.truckId) };
 }
 
+const managers = store => store.all("members", { role: "manager", active: true });
+
+const unresolvedAt = time => ({ resolvedAt: { [Op.or]: [null, { [Op.gt]: time }] } });
+
 const lockedJob = async ({ jobId }, { store }) => ({
 	jobs: await store.byKey("jobs", jobId, LOCK),
 });
@@ -75,6 +79,9 @@ export const LOADERS = {
 	createTemplate: () => ({}),
 	saveTemplateDraft: named("templates", "templateId"),
 	setAside: () => ({}),
+	readAlert: async ({ alertId }, { store }) => ({
+		alerts: await store.byKey("alerts", alertId, LOCK),
+	}),
 
 	publishTemplate: inTurn(async ({ templateId }, { store }) => {
 		const templates = await store.byKey("templates", templateId);
@@ -93,13 +100,20 @@ export const LOADERS = {
 		workflows: await newestWorkflowOf(store, serviceType),
 	})),
 
-	submitInspection: inTurn(async (input, { store, actor }) => ({
-		shifts: await openShifts(store, actor.userId),
-		rates: input.facts ? [] : await store.all("rates"),
-		trucks: await store.byKey("trucks", input.truckId),
-		templateVersions: await versionsNamed(store, input),
-		defects: await store.all("defects", { id: input.reviewedDefectIds }),
-	})),
+	submitInspection: inTurn(async (input, { store, now }) => {
+		const [truck] = await store.byKey("trucks", input.truckId);
+		if (!truck) return {};
+		const truckId = truck.id;
+		const thenOpen = { truckId, ...unresolvedAt(timeOfAct(input.at, now)) };
+		return {
+			trucks: [truck],
+			members: await managers(store),
+			shifts: await store.all("shifts", { truckId, endedAt: null }),
+			rates: input.facts ? [] : await store.all("rates"),
+			templateVersions: await versionsNamed(store, input),
+			defects: await store.all("defects", { [Op.or]: [{ id: input.reviewedDefectIds }, thenOpen] }),
+		};
+	}),
 
 	resolveDefect: inTurn(async ({ defectId }, { store }) => {
 		const [defect] = await store.byKey("defects", defectId);
@@ -115,15 +129,15 @@ export const LOADERS = {
 		const [inspection] = await store.byKey("inspections", inspectionId);
 		if (!inspection) return {};
 		const { driverId, truckId, date, submittedAt } = inspection;
-		const unresolvedSince = { [Op.or]: [null, { [Op.gt]: submittedAt }] };
 		return {
 			inspections: await store.all("inspections", { driverId, truckId, date }),
 			trucks: await store.byKey("trucks", truckId),
 			defects: await store.all("defects", {
 				truckId,
 				severity: "major",
-				resolvedAt: unresolvedSince,
+				...unresolvedAt(submittedAt),
 			}),
+			members: await managers(store),
 			shifts: await openShifts(store, actor.userId),
 		};
 	}),
@@ -147,7 +161,16 @@ export const LOADERS = {
 		return { jobs: [...last, job], members };
 	},
 
-	moveJob: lockedJob,
+	async moveJob(input, caller) {
+		const { store, now } = caller;
+		const loaded = await lockedJob(input, caller);
+		const [truck] = await store.byKey("trucks", input.truckId);
+		if (!truck) return loaded;
+		const thenOpen = { truckId: truck.id, ...unresolvedAt(timeOfAct(input.at, now)) };
+		const defects = await store.all("defects", thenOpen);
+		return { ...loaded, trucks: [truck], defects, members: await managers(store) };
+	},
+
 	endJob: lockedJob,
 	resumeJob: lockedJob,
 

@@ -1,3 +1,4 @@
+import { LIMITS } from "@towing/core/limits";
 import { audienceOf, isInAudience } from "@towing/core/records/audiences";
 import { recordsFrom } from "@towing/core/records/collections";
 import { DAY, addDays, shiftedBy } from "@towing/core/values/time";
@@ -8,6 +9,8 @@ import { offsetTable, todayIn } from "./timeZones.js";
 
 const SHARED = ["members", "trucks", "rates", "templates"];
 
+const newest = (time, limit) => ({ order: [[time, "DESC"]], limit });
+
 async function loadWorkingSet({ store, actor, company, now }) {
 	const today = todayIn(company.timeZone, now);
 	const loaded = { companies: [company] };
@@ -16,7 +19,12 @@ async function loadWorkingSet({ store, actor, company, now }) {
 	loaded.templateVersions = await newestVersionsOf(loaded.templates, store);
 	loaded.workflows = await newestWorkflows(store);
 	loaded.defects = await store.all("defects", { state: ["open", "resolved"] });
-	loaded.shifts = await store.all("shifts", { endedAt: null });
+	const open = await store.all("shifts", { endedAt: null });
+	// The driver's last shift says which truck to offer first.
+	const last = await store.all("shifts", { driverId: actor.userId }, newest("startedAt", 1));
+	loaded.shifts = [...open, ...last.filter(({ endedAt }) => endedAt)];
+	const unread = { userId: actor.userId, readAt: null };
+	loaded.alerts = await store.all("alerts", unread, newest("raisedAt", LIMITS.pageSize));
 	loaded.jobs = await store.all("jobs", {
 		...jobsVisibleTo(actor),
 		closedOn: { [Op.or]: [null, { [Op.gte]: today }] },
@@ -30,10 +38,11 @@ async function loadWorkingSet({ store, actor, company, now }) {
 		pdfUrl: null,
 		[time]: { [Op.gt]: shiftedBy(now, -7 * DAY) },
 	});
-	const onShift = loaded.shifts.find(({ driverId }) => driverId === actor.userId);
+	const onShift = open.find(({ driverId }) => driverId === actor.userId);
 	const anyOf = (name, ...choices) => store.all(name, { [Op.or]: choices });
 	loaded.invoices = await anyOf("invoices", ofJobs, unprinted("issuedAt"));
 	loaded.submissions = await anyOf("submissions", { ...mine, ...ofJobs }, unprinted("submittedAt"));
+	loaded.repairs = await store.all("repairs", unprinted("signedAt"));
 	loaded.inspections = await anyOf(
 		"inspections",
 		{ driverId: actor.userId, date: { [Op.gte]: addDays(today, -1) } },

@@ -81,6 +81,6 @@ test("a shift ends only after its post-trip", async () => {
 	const switched = await driver.send("POST /shifts", { inspectionId: other.id });
 	assertRefused(switched, 409, "post_trip_needed");
 
-	const postTrip = await driver.ok("POST /inspections", inspectionBody({ postTrip: true }));
+	const postTrip = await driver.ok("POST /inspections", inspectionBody({ purpose: "post_trip" }));
 	assert.equal((await end(shift)).body.postTripId, postTrip.id);
 });

@@ -111,7 +111,7 @@ test("each sheet with items becomes a section, and a sheet that is left out is n
 
 test("an exported form comes back with its kind and authorities", async () => {
 	const form = formWith([A_NOTE], { kind: "consent", authorities: ["police"] });
-	assert.deepEqual(await imported(definitionAsJson(form)), { ...form, notes: [] });
+	assert.deepEqual(await imported(definitionAsJson(form)), { ...form, truckTypes: [], notes: [] });
 });
 
 test("a file of another kind is told what to do", async () => {

@@ -105,7 +105,12 @@ describe("a defect", () => {
 
 	test("keeps the truck grounded until the last major one is resolved, each once", async () => {
 		const { manager, inspect, defects, isGrounded } = await yard();
-		await atOnce(3, () => inspect(BAD_BRAKES));
+		const items = ["service_brakes", "steering", "tires"];
+		await Promise.all(
+			items.map(key =>
+				inspect({ answers: { ...ALL_PASS, [key]: { result: "fail", note: "Bad" } } }),
+			),
+		);
 		const [first, ...rest] = await defects();
 		const resolve = ({ id }) => manager.send(`POST /defects/${id}/resolve`, A_REPAIR);
 		assert.deepEqual(statusesOf(await atOnce(2, () => resolve(first))), [200, 409]);

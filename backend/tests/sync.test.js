@@ -13,7 +13,7 @@ async function countsFor(who) {
 	return Object.fromEntries(counts.filter(([, count]) => count > 0));
 }
 
-test("each role gets what it needs offline, and a driver nothing of another's", async () => {
+test("each role gets what it needs offline, and a driver no other's jobs or records", async () => {
 	const company = await readyCompany(api);
 	const { driver, dispatcher, manager } = company;
 	const other = await company.hire("driver");
@@ -23,9 +23,9 @@ test("each role gets what it needs offline, and a driver nothing of another's", 
 	await company.jobAt("assigned", { who: other });
 	await dispatcher.ok("POST /jobs", A_TOW);
 
-	const shared = { companies: 1, trucks: 1, rates: 2, templateVersions: 2, defects: 1 };
-	const office = { ...shared, members: 4, shifts: 1, jobs: 3, invoices: 1 };
-	const ownWork = { shifts: 1, invoices: 1, submissions: 1, inspections: 2 };
+	const shared = { companies: 1, trucks: 1, rates: 2, templateVersions: 2, defects: 1, shifts: 1 };
+	const office = { ...shared, members: 4, jobs: 3, invoices: 1 };
+	const ownWork = { invoices: 1, submissions: 1, inspections: 2 };
 	assert.deepEqual(await countsFor(other), { ...shared, members: 1, jobs: 1 });
 	assert.deepEqual(await countsFor(driver), { ...shared, members: 1, jobs: 1, ...ownWork });
 	assert.deepEqual(await countsFor(dispatcher), office);

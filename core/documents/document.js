@@ -2,11 +2,13 @@ import { inspectionLayout, submissionLayout } from "./formLayout.js";
 import { markup } from "./html.js";
 import { invoiceLayout } from "./invoiceLayout.js";
 import { paragraph } from "./parts.js";
+import { repairLayout } from "./repairLayout.js";
 import { documentCss } from "./styles.js";
 
 const LAYOUTS = {
 	submission: submissionLayout,
 	inspection: inspectionLayout,
+	repair: repairLayout,
 	invoice: invoiceLayout,
 };
 

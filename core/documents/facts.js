@@ -3,6 +3,7 @@ import { companySettings, currency } from "../company/settings.js";
 import { showsRates } from "../forms/mergeFields.js";
 import { damageMark } from "../forms/types/damage.js";
 import { openShiftOf } from "../inspections/shiftRule.js";
+import { truckFactsOf, truckFactsShape } from "../inspections/truckFacts.js";
 import { rateCard, unitPrice } from "../invoices/lines.js";
 import { LIMITS } from "../limits.js";
 import { day, looseText } from "../values/schemas.js";
@@ -29,6 +30,7 @@ export const factsSchema = z.object({
 	driverName: words,
 	driverCertificate: words.optional(),
 	truckPlate: words,
+	...truckFactsShape,
 	date: day,
 	utcOffset: z.number().min(-1440).max(1440),
 	job: z
@@ -58,7 +60,7 @@ function factsForFields(fields, job, { records, company }) {
 	};
 }
 
-export function factsOf({ job, truck, fields = [] }, world) {
+export function factsOf({ job, truck, defects, fields = [] }, world) {
 	const { records, company, actor, at, offsetAt } = world;
 	const driver = records.members[job?.assignedDriverId] ?? actor;
 	const driven = truck ?? records.trucks[openShiftOf(records, driver.userId)?.truckId];
@@ -67,6 +69,7 @@ export function factsOf({ job, truck, fields = [] }, world) {
 		driverName: driver.displayName,
 		driverCertificate: driver.certificateNumber,
 		truckPlate: driven?.plate ?? "",
+		...(truck && truckFactsOf(truck, defects)),
 		date: dayOf(at, offsetAt(at)),
 		utcOffset: offsetAt(at),
 		...factsForFields(fields, job, world),

@@ -1,4 +1,6 @@
 import { filesInAnswers } from "../forms/answers.js";
+import { formatDistance } from "../inspections/odometer.js";
+import { describeResult } from "../inspections/results.js";
 import { describeVehicle } from "../jobs/vehicle.js";
 import { AUTHORITY_LABELS } from "../signatures/authority.js";
 import { isoTime } from "../values/time.js";
@@ -47,11 +49,6 @@ export const submissionLayout = {
 	],
 };
 
-export function describeResult({ result, failedCount }) {
-	if (result === "fail") return "Failed";
-	return failedCount > 0 ? "Passed with defects" : "Passed";
-}
-
 export const inspectionLayout = {
 	title: inspection => inspection.title,
 	files: photosIn,
@@ -61,7 +58,8 @@ export const inspectionLayout = {
 			...jobDetails(inspection.facts),
 			[
 				"Odometer",
-				`${inspection.odometer.toLocaleString("en-US")} ${inspection.facts.company.distanceUnit}`,
+				inspection.odometer !== null &&
+					formatDistance(inspection.odometer, inspection.facts.company.distanceUnit),
 			],
 		]),
 		filledFields(inspection, images),

@@ -1,3 +1,4 @@
+import { describeTruckTypes } from "../inspections/checklist.js";
 import { AUTHORITY_LABELS } from "../signatures/authority.js";
 import { movedAmong, pairUp } from "./changes/pairing.js";
 import { quoted, quotedName } from "./changes/phrases.js";
@@ -8,10 +9,12 @@ const isSection = ({ type }) => type === "section";
 
 function changesToWhole(before, after) {
 	const allows = ({ authorities = [] }, kind) => authorities.includes(kind);
+	const trucksOf = ({ truckTypes }) => describeTruckTypes(truckTypes);
 	return [
 		before.title.trim() !== after.title.trim() &&
 			`Renamed the form from ${quoted(before.title)} to ${quoted(after.title)}`,
 		before.kind !== after.kind && `Its kind is now ${TEMPLATE_KIND_LABELS[after.kind]}`,
+		trucksOf(before) !== trucksOf(after) && `The form is now for ${trucksOf(after)}`,
 		...Object.entries(AUTHORITY_LABELS).map(
 			([kind, label]) =>
 				allows(before, kind) !== allows(after, kind) &&

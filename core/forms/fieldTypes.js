@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { truckTypeList } from "../inspections/checklist.js";
 import { SIGNATURE_REQUIRED, filesInSignature, signatureSchema } from "../signatures/ink.js";
 import { clockTime, day, looseText } from "../values/schemas.js";
 import { formatDay } from "../values/time.js";
@@ -34,7 +35,10 @@ const IN_TIME = { ...EQUALITY, above: "is after", below: "is before" };
  *   blankText      what a document shows for no answer
  */
 export const FIELD_TYPES = {
-	section: { name: "Section", settings: { text: wordingText } },
+	section: {
+		name: "Section",
+		settings: { text: wordingText, truckTypes: truckTypeList.optional() },
+	},
 	wording: { name: "Wording", settings: { text: wordingText } },
 
 	passfail: passFail,

@@ -78,6 +78,7 @@ export function mergeDrafts(sides, prefer = "mine") {
 		title: setting("title", "The title"),
 		fields: order.map(key => mergeField(fieldOf(key), clash)).filter(Boolean),
 		authorities: setting("authorities", "Who may stand in for the owner"),
+		truckTypes: setting("truckTypes", "The trucks that it is for"),
 	};
 	return { merged, clashes: [...clashes] };
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { truckTypeList } from "../inspections/checklist.js";
 import { LIMITS } from "../limits.js";
 import { invalidFields } from "../refusals.js";
 import { authorityKind } from "../signatures/authority.js";
@@ -43,11 +44,12 @@ export const draftShape = {
 		.max(LIMITS.templateFields, `A form can have up to ${LIMITS.templateFields} fields.`)
 		.pipe(z.array(fieldSchema)),
 	authorities: z.array(authorityKind).max(4).default([]),
+	truckTypes: truckTypeList.default([]),
 };
 
 /** The part of a template, a version or a request that says what the form is. */
-export const definitionOf = ({ kind, title, fields, authorities = [] }) => ({
-	...{ kind, title, fields, authorities },
+export const definitionOf = ({ kind, title, fields, authorities = [], truckTypes = [] }) => ({
+	...{ kind, title, fields, authorities, truckTypes },
 });
 
 const menuOf = kind => mergeFieldMenu(kind).map(({ text }) => text);

@@ -1,28 +1,34 @@
 import { lookUp } from "../records/collections.js";
 
-function severityOf(field, answer) {
-	const majorChosen = field.defects?.some(
-		({ label, severity }) => severity === "major" && answer.defects?.includes(label),
-	);
-	return field.critical || majorChosen ? "major" : "minor";
-}
+export const SEVERITY_LABELS = { major: "Major", minor: "Minor" };
 
-/** The defect that an answer reports, if it is a fail. */
-export function defectIn(field, answer) {
+export const isMajor = ({ severity }) => severity === "major";
+
+/** What an answer reports, if it is a fail. `faults` are the listed defects that were ticked. */
+export function findingIn(field, answer) {
 	if (field.type !== "passfail" || answer?.result !== "fail") return undefined;
+	const { defects: faults = [], note = "", photos = [] } = answer;
+	const majorChosen = field.defects?.some(each => isMajor(each) && faults.includes(each.label));
 	return {
-		fieldKey: field.key,
-		label: field.label,
-		severity: severityOf(field, answer),
-		description: [...(answer.defects ?? []), answer.note].filter(Boolean).join("; "),
+		...{ fieldKey: field.key, label: field.label, faults, note, photos },
+		severity: field.critical || majorChosen ? "major" : "minor",
+		description: [...faults, note].filter(Boolean).join("; "),
 	};
 }
 
-/** Any major defect fails the inspection. Minor ones are recorded, and the truck may go. */
-export function judgeInspection(fields, answers) {
-	const defects = fields.map(field => defectIn(field, lookUp(answers, field.key))).filter(Boolean);
-	const failed = defects.some(({ severity }) => severity === "major");
-	return { defects, failedCount: defects.length, result: failed ? "fail" : "pass" };
+/**
+ * Any major defect fails the inspection. Minor ones are recorded, and the truck may go.
+ * `carried` are earlier defects that are still there, and that the form has no item for.
+ */
+export function judgeInspection(fields, answers, carried = []) {
+	const failed = fields.map(field => findingIn(field, lookUp(answers, field.key))).filter(Boolean);
+	const findings = [...carried, ...failed];
+	const result = findings.some(isMajor) ? "fail" : "pass";
+	return { findings, failedCount: findings.length, result };
 }
 
-export const groundsTruck = defect => defect.state === "open" && defect.severity === "major";
+export function describeResult({ result, failedCount, purpose }) {
+	if (purpose === "defect_report") return result === "fail" ? "Major defect" : "Minor defect";
+	if (result === "fail") return "Failed";
+	return failedCount > 0 ? "Passed with defects" : "Passed";
+}

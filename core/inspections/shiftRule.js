@@ -5,6 +5,12 @@ import { DAY, dayOf, shiftedBy } from "../values/time.js";
 export const openShiftOf = (records, driverId) =>
 	allOf(records.shifts).find(shift => shift.driverId === driverId && !shift.endedAt);
 
+export const lastShiftOf = (records, driverId) =>
+	allOf(records.shifts)
+		.filter(shift => shift.driverId === driverId)
+		.sort(ascendingBy("startedAt"))
+		.at(-1);
+
 /** A driver's inspections on the day of `at`, up to that moment, newest first. */
 export const inspectionsToday = (records, driverId, { at, offsetAt }) =>
 	allOf(records.inspections)
@@ -12,6 +18,9 @@ export const inspectionsToday = (records, driverId, { at, offsetAt }) =>
 		.filter(inspection => inspection.driverId === driverId)
 		.sort(ascendingBy("submittedAt", "receivedAt"))
 		.reverse();
+
+/** Only a pre-trip can start a shift, and only a fail since can take that away. */
+export const bearsOnShift = ({ purpose, result }) => purpose === "pre_trip" || result === "fail";
 
 /** A driver who was offline is held only to their own reports and what the server then had. */
 function wasGrounded(records, { truckId, driverId }, at) {
@@ -28,12 +37,12 @@ function wasGrounded(records, { truckId, driverId }, at) {
 export function shiftRefusal(records, inspection, moment) {
 	if (!inspection) return new Refusal("inspection_needed");
 	const latest = inspectionsToday(records, inspection.driverId, moment).find(
-		({ truckId }) => truckId === inspection.truckId,
+		each => each.truckId === inspection.truckId && bearsOnShift(each),
 	);
 	if (latest?.id !== inspection.id) {
 		return new Refusal(
 			"inspection_needed",
-			"A shift needs today's latest inspection of the truck.",
+			"A shift needs today's latest pre-trip inspection of the truck.",
 		);
 	}
 	if (inspection.result === "fail") return new Refusal("inspection_failed");

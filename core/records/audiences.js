@@ -1,6 +1,7 @@
 import { EVERYONE, MANAGERS, OFFICE } from "../company/roles.js";
 
 const everyone = () => ({ roles: EVERYONE });
+const author = ({ authorId }) => ({ roles: [], userId: authorId });
 const officeAnd = userId => ({ roles: OFFICE, userId });
 
 /** Who keeps each kind of record on their device. Anything else is fetched when it is opened. */
@@ -9,15 +10,17 @@ const AUDIENCES = {
 	trucks: everyone,
 	rates: everyone,
 	defects: everyone,
+	shifts: everyone,
 	templateVersions: everyone,
 	templates: () => ({ roles: MANAGERS }),
 	workflows: () => ({ roles: OFFICE }),
 	members: member => officeAnd(member.userId),
-	shifts: shift => officeAnd(shift.driverId),
 	jobs: job => officeAnd(job.assignedDriverId),
 	invoices: (invoice, records) => officeAnd(records.jobs[invoice.jobId]?.assignedDriverId),
-	inspections: inspection => ({ roles: [], userId: inspection.authorId }),
-	submissions: submission => ({ roles: [], userId: submission.authorId }),
+	inspections: author,
+	repairs: author,
+	submissions: author,
+	alerts: ({ userId }) => ({ roles: [], userId }),
 };
 
 export const audienceOf = (collection, record, records) =>

@@ -18,12 +18,14 @@ const COLLECTIONS = [
 	"submissions",
 	"invoices",
 	"setAside",
+	"alerts",
 ];
 
 /** Locked records that can be printed: kind → collection. */
 export const DOCUMENT_COLLECTIONS = {
 	submission: "submissions",
 	inspection: "inspections",
+	repair: "repairs",
 	invoice: "invoices",
 };
 

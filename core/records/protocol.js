@@ -8,5 +8,6 @@ export const PREFER_CHANGES = "changes";
 export const DOCUMENT_PATHS = {
 	submission: "/form-submissions",
 	inspection: "/inspections",
+	repair: "/repairs",
 	invoice: "/invoices",
 };

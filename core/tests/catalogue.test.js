@@ -19,6 +19,8 @@ test("every write is described in words, with no id, and has a whole path", () =
 		...{ jobId: job.id, step: "towing", truckId: yard.truck.id, rateId: rate.id },
 		...{ userId: yard.driver.userId, driverId: yard.driver.userId, shiftId: "sample" },
 		...{ documentId: yard.sign(job).id, invoiceId: yard.invoice(job).id },
+		purpose: "pre_trip",
+		alertId: allOf(yard.records.alerts)[0].id,
 		defectId: allOf(yard.records.defects)[0].id,
 		...{ displayName: "Sample", plate: "SAMPLE", description: "Sample" },
 		...{ title: "Sample", customerName: "Sample", serviceType: "Sample", outcome: "refused" },

@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { changesBetween } from "../forms/changes.js";
 import { testsIn } from "../forms/conditions.js";
 import { fieldSchema } from "../forms/templateChecks.js";
+import { truckType } from "../inspections/checklist.js";
 import { anyForm, twoFieldsOfOneType } from "./support/anyForm.js";
 import { forAll } from "./support/properties.js";
 
@@ -117,12 +118,14 @@ test("any one field, moved anywhere, is one move", () => {
 });
 
 const DEFAULTS = {
-	...{ required: false, critical: false, allowNa: true },
+	...{ required: false, critical: false, allowNa: true, photoOnFail: false },
 	...{ help: "", text: "", unit: "", signer: "", options: [], slots: [], defects: [] },
 };
 
+const trucksMeant = (types = []) => new Set(types.length > 0 ? types : truckType.options);
+
 /** Worked out another way: the schema trims, and every setting that it keeps is compared. */
-function meaningOf({ kind, title, authorities, fields }) {
+function meaningOf({ kind, title, authorities, truckTypes, fields }) {
 	const meanings = fields.map(given => {
 		const { showIf, ...field } = fieldSchema.parse(given);
 		const tests = new Set(
@@ -131,9 +134,16 @@ function meaningOf({ kind, title, authorities, fields }) {
 			),
 		);
 		const any = tests.size > 1 && "any" in showIf;
-		return { ...DEFAULTS, ...(field.type === "photo" && { min: 0 }), ...field, tests, any };
+		const defaults = { ...DEFAULTS, ...(field.type === "photo" && { min: 0 }) };
+		return { ...defaults, ...field, truckTypes: trucksMeant(field.truckTypes), tests, any };
 	});
-	return { kind, title: title.trim(), authorities: new Set(authorities), meanings };
+	return {
+		kind,
+		title: title.trim(),
+		authorities: new Set(authorities),
+		trucks: trucksMeant(truckTypes),
+		meanings,
+	};
 }
 
 function assertAgrees(before, after) {

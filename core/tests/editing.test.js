@@ -108,7 +108,7 @@ test("merge fields are written by their labels, and a broken one is caught", () 
 	]);
 });
 
-const BASE = { kind: "custom", title: "Sample", fields: FIELDS, authorities: [] };
+const BASE = { kind: "custom", title: "Sample", fields: FIELDS, authorities: [], truckTypes: [] };
 const merge = (mine, theirs, prefer) =>
 	mergeDrafts({ base: BASE, mine: { ...BASE, ...mine }, theirs: { ...BASE, ...theirs } }, prefer);
 const edited = (key, settings) => ({ fields: withSettings(FIELDS, key, settings) });

@@ -127,18 +127,18 @@ test("a job made while tracking links are off has no token", () => {
 test("only a post-trip of the shift's truck, by its driver and since it began, lets it end", () => {
 	const yard = yardOnShift();
 	yard.inspect();
-	yard.inspect({ postTrip: true, truckId: yard.spare.id });
-	yard.inspect({ postTrip: true }, yard.manager);
-	yard.inspect({ postTrip: true, at: yard.shift.inspectedAt });
+	yard.inspect({ purpose: "post_trip", truckId: yard.spare.id });
+	yard.inspect({ purpose: "post_trip" }, yard.manager);
+	yard.inspect({ purpose: "post_trip", at: yard.shift.inspectedAt });
 	assertRefused(yard.endShift, "post_trip_needed");
-	const { id } = yard.inspect({ postTrip: true });
+	const { id } = yard.inspect({ purpose: "post_trip" });
 	const { postTripId, endedAt } = yard.endShift();
 	assert.deepEqual([postTripId, Boolean(endedAt)], [id, true]);
 });
 
 test("a failed post-trip grounds the truck, and still lets the shift end", () => {
 	const yard = yardOnShift();
-	yard.inspect({ postTrip: true, answers: BAD_BRAKES });
+	yard.inspect({ purpose: "post_trip", answers: BAD_BRAKES });
 	assert.ok(yard.endShift().endedAt);
 	assert.equal(yard.records.trucks[yard.truck.id].outOfService, true);
 });
@@ -146,7 +146,7 @@ test("a failed post-trip grounds the truck, and still lets the shift end", () =>
 test("changing trucks is no way round the post-trip", () => {
 	const yard = yardOnShift();
 	assertRefused(() => yard.startIn(yard.spare.id), "post_trip_needed");
-	yard.inspect({ postTrip: true });
+	yard.inspect({ purpose: "post_trip" });
 	assert.equal(yard.startIn(yard.spare.id).endedAt, null);
 });
 

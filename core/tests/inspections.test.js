@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { describeResult } from "../documents/formLayout.js";
+import { describeResult } from "../inspections/results.js";
 import { allOf } from "../records/collections.js";
 import { ALL_PASS, AN_X } from "./support/company.js";
 import { assertRefused, badFieldsOf } from "./support/refusals.js";

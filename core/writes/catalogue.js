@@ -1,11 +1,13 @@
+import { readAlert } from "./alerts.js";
 import { editCompany } from "./company.js";
 import { attachPdf, setAside } from "./documents.js";
 import { endJob, resumeJob } from "./endings.js";
-import { resolveDefect, submitInspection } from "./inspections.js";
+import { submitInspection } from "./inspections.js";
 import { issueInvoice, voidInvoice } from "./invoices.js";
 import { assignJob, createJob, moveJob } from "./jobs.js";
 import { addMember, editMember } from "./members.js";
 import { addRate, editRate } from "./rates.js";
+import { resolveDefect } from "./repairs.js";
 import { endShift, startShift } from "./shifts.js";
 import { submitForm } from "./submissions.js";
 import {
@@ -54,6 +56,7 @@ export const WRITES = {
 	voidInvoice,
 	attachPdf,
 	setAside,
+	readAlert,
 };
 
 export function requestFor(name, input) {

@@ -1,16 +1,21 @@
 import { z } from "zod";
-import { DRIVERS, MANAGERS } from "../company/roles.js";
+import { DRIVERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
 import { filesInAnswers } from "../forms/answers.js";
+import { failureAlerts } from "../inspections/alerts.js";
+import { PURPOSE_LABELS, checklistAsAsked } from "../inspections/checklist.js";
+import { defectsFound, groundsTruck } from "../inspections/defects.js";
+import { flagsOf, readingOf } from "../inspections/flags.js";
 import { odometerSchema } from "../inspections/odometer.js";
 import { shiftClosedBy } from "../inspections/postTrip.js";
-import { groundsTruck, judgeInspection } from "../inspections/results.js";
+import { judgeInspection } from "../inspections/results.js";
+import { carriedDefects } from "../inspections/truckFacts.js";
 import { LIMITS } from "../limits.js";
 import { allOf, lookUp } from "../records/collections.js";
-import { Refusal, invalidFields, mustExist } from "../refusals.js";
-import { filesInSignature, signatureSchema } from "../signatures/ink.js";
-import { optionalText, reference } from "../values/schemas.js";
-import { dayOf } from "../values/time.js";
+import { invalidFields, mustExist } from "../refusals.js";
+import { filesInSignature } from "../signatures/ink.js";
+import { numberBetween, reference, requiredText, timestamp } from "../values/schemas.js";
+import { dayOf, timeOfAct } from "../values/time.js";
 import {
 	creation,
 	filledContent,
@@ -19,46 +24,86 @@ import {
 	versionNamedBy,
 } from "./inputs.js";
 
-function inspectionContent(input, { version, at }) {
-	const filled = filledContent(input, version);
-	const { failedCount, result } = judgeInspection(filled.fields, filled.answers);
-	const { truckId, odometer } = input;
-	return { ...filled, truckId, odometer, failedCount, result, submittedAt: at };
+const defectIds = z.array(reference("defect")).max(LIMITS.templateFields).default([]);
+
+const schema = creation({
+	...filledFormShape,
+	truckId: reference("truck"),
+	purpose: z.enum(Object.keys(PURPOSE_LABELS)).default("pre_trip"),
+	itemKey: requiredText("the item's key", 100).optional(),
+	odometer: odometerSchema.optional(),
+	reviewedDefectIds: defectIds,
+	confirmedDefectIds: defectIds,
+	startedAt: timestamp.optional(),
+	place: z
+		.object({
+			lat: numberBetween("the latitude", -90, 90),
+			lng: numberBetween("the longitude", -180, 180),
+			accuracy: z.number().min(0).nullish(),
+		})
+		.nullish(),
+}).refine(({ odometer, purpose }) => odometer !== undefined || purpose === "defect_report", {
+	path: ["odometer"],
+	error: "Enter the odometer reading.",
+});
+
+/** An answer in a section for another type of truck is dropped, like that of any hidden field. */
+function askedAnswers({ answers }, version, asked) {
+	const unasked = new Set(version.fields.map(({ key }) => key));
+	for (const { key } of asked.fields) unasked.delete(key);
+	return Object.fromEntries(Object.entries(answers).filter(([key]) => !unasked.has(key)));
 }
 
-const raiseDefects = inspection =>
-	judgeInspection(inspection.fields, inspection.answers).defects.map((defect, index) => ({
-		// Derived, so that the phone and the server give a defect the same id.
-		id: `${inspection.id}.${index + 1}`,
-		...defect,
-		truckId: inspection.truckId,
-		inspectionId: inspection.id,
-		state: "open",
-		reportedBy: inspection.driverId,
-		reportedAt: inspection.submittedAt,
-		receivedAt: inspection.receivedAt,
-		resolvedAt: null,
-	}));
+function inspectionContent(input, { version, at }) {
+	const { truckId, purpose, itemKey, facts, reviewedDefectIds, confirmedDefectIds } = input;
+	const asked = checklistAsAsked(version, { purpose, itemKey, truckType: facts.truckType });
+	const filled = filledContent({ ...input, answers: askedAnswers(input, version, asked) }, asked);
+	const carried = carriedDefects(facts, confirmedDefectIds);
+	const { failedCount, result } = judgeInspection(filled.fields, filled.answers, carried);
+	const startedAt = input.startedAt ? timeOfAct(input.startedAt, at) : null;
+	return {
+		...{ ...filled, truckId, purpose, reviewedDefectIds, confirmedDefectIds, failedCount, result },
+		formTitle: version.title,
+		odometer: input.odometer ?? null,
+		place: input.place ?? null,
+		startedAt,
+		durationSeconds: startedAt && Math.round((Date.parse(at) - Date.parse(startedAt)) / 1000),
+		submittedAt: at,
+	};
+}
 
-const reviewDefects = ({ reviewedDefectIds, truckId }, records) =>
-	[...new Set(reviewedDefectIds)]
-		.map(id => mustExist(lookUp(records.defects, id), "defect"))
-		.filter(defect => defect.truckId === truckId && defect.state === "resolved")
-		.map(defect => ({ ...defect, state: "reviewed" }));
+/**
+ * The truck's defects that the driver signs for. A phone that was offline may confirm one that the
+ * server took as a repeat of another, so only a review has to name a defect that exists.
+ */
+function defectsNamedBy({ reviewedDefectIds, confirmedDefectIds, truckId }, records) {
+	const reviewed = reviewedDefectIds.map(id => mustExist(lookUp(records.defects, id), "defect"));
+	const confirmed = confirmedDefectIds.map(id => lookUp(records.defects, id));
+	return [...new Set([...reviewed, ...confirmed])].filter(defect => defect?.truckId === truckId);
+}
+
+const newest = (known, given) => (given && !(known?.at > given.at) ? given : known);
+
+/** The truck carries its latest news, so that no list of trucks has to read their history. */
+function truckAfter(truck, inspection, found) {
+	const { id, submittedAt: at, date, purpose, result, failedCount, facts } = inspection;
+	const summary = { id, at, date, result, failedCount, driverName: facts.driverName };
+	return {
+		...truck,
+		outOfService: truck.outOfService || found.some(groundsTruck),
+		lastOdometer: newest(truck.lastOdometer, readingOf(inspection)),
+		lastPreTrip: newest(truck.lastPreTrip, purpose === "pre_trip" && summary),
+	};
+}
 
 export const submitInspection = {
 	route: "POST /inspections",
 	roles: DRIVERS,
 	creates: "inspections",
 	evidence: { kind: "inspection", content: inspectionContent },
-	schema: creation({
-		...filledFormShape,
-		truckId: reference("truck"),
-		odometer: odometerSchema,
-		postTrip: z.boolean().optional(),
-		reviewedDefectIds: z.array(reference("defect")).max(LIMITS.templateFields).default([]),
-	}),
-	describe: ({ truckId }, records) => `Inspection of ${records.trucks[truckId].plate}`,
+	schema,
+	describe: ({ truckId, purpose }, records) =>
+		`${PURPOSE_LABELS[purpose]} of ${records.trucks[truckId].plate}`,
 	decide(input, context) {
 		const { records, actor, at, offsetAt } = context;
 		const truck = mustExist(lookUp(records.trucks, input.truckId), "truck");
@@ -66,61 +111,41 @@ export const submitInspection = {
 		if (version.kind !== "inspection") {
 			throw invalidFields({ templateId: `${version.title} is not an inspection form.` });
 		}
-		const facts = input.facts ?? factsOf({ truck, fields: version.fields }, context);
-		const record = {
+		const named = defectsNamedBy(input, records);
+		const facts = {
+			truckType: truck.type,
+			...(input.facts ?? factsOf({ truck, defects: named, fields: version.fields }, context)),
+		};
+		const signed = {
 			...lockedRecord(input, context),
 			...inspectionContent({ ...input, facts }, { version, at }),
 			driverId: actor.userId,
 			date: dayOf(at, offsetAt(at)),
-			reviewedDefectIds: input.reviewedDefectIds,
 		};
-		const raised = raiseDefects(record);
-		const shift = input.postTrip && shiftClosedBy(records, record);
+		const known = allOf(records.defects).filter(({ truckId }) => truckId === truck.id);
+		const found = defectsFound(signed, known);
+		const record = {
+			...signed,
+			defectIds: found.map(({ id }) => id),
+			flags: flagsOf(signed, truck),
+		};
+		const reviewed = named
+			.filter(({ id, state }) => state === "resolved" && input.reviewedDefectIds.includes(id))
+			.map(defect => ({ ...defect, state: "reviewed", reviewId: record.id }));
+		const shift = record.purpose === "post_trip" && shiftClosedBy(records, record);
 		return {
 			record,
 			changes: {
 				inspections: [record],
 				shifts: shift ? [{ ...shift, postTripId: record.id }] : [],
-				defects: [...raised, ...reviewDefects(input, records)],
-				trucks: raised.some(groundsTruck) ? [{ ...truck, outOfService: true }] : [],
+				defects: [...new Map([...found, ...reviewed].map(each => [each.id, each])).values()],
+				trucks: [truckAfter(truck, record, found)],
+				alerts: record.result === "fail" ? failureAlerts(record, context) : [],
 			},
 			files: [
 				...filesInAnswers(record.fields, record.answers),
 				...filesInSignature(record.signature),
 			],
-		};
-	},
-};
-
-export const REPAIR_OUTCOME_LABELS = { repaired: "Repaired", not_needed: "No repair needed" };
-
-export const resolveDefect = {
-	route: "POST /defects/:defectId/resolve",
-	roles: MANAGERS,
-	creates: "repairs",
-	schema: creation({
-		signature: signatureSchema,
-		defectId: reference("defect"),
-		outcome: z.enum(Object.keys(REPAIR_OUTCOME_LABELS), "Choose what was done."),
-		note: optionalText("the note", 5000),
-	}),
-	describe: ({ defectId }, records) => `Resolve defect: ${records.defects[defectId].label}`,
-	decide({ id, defectId, outcome, note, signature }, { records, actor, at, now }) {
-		const defect = mustExist(lookUp(records.defects, defectId), "defect");
-		if (defect.state !== "open") throw new Refusal("defect_closed");
-		const record = { ...defect, state: "resolved", resolvedAt: at };
-		const outOfService = allOf(records.defects).some(
-			other => other.id !== defectId && other.truckId === defect.truckId && groundsTruck(other),
-		);
-		const repair = { id, defectId, outcome, note, signature, authorId: actor.userId };
-		return {
-			record,
-			changes: {
-				defects: [record],
-				repairs: [{ ...repair, signedAt: at, receivedAt: now }],
-				trucks: [{ ...records.trucks[defect.truckId], outOfService }],
-			},
-			files: filesInSignature(signature),
 		};
 	},
 };

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { featuresAt } from "../company/features.js";
 import { EVERYONE, OFFICE, canTakeJobs, hasRole } from "../company/roles.js";
+import { groundedAlerts } from "../inspections/alerts.js";
+import { groundedAt } from "../inspections/defects.js";
 import { jobToChange, mustBeOpen, mustNotBeCancelled } from "../jobs/access.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
@@ -93,6 +95,8 @@ export const createJob = {
 			callOutId: null,
 			cancelReason: null,
 			createdAt: at,
+			truckId: null,
+			begunAt: null,
 		};
 		return {
 			...changeTo("jobs", moved(job, job.steps[0], context)),
@@ -146,7 +150,20 @@ function cancel(job, reason, context) {
 	);
 }
 
-function advance(job, { step, status }, context) {
+/** The step has happened, so a grounded truck refuses nothing. People are told. */
+function begunIn(truckId, job, context) {
+	const { records, at } = context;
+	const truck = mustExist(lookUp(records.trucks, truckId), "truck");
+	const record = { ...job, truckId, begunAt: at };
+	const grounded = allOf(records.defects).some(
+		defect => defect.truckId === truckId && groundedAt(defect, at),
+	);
+	const what = `began job ${job.number}`;
+	const alerts = grounded ? groundedAlerts({ subjectId: job.id, truck, what }, context) : [];
+	return { record, changes: { jobs: [record], alerts } };
+}
+
+function advance(job, { step, status, truckId }, context) {
 	mustNotBeCancelled(job);
 	// Dispatch may have entered the step for a driver who phoned in.
 	if (step && lookUp(job.stepTimes, step)) return alreadyDone("jobs", job);
@@ -159,7 +176,8 @@ function advance(job, { step, status }, context) {
 	if (!job.assignedDriverId) throw new Refusal("driver_needed");
 	const need = unmetNeed(job);
 	if (need) throw refusalForNeed(need);
-	return changeTo("jobs", moved(job, next, context));
+	const advanced = moved(job, next, context);
+	return truckId && !job.truckId ? begunIn(truckId, advanced, context) : changeTo("jobs", advanced);
 }
 
 export const moveJob = {
@@ -170,6 +188,7 @@ export const moveJob = {
 		step: requiredText("the step", 100).optional(),
 		status: z.enum(STATUSES).optional(),
 		reason: optionalText("the reason", 1000),
+		truckId: reference("truck").optional(),
 	}).refine(({ step, status }) => step || status, { path: ["step"], error: "Name the next step." }),
 	describe({ jobId, step, status }, records) {
 		if (status === "cancelled") return "Cancel job";

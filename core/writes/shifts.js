@@ -1,5 +1,6 @@
 import { featuresAt } from "../company/features.js";
 import { DRIVERS, MANAGERS, hasRole } from "../company/roles.js";
+import { groundedAlerts } from "../inspections/alerts.js";
 import { owesPostTrip } from "../inspections/postTrip.js";
 import { openShiftOf, shiftRefusal } from "../inspections/shiftRule.js";
 import { lookUp } from "../records/collections.js";
@@ -33,6 +34,7 @@ export const startShift = {
 		const record = {
 			id,
 			driverId: actor.userId,
+			driverName: actor.displayName,
 			truckId: inspection.truckId,
 			inspectionId,
 			inspectedAt: inspection.submittedAt,
@@ -45,7 +47,15 @@ export const startShift = {
 		if (open?.startedAt > at) return changeTo("shifts", ended(record, open.startedAt));
 		// In the same truck, the new shift's inspection has just checked what the old shift did to it.
 		if (open && open.truckId !== record.truckId) mustNotOwePostTrip(open, context);
-		return { record, changes: { shifts: open ? [ended(open, at), record] : [record] } };
+		const truck = records.trucks[record.truckId];
+		const unaware = truck.outOfService && { subjectId: id, truck, what: "started a shift" };
+		return {
+			record,
+			changes: {
+				shifts: open ? [ended(open, at), record] : [record],
+				alerts: unaware ? groundedAlerts(unaware, context) : [],
+			},
+		};
 	},
 };
 

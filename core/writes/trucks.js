@@ -1,18 +1,19 @@
 import { z } from "zod";
 import { MANAGERS } from "../company/roles.js";
+import { truckType } from "../inspections/checklist.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, mustExist } from "../refusals.js";
 import { reference, requiredText } from "../values/schemas.js";
 import { act, creation, editedValues, optionalEach } from "./inputs.js";
 import { changeTo } from "./perform.js";
 
-export const TRUCK_TYPE_LABELS = { flatbed: "Flatbed", "wheel-lift": "Wheel-lift", heavy: "Heavy" };
-
 const details = {
 	plate: requiredText("the plate", 40),
-	type: z.enum(Object.keys(TRUCK_TYPE_LABELS), "Choose the type of truck."),
+	type: truckType,
 	active: z.boolean().optional(),
 };
+
+const NEW_TRUCK = { active: true, outOfService: false, lastOdometer: null, lastPreTrip: null };
 
 const barePlate = ({ plate }) => plate.toUpperCase().replace(/[\s-]/g, "");
 
@@ -35,10 +36,7 @@ export const addTruck = {
 	schema: creation(details),
 	describe: ({ plate }) => `Add truck ${plate}`,
 	decide: (input, context) =>
-		saveTruck(
-			{ id: input.id, active: true, outOfService: false, ...editedValues(input, details) },
-			context,
-		),
+		saveTruck({ id: input.id, ...NEW_TRUCK, ...editedValues(input, details) }, context),
 };
 
 export const editTruck = {

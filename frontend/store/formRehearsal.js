@@ -19,7 +19,10 @@ export const rehearseForm = definition => dispatch => {
 	const { jobId, truckId } = PRETEND;
 	dispatch(changesReceived({ templateVersions: [version] }));
 	const draftId = dispatch(
-		beginForm(version.kind === "inspection" ? { truckId } : { jobId }, version),
+		beginForm(
+			version.kind === "inspection" ? { truckId, purpose: "pre_trip" } : { jobId },
+			version,
+		),
 	);
 	return { name: "Form", params: { draftId } };
 };

@@ -71,7 +71,7 @@ export const showField = (id, key) => pageTurned({ id, key, reveal: true });
 export const beginFormFrom = ({
 	jobId,
 	truckId,
-	postTrip,
+	purpose,
 	templateId,
 	templateVersion,
 	answers,
@@ -84,7 +84,7 @@ export const beginFormFrom = ({
 	return newDraft({
 		jobId,
 		truckId,
-		postTrip,
+		purpose,
 		templateId,
 		templateVersion,
 		answers: Object.fromEntries(unsigned),
@@ -119,11 +119,11 @@ export const submitDraft = id => (dispatch, getState) => {
 	const draft = getState().drafts.byId[id];
 	if (draft.jobId)
 		return dispatch(saveWrite("submitForm", world => hashedSubmission(draft, world)));
-	const { truckId, postTrip, odometer } = draft;
+	const { truckId, purpose, odometer } = draft;
 	const inspection = ({ records }) => ({
 		...filledForm(draft, records),
 		truckId,
-		postTrip,
+		purpose,
 		odometer: readOdometer(odometer).value,
 	});
 	return dispatch(saveWrite("submitInspection", inspection));

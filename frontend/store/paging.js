@@ -1,17 +1,27 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { fieldsWithProblems, pageNearest, readDraft } from "@towing/core/forms/pages";
 import { findVersion } from "@towing/core/forms/versions";
+import { checklistAsAsked } from "@towing/core/inspections/checklist";
 import { pageTurned } from "./drafts";
 import { selectRecords } from "./selectors";
 
 const START = {};
 
-export function selectDraftVersion(state, id) {
+const partOfDraft = name => (state, id) => state.drafts.byId[id]?.[name];
+
+function selectPublished(state, id) {
 	const draft = state.drafts.byId[id];
 	return draft && findVersion(selectRecords(state), draft);
 }
 
-const partOfDraft = name => (state, id) => state.drafts.byId[id]?.[name];
+const selectTruckType = (state, id) => state.drafts.byId[id]?.facts?.truckType;
+
+/** The form as this draft asks it. */
+export const selectDraftVersion = createSelector(
+	[selectPublished, selectTruckType, ...["purpose", "itemKey"].map(partOfDraft)],
+	(version, truckType, purpose, itemKey) =>
+		version && purpose ? checklistAsAsked(version, { truckType, purpose, itemKey }) : version,
+);
 
 /** Read once for each change of an answer, and not for the ink that is drawn afterwards. */
 export const selectReading = createSelector(

@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { describeTruckTypes } from "../../inspections/checklist.js";
 import { describeCondition, testsIn } from "../conditions.js";
 import { FIELD_TYPES } from "../fieldTypes.js";
 import { listChanges, quoted, quotedName, rewording } from "./phrases.js";
@@ -64,6 +65,11 @@ const SETTINGS = Object.entries({
 	required: flag("is now required", "is now optional"),
 	critical: flag("is now critical", "is no longer critical"),
 	allowNa: flag("now allows N/A", "no longer allows N/A", true),
+	photoOnFail: flag("now needs a photo on a fail", "no longer needs a photo on a fail"),
+	truckTypes: {
+		read: types => describeTruckTypes(types),
+		describe: (_, now, { name }) => `${name} is now for ${now}`,
+	},
 	help: shortText("help text"),
 	unit: shortText("unit"),
 	signer: shortText("signer"),

@@ -9,14 +9,24 @@ export const RESULT_LABELS = { pass: "Pass", fail: "Fail", na: "N/A" };
 const CHOOSE = "Choose pass or fail.";
 const defectLabel = looseText("the defect", 1000);
 
-const resultsOf = ({ allowNa }) =>
-	Object.keys(RESULT_LABELS).filter(result => result !== "na" || allowNa !== false);
+/** `failOnly` and `needsNote` are not a template's settings: a defect report adds them to its item. */
+export function resultsOf({ allowNa, failOnly }) {
+	if (failOnly) return ["fail"];
+	return Object.keys(RESULT_LABELS).filter(result => result !== "na" || allowNa !== false);
+}
+
+function problemOfFail({ defects = [], note, photos = [] }, field) {
+	if (!note && (field.needsNote || !field.defects?.length)) return "Say what is wrong.";
+	if (!note && defects.length === 0) return "Choose a defect or write a note.";
+	return field.photoOnFail && photos.length === 0 && "Add a photo of the defect.";
+}
 
 export const passFail = {
 	name: "Pass or fail",
 	settings: {
 		critical: z.boolean().optional(),
 		allowNa: z.boolean().optional(),
+		photoOnFail: z.boolean().optional(),
 		defects: z
 			.array(z.object({ label: defectLabel, severity: z.enum(["minor", "major"]) }))
 			.max(LIMITS.optionsPerField)
@@ -32,13 +42,13 @@ export const passFail = {
 		CHOOSE,
 	),
 	missing: CHOOSE,
-	problem({ result, defects = [], note }, field) {
+	problem(answer, field) {
+		const { result, defects = [] } = answer;
 		if (!resultsOf(field).includes(result)) return CHOOSE;
 		const unlisted = defects.find(label => !field.defects?.some(known => known.label === label));
 		if (unlisted !== undefined) return `“${unlisted}” is not one of this item's defects.`;
 		if (result !== "fail") return defects.length > 0 && "Only a failed item can have defects.";
-		if (defects.length > 0 || note) return false;
-		return field.defects?.length ? "Choose a defect or write a note." : "Say what is wrong.";
+		return problemOfFail(answer, field);
 	},
 	settingProblem: ({ defects }) =>
 		unnamedOrRepeated(

@@ -2,6 +2,7 @@
 import fc from "fast-check";
 import { FIELD_TYPES } from "../../forms/fieldTypes.js";
 import { TEMPLATE_KIND_LABELS } from "../../forms/templateChecks.js";
+import { TRUCK_TYPE_LABELS } from "../../inspections/checklist.js";
 import { AUTHORITY_LABELS } from "../../signatures/authority.js";
 
 const oneOf = fc.constantFrom;
@@ -18,6 +19,8 @@ const shared = {
 	text: oneOf("Read this.", "Read that.", "For {{vehicle}}", "{{ date }}", "{{rates}}", "{{x}", ""),
 	critical: fc.boolean(),
 	allowNa: fc.boolean(),
+	photoOnFail: fc.boolean(),
+	truckTypes: fc.subarray(Object.keys(TRUCK_TYPE_LABELS)),
 	defects: fc.array(fc.record({ label: name, severity: oneOf("minor", "major") }), {
 		maxLength: 3,
 	}),
@@ -71,5 +74,6 @@ export const anyForm = fc.record({
 	kind: oneOf(...Object.keys(TEMPLATE_KIND_LABELS)),
 	title: oneOf("Sample form", "Another form"),
 	authorities: fc.subarray(Object.keys(AUTHORITY_LABELS)),
+	truckTypes: shared.truckTypes,
 	fields: fc.uniqueArray(anyField, { selector: ({ key }) => key, maxLength: 8 }),
 });

@@ -1,5 +1,5 @@
 import { RESULT_LABELS } from "@towing/core/forms/types/passFail";
-import { defectIn } from "@towing/core/inspections/results";
+import { findingIn } from "@towing/core/inspections/results";
 import { LIMITS } from "@towing/core/limits";
 import { useState } from "react";
 import { IconButton } from "../Button";
@@ -42,7 +42,7 @@ export function PassFailField({ field, answer = {}, problem, facts, onChange, on
 	const [asked, setAsked] = useState(false);
 	const failed = answer.result === "fail";
 	const noting = asked || failed || Boolean(answer.note) || answer.photos?.length > 0;
-	const grounds = !facts.job && defectIn(field, answer)?.severity === "major";
+	const grounds = !facts.job && findingIn(field, answer)?.severity === "major";
 	const change = part => onChange({ ...answer, ...part });
 	const { defects: _ofAFail, ...withoutDefects } = answer;
 

@@ -1,5 +1,5 @@
 import { allOf, ascendingBy } from "@towing/core/records/collections";
-import { TRUCK_TYPE_LABELS } from "@towing/core/writes/trucks";
+import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { useSelector } from "react-redux";
 import { EmptyState } from "../../components/EmptyState";
 import { Pill } from "../../components/Pill";
@@ -11,7 +11,7 @@ import { useRecords } from "../../store/hooks";
 import { useBeginInspection } from "./useBeginInspection";
 
 // Says that it is no post-trip, or it would take up the draft of one.
-const preTripOf = ({ id }) => ({ truckId: id, postTrip: undefined });
+const preTripOf = ({ id }) => ({ truckId: id, purpose: "pre_trip" });
 
 function TruckRow({ truck, onPress }) {
 	const begun = useSelector(state => Boolean(findDraft(state, preTripOf(truck))));

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { describeResult } from "@towing/core/documents/formLayout";
+import { describeResult } from "@towing/core/inspections/results";
 import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -54,7 +54,7 @@ export function ShiftCard() {
 
 	function beginPostTrip() {
 		setEnding(false);
-		begin({ truckId: shift.truckId, postTrip: true });
+		begin({ truckId: shift.truckId, purpose: "post_trip" });
 	}
 
 	return (

@@ -1,7 +1,6 @@
-import { describeResult } from "@towing/core/documents/formLayout";
 import { nameOfField } from "@towing/core/forms/fieldTypes";
 import { fieldsWithProblems } from "@towing/core/forms/pages";
-import { judgeInspection } from "@towing/core/inspections/results";
+import { describeResult, judgeInspection } from "@towing/core/inspections/results";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { lookUp } from "@towing/core/records/collections";
 import { useDispatch, useSelector } from "react-redux";
@@ -30,8 +29,8 @@ function InspectionSummary({ draft, version, answers }) {
 			>
 				{`${draft.facts.truckPlate}: ${describeResult(outcome).toLowerCase()}`}
 			</IconLine>
-			{outcome.defects.length > 0 && (
-				<Text>{outcome.defects.map(({ label }) => label).join(", ")}</Text>
+			{outcome.findings.length > 0 && (
+				<Text>{outcome.findings.map(({ label }) => label).join(", ")}</Text>
 			)}
 			<Text kind="caption">
 				By signing you confirm that you checked each item yourself. The report cannot be changed

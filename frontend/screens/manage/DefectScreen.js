@@ -1,5 +1,5 @@
 import { lookUp } from "@towing/core/records/collections";
-import { REPAIR_OUTCOME_LABELS } from "@towing/core/writes/inspections";
+import { REPAIR_OUTCOME_LABELS } from "@towing/core/inspections/defects";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { Button } from "../../components/Button";

@@ -1,5 +1,5 @@
 import { allOf, ascendingBy } from "@towing/core/records/collections";
-import { TRUCK_TYPE_LABELS } from "@towing/core/writes/trucks";
+import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { optionsFrom } from "../../components/Choices";
 import { Pill } from "../../components/Pill";
 import {

@@ -12,6 +12,7 @@ const FORM = {
 	title: "Winch / boom log",
 	fields: [{ key: "hours", label: "Hours run", type: "number" }],
 	authorities: [],
+	truckTypes: [],
 };
 
 /** The in-memory API reads no files, so its reply to an upload is filled in here. */

@@ -1,0 +1,46 @@
+import { alertsTo, managerIds } from "../alerts/alerts.js";
+import { allOf } from "../records/collections.js";
+import { countOf } from "../values/words.js";
+import { carriedDefects } from "./truckFacts.js";
+import { isMajor, judgeInspection } from "./results.js";
+
+const MOST_NAMED = 3;
+
+/** The words of a failed inspection's notification and of its stored alert. */
+export function failureMessage({ fields, answers, facts, purpose, confirmedDefectIds }) {
+	const { findings } = judgeInspection(fields, answers, carriedDefects(facts, confirmedDefectIds));
+	const labels = findings.filter(isMajor).map(({ label }) => label);
+	const more = labels.length > MOST_NAMED && countOf(labels.length - MOST_NAMED, "other");
+	const named = [...labels.slice(0, MOST_NAMED), more].filter(Boolean).join(", ");
+	const what = purpose === "defect_report" ? "has a major defect" : "failed its inspection";
+	return {
+		title: `${facts.truckPlate} ${what}`,
+		body: `${named}. Reported by ${facts.driverName}.`,
+	};
+}
+
+/** For the managers, and for any other driver who is on shift in the truck. */
+export function failureAlerts(inspection, { records, now }) {
+	const { id, truckId, driverId } = inspection;
+	const driving = allOf(records.shifts).filter(
+		shift => shift.truckId === truckId && !shift.endedAt,
+	);
+	const userIds = [...managerIds(records), ...driving.map(shift => shift.driverId)];
+	return alertsTo(
+		userIds.filter(userId => userId !== driverId),
+		{ kind: "inspection_failed", subjectId: id, truckId, ...failureMessage(inspection) },
+		now,
+	);
+}
+
+/** For the driver and the managers, when a phone that was offline did `what` in a grounded truck. */
+export const groundedAlerts = ({ subjectId, truck, what }, { records, actor, now }) =>
+	alertsTo(
+		[actor.userId, ...managerIds(records)],
+		{
+			...{ kind: "truck_grounded", subjectId, truckId: truck.id },
+			title: `${truck.plate} was taken out of service while a phone was offline`,
+			body: `${actor.displayName} ${what} in it before the phone had heard.`,
+		},
+		now,
+	);
