@@ -21,5 +21,14 @@ export default {
 				microphonePermission: false,
 			},
 		],
+		[
+			"expo-location",
+			{
+				locationWhenInUsePermission: "Your inspection report says where the truck was checked.",
+				locationAlwaysPermission: false,
+				locationAlwaysAndWhenInUsePermission: false,
+				motionUsagePermission: false,
+			},
+		],
 	],
 };

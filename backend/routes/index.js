@@ -9,6 +9,7 @@ import { documentRoutes } from "./documents.js";
 import { ANYONE } from "./entries.js";
 import { fleetRoutes } from "./fleet.js";
 import { formRoutes } from "./forms.js";
+import { historyRoutes } from "./history.js";
 import { jobRoutes } from "./jobs.js";
 import { signInRoutes } from "./signIn.js";
 
@@ -17,6 +18,7 @@ export const ROUTES = [
 	...companyRoutes,
 	...formRoutes,
 	...fleetRoutes,
+	...historyRoutes,
 	...documentRoutes,
 	...signInRoutes,
 ];

@@ -1,8 +1,6 @@
-import { DRIVERS, EVERYONE, MANAGERS, OFFICE, hasRole } from "@towing/core/company/roles";
+import { EVERYONE, MANAGERS, OFFICE, hasRole } from "@towing/core/company/roles";
 import { DispatchScreen } from "../screens/dispatch/DispatchScreen";
 import { NewJobScreen } from "../screens/dispatch/NewJobScreen";
-import { InspectionScreen } from "../screens/driver/InspectionScreen";
-import { RunSheetScreen } from "../screens/driver/RunSheetScreen";
 import { CompanyScreen } from "../screens/manage/CompanyScreen";
 import { DefectScreen } from "../screens/manage/DefectScreen";
 import { BuilderScreen } from "../screens/manage/builder/BuilderScreen";
@@ -18,13 +16,13 @@ import { TrucksScreen } from "../screens/manage/TrucksScreen";
 import { DiscardedScreen } from "../screens/common/DiscardedScreen";
 import { SettingsScreen } from "../screens/common/SettingsScreen";
 import { SyncScreen } from "../screens/common/SyncScreen";
+import { HISTORY_SCREENS } from "./historyScreens";
 import { JOB_SCREENS, NO_SWIPE } from "./jobScreens";
+import { SHIFT_SCREENS } from "./shiftScreens";
 
 /** Name → [who has it, its URL in the browser, its component, its options]. */
 const SCREENS = {
-	RunSheet: [DRIVERS, "run-sheet", RunSheetScreen],
-	Inspection: [DRIVERS, "inspection", InspectionScreen],
-
+	...SHIFT_SCREENS,
 	...JOB_SCREENS,
 	Sync: [EVERYONE, "sync", SyncScreen],
 	Discarded: [EVERYONE, "discarded/:id", DiscardedScreen],
@@ -36,6 +34,7 @@ const SCREENS = {
 	Home: [MANAGERS, "home", HomeScreen],
 	Trucks: [MANAGERS, "trucks", TrucksScreen],
 	Defect: [MANAGERS, "defect/:defectId", DefectScreen, NO_SWIPE],
+	...HISTORY_SCREENS,
 	Rates: [MANAGERS, "rates", RatesScreen],
 	People: [MANAGERS, "people", PeopleScreen],
 	Forms: [MANAGERS, "forms", FormsScreen],

@@ -21,6 +21,8 @@ export function resetPhone() {
 		connected: true,
 		networkListeners: new Set(),
 		cameraAllowed: true,
+		locationAllowed: true,
+		coords: { latitude: 34.0522, longitude: -118.2437, accuracy: 8 },
 		// What the next picker does: "photo", "cancel", "unreadable" or "never-returns".
 		nextPick: "photo",
 		pendingPick: null,

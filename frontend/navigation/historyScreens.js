@@ -1,0 +1,2 @@
+/** See screens.js for the shape. */
+export const HISTORY_SCREENS = {};
