@@ -4,6 +4,7 @@ import { gravestFirst, isOpen } from "./defects.js";
 /** Gravest first. */
 export const STANDING_LABELS = {
 	out_of_service: "Out of service",
+	inspect_again: "Needs a new inspection",
 	not_inspected: "Not inspected today",
 	with_defects: "With defects",
 	ready: "Ready",
@@ -11,7 +12,9 @@ export const STANDING_LABELS = {
 
 function standingOf({ outOfService, lastPreTrip }, openDefects, today) {
 	if (outOfService) return "out_of_service";
-	if (lastPreTrip?.date !== today || lastPreTrip.result !== "pass") return "not_inspected";
+	if (lastPreTrip?.date !== today) return "not_inspected";
+	// Its defects have been signed off since, but a failed inspection starts no shift.
+	if (lastPreTrip.result === "fail") return "inspect_again";
 	return openDefects.length > 0 ? "with_defects" : "ready";
 }
 

@@ -1,3 +1,4 @@
+import { STANDING_LABELS } from "@towing/core/inspections/fleet";
 import { ENDING_LABELS, awaitsDispatch } from "@towing/core/jobs/endings";
 import { STATUS_LABELS, currentStep } from "@towing/core/workflows/steps";
 
@@ -33,3 +34,16 @@ export const SEVERITY_PILLS = {
 	major: { label: "Major", icon: "alert-circle", tone: "bad" },
 	minor: { label: "Minor", icon: "alert-circle-outline", tone: "waiting" },
 };
+
+const STANDING_LOOKS = {
+	out_of_service: OUT_OF_SERVICE_PILL,
+	inspect_again: { icon: "refresh", tone: "brand" },
+	not_inspected: { icon: "time-outline", tone: "quiet" },
+	with_defects: { icon: "alert-circle-outline", tone: "waiting" },
+	ready: { icon: "checkmark-circle", tone: "good" },
+};
+
+export const standingPill = standing => ({
+	...STANDING_LOOKS[standing],
+	label: STANDING_LABELS[standing],
+});
