@@ -29,7 +29,7 @@ test("the fleet lists the company's trucks in use, with their open defects and s
 			["ZED 1", "not_inspected", [], []],
 		],
 	);
-	assertRefused(await driver.send("GET /fleet"), 403, "forbidden");
+	assertRefused(await driver.send("GET /fleet"), 403, "wrong_role");
 });
 
 test("a reviewed defect has left the synced records, and its own company can still read it", async () => {
