@@ -1,0 +1,46 @@
+import { allOf, ascendingBy, lookUp } from "../records/collections.js";
+import { DAY, shiftedBy } from "../values/time.js";
+import { isMajor } from "./results.js";
+
+/** When a pre-trip inspection that was signed at `signedAt` stops covering the truck. */
+export const expiryOf = signedAt => shiftedBy(signedAt, DAY);
+
+export const VALIDITY_LABELS = {
+	valid: "Valid",
+	failed: "Not valid",
+	grounded: "No longer valid",
+	expired: "Expired",
+	not_pre_trip: "Not a pre-trip",
+};
+
+/** Whether a defect was open at any time since an inspection of its truck was signed. */
+const outlasted = ({ id, truckId, resolvedAt }, inspection) =>
+	truckId === inspection.truckId &&
+	// Its driver saw the repair, whatever the two devices' clocks said.
+	!inspection.reviewedDefectIds.includes(id) &&
+	(!resolvedAt || resolvedAt > inspection.submittedAt);
+
+/** Whether a phone needs a defect, and its certificate, to show this report to an officer. */
+export const bearsOnReport = (defect, inspection) =>
+	outlasted(defect, inspection) || inspection.reviewedDefectIds.includes(defect.id);
+
+/** What a report cannot say about its truck: defects found since, and repairs since. Oldest first. */
+export function defectsSince(inspection, records) {
+	const shownIds = (inspection.facts.defects ?? []).map(({ id }) => id);
+	const inReport = new Set([...inspection.defectIds, ...shownIds]);
+	return allOf(records.defects)
+		.filter(defect => outlasted(defect, inspection) && (defect.repair || !inReport.has(defect.id)))
+		.sort(ascendingBy("reportedAt", "id"));
+}
+
+const wasGroundedSince = (inspection, records) =>
+	lookUp(records.trucks, inspection.truckId)?.outOfService ||
+	allOf(records.defects).some(defect => isMajor(defect) && outlasted(defect, inspection));
+
+/** A key of VALIDITY_LABELS. A repair puts the truck back in service, but revives no report. */
+export function validityOf(inspection, records, at) {
+	if (inspection.result === "fail") return "failed";
+	if (inspection.purpose !== "pre_trip") return "not_pre_trip";
+	if (wasGroundedSince(inspection, records)) return "grounded";
+	return expiryOf(inspection.submittedAt) <= at ? "expired" : "valid";
+}

@@ -1,0 +1,48 @@
+import { lookUp } from "@towing/core/records/collections";
+import { useDispatch } from "react-redux";
+import { EmptyState } from "../../../components/EmptyState";
+import { LibraryPhotos } from "../../../components/fields/Photos";
+import { Screen } from "../../../components/Screen";
+import { SHARE_LABEL } from "../../../services/printer";
+import { shareDocument } from "../../../store/documents";
+import { useRecords } from "../../../store/hooks";
+import { Checklist } from "./Checklist";
+import { ReportDefects } from "./ReportDefects";
+import { Signatures } from "./Signatures";
+import { Particulars, Standing } from "./Standing";
+
+/** An inspection as an officer is shown it. It reads only what is on the phone, and no job. */
+export function ReportScreen({ navigation, route }) {
+	const { inspectionId: id } = route.params;
+	const dispatch = useDispatch();
+	const inspection = lookUp(useRecords().inspections, id);
+	const header = { title: "Inspection report", onBack: navigation.goBack };
+
+	if (!inspection) {
+		const lookItUp = () => navigation.replace("Document", { kind: "inspection", id });
+		return (
+			<Screen {...header}>
+				<EmptyState
+					icon="document-text-outline"
+					title="This report is not on this phone"
+					action={{ label: "Fetch it from the office", onPress: lookItUp }}
+				>
+					{"The phone keeps your reports from today and yesterday, and your shift's."}
+				</EmptyState>
+			</Screen>
+		);
+	}
+
+	const share = () => dispatch(shareDocument({ kind: "inspection", record: inspection }));
+	return (
+		<Screen {...header} action={{ label: SHARE_LABEL, onPress: share }}>
+			<LibraryPhotos value={inspection.libraryPhotos}>
+				<Standing inspection={inspection} />
+				<Particulars inspection={inspection} />
+				<ReportDefects inspection={inspection} />
+				<Signatures inspection={inspection} />
+				<Checklist inspection={inspection} />
+			</LibraryPhotos>
+		</Screen>
+	);
+}
