@@ -1,23 +1,12 @@
+import { item } from "./dailyChecks/items.js";
 import { section } from "./fields.js";
-
-const item = (key, label, { major = [], minor = [], ...settings }) => ({
-	key,
-	label,
-	type: "passfail",
-	required: true,
-	defects: [
-		...major.map(defect => ({ label: defect, severity: "major" })),
-		...minor.map(defect => ({ label: defect, severity: "minor" })),
-	],
-	...settings,
-});
 
 const critical = (key, label, major) => item(key, label, { major, critical: true, allowNa: false });
 
 export const inspectionStarter = {
 	kind: "inspection",
 	title: "Daily pre-trip inspection",
-	about: "Brakes, lights, tires and tow gear, before each shift",
+	about: "A short list to build on: the same for every truck, and tied to no country",
 	fields: [
 		section("cab", "Brakes and cab"),
 		critical("service_brakes", "Service brakes", ["Weak or pulling", "Losing air or fluid"]),

@@ -1,4 +1,7 @@
 import { consentStarter } from "./consent.js";
+import { canadianCheckStarter } from "./dailyChecks/canada.js";
+import { ukCheckStarter } from "./dailyChecks/uk.js";
+import { usCheckStarter } from "./dailyChecks/us.js";
 import { deliveryReceiptStarter } from "./deliveryReceipt.js";
 import { destinationChangeStarter } from "./destinationChange.js";
 import { inspectionStarter } from "./inspection.js";
@@ -7,6 +10,9 @@ import { roadsideWaiverStarter } from "./roadsideWaiver.js";
 import { vehicleConditionStarter } from "./vehicleCondition.js";
 
 export const STARTERS = [
+	usCheckStarter,
+	canadianCheckStarter,
+	ukCheckStarter,
 	inspectionStarter,
 	consentStarter,
 	ontarioConsentStarter,

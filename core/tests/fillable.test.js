@@ -6,6 +6,8 @@ import { problemOfTest, testsIn } from "../forms/conditions.js";
 import { FIELD_TYPES, takesAnswer } from "../forms/fieldTypes.js";
 import { problemsOfPublishing } from "../forms/templateChecks.js";
 import { findVersion } from "../forms/versions.js";
+import { TRUCK_TYPE_LABELS } from "../inspections/checklist.js";
+import { fieldsAskedOf, typesServedBy } from "../inspections/coverage.js";
 import { lookUp } from "../records/collections.js";
 import { STARTERS } from "../starters/starters.js";
 import { OPERATORS, anyForm } from "./support/anyForm.js";
@@ -17,7 +19,12 @@ const digits = number => number.toLocaleString("en-US", { useGrouping: false });
 
 /** What a driver could enter with each type's control. */
 const ENTRIES = {
-	passfail: () => [{ result: "pass" }, { result: "fail", note: "Worn" }, { result: "na" }],
+	passfail: () => [
+		{ result: "pass" },
+		{ result: "fail", note: "Worn" },
+		{ result: "fail", note: "Worn", photos: [A_PHOTO] },
+		{ result: "na" },
+	],
 	text: () => ["Low", "Full ", "Sample"],
 	number: ({ min = 0, max = 3 }) => [min, max, 1].map(digits),
 	checkbox: () => [true, false],
@@ -45,6 +52,8 @@ function fillIn(fields, whims) {
 }
 
 const anyWhims = fc.array(fc.nat(100), { minLength: 12, maxLength: 12 });
+const TRUCK_TYPES = Object.keys(TRUCK_TYPE_LABELS);
+const anyTruckTypes = fc.subarray(TRUCK_TYPES);
 const overTheWire = value => JSON.parse(JSON.stringify(value));
 
 const COMPARISONS = OPERATORS.flatMap(op =>
@@ -71,6 +80,9 @@ function withSoundConditions({ fields, ...form }, whims) {
 function mended(form) {
 	const [problem] = problemsOfPublishing(form);
 	if (!problem) return form;
+	if (problem.part === "truckTypes" && form.truckTypes.length > 0) {
+		return mended({ ...form, truckTypes: [] });
+	}
 	if (!problem.field) return undefined;
 	const { showIf, ...always } = form.fields.find(({ key }) => key === problem.field.key);
 	const fields = form.fields.flatMap(field =>
@@ -104,14 +116,37 @@ test("every form that publishes can be filled, and the server takes what the pho
 	assert.deepEqual(operators, new Set(OPERATORS));
 });
 
+test("every inspection that publishes gives each of its types of truck something to fill", () => {
+	let narrowed = 0;
+	forAll(anyForm, anyTruckTypes, anyWhims, (draft, truckTypes, whims) => {
+		const heading = { key: "gear", type: "section", label: "Gear", truckTypes };
+		const fields = draft.fields.toSpliced(whims[0] % 4, 0, heading);
+		const sound = mended(withSoundConditions({ ...draft, kind: "inspection", fields }, whims));
+		fc.pre(sound);
+		const yard = emptyYard();
+		const published = yard.publish(sound);
+		const form = findVersion(yard.records, published);
+		for (const type of typesServedBy(form)) {
+			const asked = fieldsAskedOf(form, type);
+			const { visible, problems } = fillIn(asked, whims);
+			assert.deepEqual(problems, {});
+			assert.equal(visible.some(takesAnswer), form.fields.some(takesAnswer));
+			if (asked.length < form.fields.length) narrowed += 1;
+		}
+	});
+	assert.ok(narrowed > 0);
+});
+
 for (const starter of STARTERS) {
 	test(`the starter “${starter.title}” can be signed, and each of its fields can show`, () => {
 		const yard = readyYard();
 		const form = yard.publish(starter);
 		const job = yard.jobAt("on_scene");
 		const shown = new Set();
-		for (const whims of fc.sample(anyWhims, { seed: 1, numRuns: 25 })) {
-			const { visible, answers } = fillIn(starter.fields, whims);
+		for (const [run, whims] of fc.sample(anyWhims, { seed: 1, numRuns: 25 }).entries()) {
+			const type = TRUCK_TYPES[run % TRUCK_TYPES.length];
+			yard.write(yard.manager, "editTruck", { truckId: yard.truck.id, type });
+			const { visible, answers } = fillIn(fieldsAskedOf(starter, type), whims);
 			const filled = { ...form, answers };
 			const record = starter.kind === "inspection" ? yard.inspect(filled) : yard.sign(job, filled);
 			assert.deepEqual(record.answers, answers);
