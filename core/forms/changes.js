@@ -7,6 +7,9 @@ import { TEMPLATE_KIND_LABELS } from "./templateChecks.js";
 
 const isSection = ({ type }) => type === "section";
 
+const forTrucks = ({ truckTypes }) =>
+	truckTypes?.length > 0 ? ` for ${describeTruckTypes(truckTypes)}` : "";
+
 function changesToWhole(before, after) {
 	const allows = ({ authorities = [] }, kind) => authorities.includes(kind);
 	const trucksOf = ({ truckTypes }) => describeTruckTypes(truckTypes);
@@ -59,7 +62,7 @@ function changesToFields(before, after) {
 
 	pairs.forEach((pair, index) => {
 		const { was, now } = pair;
-		if (!was) return note(now, "added", `Added ${titled(now)}`);
+		if (!was) return note(now, "added", `Added ${titled(now)}${forTrucks(now)}`);
 		if (moves.has(pair)) {
 			note(now, "moved", `Moved ${titled(now)} ${placeAfter(after[index - 1], now)}`);
 		}
@@ -77,6 +80,6 @@ function changesToFields(before, after) {
 export const changesBetween = (before, after) => [
 	...(before
 		? changesToWhole(before, after)
-		: [{ type: "added", text: `Created the form ${quoted(after.title)}` }]),
+		: [{ type: "added", text: `Created the form ${quoted(after.title)}${forTrucks(after)}` }]),
 	...changesToFields(before?.fields ?? [], after.fields),
 ];

@@ -7,6 +7,7 @@ import { looseText, optionalText, requiredText } from "../values/schemas.js";
 import { conditionSchema, problemOfTest, testsIn } from "./conditions.js";
 import { FIELD_TYPES, nameOfField } from "./fieldTypes.js";
 import { mergeFieldMenu, unknownMergeField, withMergeLabels } from "./mergeFields.js";
+import { problemOfTrucks, truckCheckFor } from "./truckChecks.js";
 import { optionList } from "./types/choices.js";
 
 export const TEMPLATE_KIND_LABELS = {
@@ -78,25 +79,29 @@ function problemOfField(field, earlier, kind) {
 }
 
 /** Why each field that could not be filled could not be: a Map from its key. */
-export function problemsOfFields(fields, kind) {
+export function problemsOfFields(fields, kind, truckTypes) {
+	const problemWithTrucks = truckCheckFor({ fields, kind, truckTypes });
 	const earlier = new Map();
 	const problems = new Map();
 	for (const field of fields) {
-		const problem = problemOfField(field, earlier, kind);
+		const problem = problemOfField(field, earlier, kind) || problemWithTrucks(field, earlier);
 		if (problem) problems.set(field.key, problem);
 		earlier.set(field.key, field);
 	}
 	return problems;
 }
 
-function problemsOfFilling({ kind, fields }) {
+function problemsOfFilling(form) {
+	const { kind, fields, truckTypes } = form;
 	if (fields.every(({ type }) => type === "section")) {
 		return [{ part: "fields", text: "Add at least one field before you publish." }];
 	}
-	const problems = problemsOfFields(fields, kind);
-	return [...new Map(fields.map(field => [field.key, field])).values()]
+	const problems = problemsOfFields(fields, kind, truckTypes);
+	const ofFields = [...new Map(fields.map(field => [field.key, field])).values()]
 		.filter(({ key }) => problems.has(key))
 		.map(field => ({ field, text: problems.get(field.key) }));
+	const text = problemOfTrucks(form);
+	return text ? [...ofFields, { part: "truckTypes", text }] : ofFields;
 }
 
 // Workflows and gates chose the form for its kind.

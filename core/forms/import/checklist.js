@@ -20,8 +20,8 @@ function wellFormed(field, place) {
 }
 
 /** A note for each field that would stop the form from being published. */
-export function notesToMend({ fields, kind }, placeOf) {
-	const problems = problemsOfFields(fields, kind);
+export function notesToMend({ fields, kind, truckTypes }, placeOf) {
+	const problems = problemsOfFields(fields, kind, truckTypes);
 	return fields.flatMap((field, index) =>
 		problems.has(field.key)
 			? `${placeOf(index)}: mend ${quoted(nameOfField(field))} before you publish. ${problems.get(field.key)}`

@@ -56,10 +56,12 @@ function typeOf({ type, options, min, max, unit }, note) {
 	return implied;
 }
 
+const FLAG_QUESTIONS = { allowNa: "N/A is allowed", photoOnFail: "a fail needs a photo" };
+
 function flagOf(entry, name, note) {
 	const flag = flagIn(entry[name], name);
 	if (entry[name] && flag === undefined) {
-		const column = name === "allowNa" ? "N/A is allowed" : `the item is ${name}`;
+		const column = FLAG_QUESTIONS[name] ?? `the item is ${name}`;
 		note(`${quoted(entry[name])} does not say whether ${column}. Write yes or no.`);
 	}
 	return flag;
@@ -115,9 +117,10 @@ const SETTINGS = {
 				(entry.listed.length === 0 && severityNamed(entry.severity) === "major") ||
 				undefined,
 			allowNa: flagOf(entry, "allowNa", note),
+			photoOnFail: flagOf(entry, "photoOnFail", note) || undefined,
 			defects: entry.listed.length > 0 ? distinctDefects(entry.listed) : undefined,
 		},
-		["critical", "allowNa", "defect", "defects", "severity"].concat(
+		["critical", "allowNa", "photoOnFail", "defect", "defects", "severity"].concat(
 			typeNamed(entry.options) === "passfail" ? "options" : [],
 		),
 	],
@@ -133,6 +136,7 @@ const SETTINGS = {
 const SETTING_NAMES = {
 	critical: "critical mark",
 	allowNa: "N/A setting",
+	photoOnFail: "photo on a fail",
 	defect: "defects",
 	defects: "defects",
 	severity: "severity",
@@ -145,7 +149,8 @@ const SETTING_NAMES = {
 function noteUnusedSettings(entry, type, used, note) {
 	for (const [column, name] of Object.entries(SETTING_NAMES)) {
 		const text = said(entry[column]);
-		const isNo = ["critical", "allowNa"].includes(column) && flagIn(text, column) === false;
+		const isNo =
+			["critical", "allowNa", "photoOnFail"].includes(column) && flagIn(text, column) === false;
 		if (text && !isNo && !used.includes(column)) {
 			note(`“${FIELD_TYPES[type].name}” takes no ${name}, so ${quoted(text)} was left out.`);
 		}

@@ -17,8 +17,9 @@ export function countsOfFields(fields) {
 }
 
 /** A field's type and settings, such as "Number · Required · at least 90 · psi". */
-export const marksOfField = ({ type, required, min, max, unit, options, slots, defects = [] }) =>
-	inOneLine([
+export function marksOfField(field) {
+	const { type, required, min, max, unit, options, slots, defects = [], photoOnFail } = field;
+	return inOneLine([
 		FIELD_TYPES[type].name,
 		required && "Required",
 		min !== undefined && `at least ${min}`,
@@ -26,4 +27,6 @@ export const marksOfField = ({ type, required, min, max, unit, options, slots, d
 		unit,
 		(slots ?? options)?.join(" / "),
 		ifAny(defects.length, "defect"),
+		photoOnFail && "Photo on a fail",
 	]);
+}

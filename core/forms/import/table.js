@@ -27,7 +27,9 @@ function headingIn(row, entry, next, columns) {
 }
 
 const LISTS = ["defect", "defects", "options"];
-const SINGLE_VALUES = "type required optional critical allowNa help min max unit".split(" ");
+const SINGLE_VALUES = "type required optional critical allowNa photoOnFail help min max unit".split(
+	" ",
+);
 
 /** Whether a row only gives the item above it another defect or option. */
 function continues(entry, first) {

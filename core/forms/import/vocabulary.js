@@ -46,6 +46,8 @@ const columnMeaning = glossary({
 	defects: "defects, faults, deficiencies, possible defects",
 	severity: "severity, defect severity, defect type, defect category, classification, class",
 	allowNa: "allow n/a, n/a allowed, can be n/a",
+	photoOnFail: `photo on fail, photo on a fail, photo if failed, photo needed on a fail,
+		photo required on fail, require photo on fail`,
 	// The columns of a paper sheet that the driver fills in.
 	result: `pass, fail, pass/fail, ok, not ok, n/a, yes, result, status, checked, done, initials,
 		comment, comments, remarks, answer, response`,
