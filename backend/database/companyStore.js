@@ -3,6 +3,7 @@ import { keyOf } from "@towing/core/records/collections";
 import { invalidFields } from "@towing/core/refusals";
 import { newId } from "@towing/core/values/schemas";
 import { Op, literal } from "sequelize";
+import { findNewest } from "./newest.js";
 import { findRecordTexts, findRecords } from "./records.js";
 import * as sql from "./statements.js";
 import { enqueue } from "./transactions.js";
@@ -80,6 +81,7 @@ export function companyStore(database, companyId) {
 		all,
 		byKey,
 		page,
+		newest: (select, bounds) => findNewest(database, select, { ...bounds, companyId }),
 		insert,
 		update,
 		takeNumber,

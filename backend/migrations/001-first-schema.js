@@ -84,6 +84,8 @@ CREATE TABLE inspections (
 CREATE INDEX ON inspections ("driverId", date);
 CREATE INDEX ON inspections ("companyId", "submittedAt", id);
 CREATE INDEX ON inspections ("truckId", "submittedAt", id);
+CREATE INDEX ON inspections ("companyId", "submittedAt", id) WHERE result = 'fail';
+CREATE INDEX ON inspections ("companyId", "submittedAt", id) WHERE json_array_length(flags) > 0;
 CREATE INDEX ON inspections ("copyToken");
 CREATE TABLE defects (
 	id text PRIMARY KEY, ${OWNED}, "truckId" uuid NOT NULL REFERENCES trucks,
@@ -97,6 +99,7 @@ CREATE TABLE defects (
 );
 CREATE INDEX ON defects ("truckId", "reportedAt", id);
 CREATE INDEX ON defects ("companyId", state);
+CREATE INDEX ON defects ("companyId", "truckId") WHERE severity = 'major';
 CREATE TABLE repairs (
 	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, "defectId" text NOT NULL UNIQUE REFERENCES defects,
 	"truckId" uuid NOT NULL REFERENCES trucks, outcome text NOT NULL, note text NOT NULL,
@@ -114,6 +117,7 @@ CREATE TABLE shifts (
 );
 CREATE UNIQUE INDEX ON shifts ("companyId", "driverId") WHERE "endedAt" IS NULL;
 CREATE INDEX ON shifts ("driverId", "startedAt");
+CREATE INDEX ON shifts ("truckId", "startedAt");
 CREATE TABLE alerts (
 	id text PRIMARY KEY, ${OWNED}, "userId" uuid NOT NULL REFERENCES members, kind text NOT NULL,
 	"subjectId" uuid NOT NULL, "truckId" uuid REFERENCES trucks, title text NOT NULL, body text NOT NULL,

@@ -19,10 +19,11 @@ export function write(name) {
 const withoutBlanks = input =>
 	Object.fromEntries(Object.entries(input).filter(([, value]) => value !== ""));
 
-export const read = (path, roles, shape, service) => ({
+/** `input` is the shape of the query and the path, or a schema where its members depend on each other. */
+export const read = (path, roles, input, service) => ({
 	route: `GET ${path}`,
 	roles,
-	schema: z.preprocess(withoutBlanks, z.object(shape)),
+	schema: z.preprocess(withoutBlanks, input instanceof z.ZodType ? input : z.object(input)),
 	controller: answerWith(service),
 });
 
