@@ -19,6 +19,17 @@ export class ApiError extends Error {
 	}
 }
 
+const failureOf = (status, body) =>
+	body?.error?.code ? new ApiError(status, body.error) : new Unreachable();
+
+function jsonIn(bytes) {
+	try {
+		return JSON.parse(new TextDecoder().decode(bytes));
+	} catch {
+		return undefined;
+	}
+}
+
 export function createHttp({ serverUrl, token, onServerTime }) {
 	const client = axios.create({
 		baseURL: serverUrl,
@@ -40,7 +51,13 @@ export function createHttp({ serverUrl, token, onServerTime }) {
 		const { status, data } = await exchange(request);
 		if (status === 204) return undefined;
 		if (status < 300 && data && typeof data === "object") return data;
-		throw data?.error?.code ? new ApiError(status, data.error) : new Unreachable();
+		throw failureOf(status, data);
+	}
+
+	async function bytes(url, params) {
+		const request = { url, params, responseType: "arraybuffer", timeout: FILE_TIMEOUT };
+		const { status, data } = await exchange(request);
+		return { status, data: new Uint8Array(data) };
 	}
 
 	return {
@@ -54,13 +71,15 @@ export function createHttp({ serverUrl, token, onServerTime }) {
 			return json({ method: "POST", url, data, headers, timeout: FILE_TIMEOUT });
 		},
 		async download(url) {
-			const { status, data } = await exchange({
-				url,
-				responseType: "arraybuffer",
-				timeout: FILE_TIMEOUT,
-			});
+			const { status, data } = await bytes(url);
 			if (status !== 200) throw new Error("The server does not have this file yet.");
-			return new Uint8Array(data);
+			return data;
+		},
+		/** A file that the server makes on request, as bytes. */
+		async getBytes(url, params) {
+			const { status, data } = await bytes(url, params);
+			if (status !== 200) throw failureOf(status, jsonIn(data));
+			return data;
 		},
 	};
 }

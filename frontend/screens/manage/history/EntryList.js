@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { documentOf } from "@towing/core/inspections/history";
+import { useCallback, useState } from "react";
+import { Button } from "../../../components/Button";
+import { EmptyState, LoadFailure, Skeleton } from "../../../components/EmptyState";
+import { Notice } from "../../../components/Notice";
+import { useHistoryList } from "../../../store/history";
+import { EntryCard } from "./EntryCard";
+
+const AT_A_TIME = 20;
+
+function NotLoaded({ list }) {
+	if (!list.error) return <Skeleton />;
+	if (!list.offline) return <LoadFailure {...list} />;
+	return (
+		<EmptyState
+			icon="cloud-offline-outline"
+			tone="waiting"
+			title="History needs a signal"
+			action={{ label: "Try again", onPress: list.retry }}
+		>
+			It is kept on the server, and will load when you are back online.
+		</EmptyState>
+	);
+}
+
+function NotCurrent({ list: { offline, error, retry } }) {
+	return (
+		<Notice
+			title={offline ? "You are offline" : "This could not be refreshed"}
+			action={{ label: "Try again", onPress: retry }}
+		>
+			{offline ? "This is the list as it was last loaded." : error.message}
+		</Notice>
+	);
+}
+
+/** The entries at `path`, newest first, or `children` if there are none. Its `key` is its query. */
+export function EntryList({ path, params, truckId, children }) {
+	const { navigate } = useNavigation();
+	const list = useHistoryList(path, params, truckId);
+	const [most, setMost] = useState(AT_A_TIME);
+	const open = useCallback(entry => navigate("Document", documentOf(entry)), [navigate]);
+	const { items, loadOlder } = list;
+	if (!items) return <NotLoaded list={list} />;
+
+	async function showOlder() {
+		if (items.length <= most) await loadOlder();
+		setMost(most + AT_A_TIME);
+	}
+
+	return (
+		<>
+			{list.error && <NotCurrent list={list} />}
+			{items.length === 0 && children}
+			{items.slice(0, most).map(entry => (
+				<EntryCard key={entry.id} entry={entry} showsTruck={!truckId} onOpen={open} />
+			))}
+			{(items.length > most || loadOlder) && <Button label="Show older" onPress={showOlder} />}
+		</>
+	);
+}
