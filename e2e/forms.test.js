@@ -11,6 +11,7 @@ import {
 	fillConsent,
 	inspect,
 	issueInvoice,
+	openFromMenu,
 	signConsent,
 } from "./support/steps.js";
 
@@ -152,8 +153,9 @@ test("a failed critical item grounds the truck until a manager signs the repair 
 	await driver.tap("Start shift");
 	await driver.control(/FLAT 12.*Out of service/).waitFor();
 
-	await manager.tap("See the defects");
+	await openFromMenu(manager, "Defects");
 	await manager.tap("FLAT 12: Service brakes");
+	await manager.choose("Repaired");
 	await manager.tap("Next: Signature");
 	await manager.draw(SCRIBBLE);
 	await manager.tap("Sign off the defect");

@@ -37,3 +37,26 @@ export function fleetOf(records, today) {
 			return { truck, standing, openDefects, shifts: shifts[truck.id] ?? [] };
 		});
 }
+
+/** Open shifts in trucks that have been taken out of use, which `fleetOf` does not list. */
+export const shiftsOutsideFleet = ({ shifts, trucks }) =>
+	allOf(shifts).filter(({ endedAt, truckId }) => !endedAt && !trucks[truckId].active);
+
+const bare = words => words.toLowerCase().replace(/[\s-]/g, "");
+
+/** The entries whose plate or driver matches, whatever the case, spaces or dashes. */
+export function searchFleet(fleet, search) {
+	const matches = words => bare(words).includes(bare(search));
+	return fleet.filter(
+		({ truck, shifts }) => matches(truck.plate) || shifts.some(shift => matches(shift.driverName)),
+	);
+}
+
+/** `{ standing: entries }`, gravest first. */
+export const byStanding = fleet =>
+	Object.fromEntries(
+		Object.keys(STANDING_LABELS).map(name => [
+			name,
+			fleet.filter(({ standing }) => standing === name),
+		]),
+	);

@@ -21,6 +21,13 @@ const MENU = [
 		],
 	},
 	{
+		label: "Safety",
+		items: [
+			item("Fleet", MANAGERS, "speedometer-outline", "Fleet", "What is ready, and who is on shift"),
+			item("Defects", MANAGERS, "construct-outline", "Defects", "Sign off repairs"),
+		],
+	},
+	{
 		label: "Company",
 		items: [
 			item("Trucks", MANAGERS, "bus-outline", "Trucks"),
@@ -35,7 +42,12 @@ const MENU = [
 ];
 
 // A link can open one of these with nothing beneath it.
-const PARENTS = { Builder: "Forms", Workflow: "Workflows" };
+const PARENTS = {
+	Builder: "Forms",
+	Workflow: "Workflows",
+	Defect: "Defects",
+	TruckHistory: "Fleet",
+};
 
 export const menuScreenOf = screen => PARENTS[screen] ?? screen;
 

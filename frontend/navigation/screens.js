@@ -5,6 +5,8 @@ import { CompanyScreen } from "../screens/manage/CompanyScreen";
 import { DefectScreen } from "../screens/manage/DefectScreen";
 import { BuilderScreen } from "../screens/manage/builder/BuilderScreen";
 import { FeaturesScreen } from "../screens/manage/FeaturesScreen";
+import { DefectsScreen } from "../screens/manage/fleet/DefectsScreen";
+import { FleetScreen } from "../screens/manage/fleet/FleetScreen";
 import { FormsScreen } from "../screens/manage/forms/FormsScreen";
 import { WorkflowScreen } from "../screens/manage/workflows/WorkflowScreen";
 import { WorkflowsScreen } from "../screens/manage/workflows/WorkflowsScreen";
@@ -33,6 +35,8 @@ const SCREENS = {
 
 	Home: [MANAGERS, "home", HomeScreen],
 	Trucks: [MANAGERS, "trucks", TrucksScreen],
+	Fleet: [MANAGERS, "fleet", FleetScreen],
+	Defects: [MANAGERS, "defects", DefectsScreen],
 	Defect: [MANAGERS, "defect/:defectId", DefectScreen, NO_SWIPE],
 	...HISTORY_SCREENS,
 	Rates: [MANAGERS, "rates", RatesScreen],

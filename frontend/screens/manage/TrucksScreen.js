@@ -2,12 +2,7 @@ import { allOf, ascendingBy } from "@towing/core/records/collections";
 import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { optionsFrom } from "../../components/Choices";
 import { Pill } from "../../components/Pill";
-import {
-	OUT_OF_SERVICE_PILL,
-	RETIRED_PILL,
-	SEVERITY_PILLS,
-} from "../../components/records/statusLooks";
-import { Row, RowGroup } from "../../components/Row";
+import { OUT_OF_SERVICE_PILL, RETIRED_PILL } from "../../components/records/statusLooks";
 import { useRecords } from "../../store/hooks";
 import { ListEditor } from "./ListEditor";
 
@@ -36,24 +31,7 @@ function rowFor({ plate, type, active, outOfService }) {
 	return { title: plate, detail: TRUCK_TYPE_LABELS[type], aside: pill && <Pill {...pill} /> };
 }
 
-export function TrucksScreen({ navigation }) {
-	const { trucks, defects } = useRecords();
-	const open = allOf(defects).filter(({ state }) => state === "open");
-	return (
-		<ListEditor kind={TRUCKS} records={allOf(trucks).sort(ascendingBy("plate"))} rowFor={rowFor}>
-			<RowGroup label="Open defects">
-				{open
-					.sort(ascendingBy("severity", "reportedAt"))
-					.map(({ id, truckId, label, description, severity }) => (
-						<Row
-							key={id}
-							title={`${trucks[truckId].plate}: ${label}`}
-							detail={description}
-							aside={<Pill {...SEVERITY_PILLS[severity]} />}
-							onPress={() => navigation.navigate("Defect", { defectId: id })}
-						/>
-					))}
-			</RowGroup>
-		</ListEditor>
-	);
+export function TrucksScreen() {
+	const trucks = allOf(useRecords().trucks).sort(ascendingBy("plate"));
+	return <ListEditor kind={TRUCKS} records={trucks} rowFor={rowFor} />;
 }
