@@ -25,6 +25,7 @@ const MENU = [
 		items: [
 			item("Fleet", MANAGERS, "speedometer-outline", "Fleet", "What is ready, and who is on shift"),
 			item("Defects", MANAGERS, "construct-outline", "Defects", "Sign off repairs"),
+			item("Inspections", MANAGERS, "reader-outline", "Inspections", "Reports, flags and export"),
 		],
 	},
 	{
