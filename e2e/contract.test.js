@@ -9,6 +9,7 @@ import { CODE_TRIES } from "../core/company/signIn.js";
 import { SERVER_TIME_HEADER } from "../core/records/protocol.js";
 import {
 	ALL_PASS,
+	AN_X,
 	A_TOW,
 	TWO_LINES,
 	callerOf,
@@ -54,13 +55,18 @@ test("both give each role records of the same shapes", async () => {
 		const company = await readyCompany(api);
 		const { driver, dispatcher, manager } = company;
 		await company.startShift();
-		await driver.ok("POST /inspections", company.inspectionBody({ answers: BAD_BRAKES }));
+		const inspect = changes => driver.ok("POST /inspections", company.inspectionBody(changes));
+		const { id: failedId, defectIds } = await inspect({ answers: BAD_BRAKES });
+		const repair = { outcome: "repaired", signature: AN_X };
+		await manager.ok(`POST /defects/${defectIds[0]}/resolve`, repair);
+		await inspect({ answers: BAD_BRAKES, reviewedDefectIds: defectIds });
 		const job = await company.jobAt("on_scene");
 		const consent = await driver.ok("POST /form-submissions", company.consentBody(job.id));
 		const invoice = await driver.ok("POST /invoices", invoiceFor(job));
 		const aside = await driver.ok("POST /set-aside", { kind: "invoice", payload: {} });
 		const paths = ["/sync", "/health", "/jobs", "/documents", `/jobs/${job.id}`];
 		paths.push(`/form-submissions/${consent.id}`, `/invoices/${invoice.id}`);
+		paths.push(`/inspections/${failedId}/follow-ups`);
 		const bodies = [job, consent, invoice, aside, await manager.ok(`GET /set-aside/${aside.id}`)];
 		for (const who of [driver, dispatcher, manager]) {
 			for (const path of paths) bodies.push(await who.ok(`GET ${path}`));

@@ -6,7 +6,7 @@ import { showCopy } from "../controllers/copies.js";
 import { download, upload } from "../controllers/media.js";
 import { fileBody } from "../middleware/bodies.js";
 import { limitByAddress } from "../middleware/rateLimits.js";
-import { listDocuments, readLocked, readSetAside } from "../services/documents.js";
+import { listDocuments, readFollowUps, readLocked, readSetAside } from "../services/documents.js";
 import { ANYONE, NO_INPUT, list, read, write } from "./entries.js";
 
 const oneRecord = { id: reference("document") };
@@ -26,6 +26,7 @@ export const documentRoutes = [
 	...Object.entries(DOCUMENT_PATHS).map(([kind, path]) =>
 		read(`${path}/:id`, EVERYONE, oneRecord, readLocked(kind)),
 	),
+	read("/inspections/:id/follow-ups", EVERYONE, oneRecord, readFollowUps),
 	write("attachPdf"),
 	write("setAside"),
 	read("/set-aside/:id", MANAGERS, oneRecord, readSetAside),

@@ -1,9 +1,10 @@
 import { imagesInDocument } from "@towing/core/documents/document";
+import { homeOf } from "@towing/core/documents/setAsideDocument";
 import { DOCUMENT_COLLECTIONS } from "@towing/core/records/collections";
 import { copyToken } from "@towing/core/values/schemas";
 import { publicUrlOf } from "../config/settings.js";
 import { companyStore } from "../database/companyStore.js";
-import { readSetAside } from "./documents.js";
+import { loadFollowUps, readSetAside } from "./documents.js";
 import { inlineImages } from "./media.js";
 
 /** The link is not stored, so that it follows PUBLIC_URL. */
@@ -12,12 +13,15 @@ export const withCopyLink = (record, settings) =>
 		? { ...record, documentUrl: `${publicUrlOf(settings)}/copy/${record.copyToken}` }
 		: record;
 
-const CUSTOMER_NOTICE = "Set aside. The company has this record, but it is not part of the job.";
-
 async function documentBehind({ id, kind, setAside }, store) {
-	if (!setAside) return { kind, record: (await store.byKey(DOCUMENT_COLLECTIONS[kind], id))[0] };
-	const { document } = await readSetAside({ id }, { store });
-	return { ...document, notice: CUSTOMER_NOTICE };
+	if (setAside) {
+		const { document } = await readSetAside({ id }, { store });
+		const notice = `Set aside. The company has this record, but it is not part of ${homeOf(kind)}.`;
+		return { ...document, notice };
+	}
+	const [record] = await store.byKey(DOCUMENT_COLLECTIONS[kind], id);
+	const followUps = kind === "inspection" ? await loadFollowUps(record, store) : undefined;
+	return { kind, record, followUps };
 }
 
 /** `{ document, images }` for a customer's link. The first record to use a token keeps it. */

@@ -2,6 +2,7 @@ import { TZDate } from "@date-fns/tz";
 import { MANAGERS, OFFICE, hasRole } from "@towing/core/company/roles";
 import { setAsideDocument } from "@towing/core/documents/setAsideDocument";
 import { versionKey } from "@towing/core/forms/versions";
+import { followUpsOf } from "@towing/core/inspections/followUps";
 import { maySeeDocument } from "@towing/core/jobs/access";
 import { DOCUMENT_COLLECTIONS, recordsFrom } from "@towing/core/records/collections";
 import { mustExist } from "@towing/core/refusals";
@@ -52,6 +53,25 @@ export const readLocked =
 		const [job] = await store.byKey("jobs", record?.jobId);
 		return mustExist(record && maySeeDocument(actor, record, job) && record, "document");
 	};
+
+export async function loadFollowUps(inspection, store) {
+	const withIds = (name, ids) => (ids.length > 0 ? store.all(name, { id: ids }) : []);
+	const defects = await withIds("defects", inspection.defectIds);
+	const repairs = await withIds(
+		"repairs",
+		defects.flatMap(({ repair }) => repair?.id ?? []),
+	);
+	const inspections = await withIds(
+		"inspections",
+		defects.flatMap(({ reviewId }) => reviewId ?? []),
+	);
+	return followUpsOf(inspection, recordsFrom({ defects, repairs, inspections }));
+}
+
+export async function readFollowUps(input, caller) {
+	const inspection = await readLocked("inspection")(input, caller);
+	return { items: await loadFollowUps(inspection, caller.store) };
+}
 
 /** A set-aside record, with `document` where its payload can be laid out. */
 export async function readSetAside({ id }, { store }) {

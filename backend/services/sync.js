@@ -1,3 +1,4 @@
+import { bearsOnReport } from "@towing/core/inspections/validity";
 import { LIMITS } from "@towing/core/limits";
 import { audienceOf, isInAudience } from "@towing/core/records/audiences";
 import { recordsFrom } from "@towing/core/records/collections";
@@ -52,6 +53,28 @@ async function loadWorkingSet({ store, actor, company, now }) {
 	return loaded;
 }
 
+/** The reviewed defects, and the certificates, that go with a driver's reports at the roadside. */
+async function loadBehindReports({ inspections, defects: outstanding }, store) {
+	if (inspections.length === 0) return { defects: [], repairs: [] };
+	const isNeeded = defect => inspections.some(inspection => bearsOnReport(defect, inspection));
+	const [earliest] = inspections.map(({ submittedAt }) => submittedAt).sort();
+	const reviewed = await store.all("defects", {
+		truckId: inspections.map(({ truckId }) => truckId),
+		state: "reviewed",
+		[Op.or]: [
+			{ resolvedAt: { [Op.gt]: earliest } },
+			{ id: inspections.flatMap(({ reviewedDefectIds }) => reviewedDefectIds) },
+		],
+	});
+	const defects = reviewed.filter(isNeeded);
+	const id = [...outstanding.filter(isNeeded), ...defects].flatMap(
+		({ repair }) => repair?.id ?? [],
+	);
+	return { defects, repairs: id.length > 0 ? await store.all("repairs", { id }) : [] };
+}
+
+const union = (...lists) => [...new Map(lists.flat().map(each => [each.id, each])).values()];
+
 /** Everything that this user needs to work offline, and nothing that they may not see. */
 export async function snapshotFor(_input, caller) {
 	const { actor, company, now } = caller;
@@ -64,9 +87,15 @@ export async function snapshotFor(_input, caller) {
 				record.authorId === actor.userId || isInAudience(actor, audienceOf(name, record, all)),
 		),
 	]);
+	const records = Object.fromEntries(visible);
+	const behind = await loadBehindReports(records, caller.store);
 	return {
 		membership: actor,
-		records: Object.fromEntries(visible),
+		records: {
+			...records,
+			defects: union(records.defects, behind.defects),
+			repairs: union(records.repairs, behind.repairs),
+		},
 		utcOffsets: offsetTable(company.timeZone, now),
 	};
 }

@@ -1,5 +1,6 @@
-import { inspectionLayout, submissionLayout } from "./formLayout.js";
+import { submissionLayout } from "./formLayout.js";
 import { markup } from "./html.js";
+import { inspectionLayout } from "./inspectionLayout.js";
 import { invoiceLayout } from "./invoiceLayout.js";
 import { paragraph } from "./parts.js";
 import { repairLayout } from "./repairLayout.js";
@@ -38,9 +39,10 @@ export function pageHtml({ title, company, body }) {
 
 /**
  * The one HTML page for a record, behind every PDF, web copy and on-screen view.
- * `images` maps file URLs to data URLs; `notice` replaces the record's own warning line.
+ * `images` maps file URLs to data URLs; `notice` replaces the record's own warning line, and
+ * `followUps` are what has been added to an inspection since it was signed.
  */
-export function documentHtml({ kind, record, notice }, images = {}) {
+export function documentHtml({ kind, record, notice, followUps }, images = {}) {
 	const layout = LAYOUTS[kind];
 	const { company } = record.facts;
 	const title = layout.title(record);
@@ -49,7 +51,7 @@ export function documentHtml({ kind, record, notice }, images = {}) {
 		letterhead(company),
 		markup`<h1 class="title">${title}</h1>`,
 		warning && paragraph(warning, "notice"),
-		layout.body(record, images),
+		layout.body(record, images, followUps),
 	];
 	return pageHtml({ title, company, body });
 }

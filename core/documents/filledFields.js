@@ -18,7 +18,7 @@ const rateTable = rates =>
 		],
 	);
 
-const wordingOf = ({ text = "" }, facts) =>
+export const wordingOf = ({ text = "" }, facts) =>
 	fillWording(text, facts).map(block =>
 		block.rows ? rateTable(block.rows) : paragraph(block.text),
 	);
@@ -51,7 +51,7 @@ function partsOf(field, answer, sources) {
 		: { row: answerRow(field, shown), block: grid };
 }
 
-function fieldsOfSection(fields, answers, sources) {
+export function fieldsOfSection(fields, answers, sources) {
 	const runs = [{ rows: [] }];
 	for (const field of fields) {
 		const { row, block } = partsOf(field, lookUp(answers, field.key), sources);

@@ -1,12 +1,11 @@
 import { filesInAnswers } from "../forms/answers.js";
-import { formatDistance } from "../inspections/odometer.js";
-import { describeResult } from "../inspections/results.js";
 import { describeVehicle } from "../jobs/vehicle.js";
 import { AUTHORITY_LABELS } from "../signatures/authority.js";
 import { isoTime } from "../values/time.js";
 import { filledFields } from "./filledFields.js";
 import { markup } from "./html.js";
-import { detailsTable, heading, jobDetails, momentIn, paragraph, signatureBlock } from "./parts.js";
+import { momentIn } from "./moments.js";
+import { detailsTable, heading, jobDetails, paragraph, signatureBlock } from "./parts.js";
 
 function authorityDetails({ kind, name, reference, ...details }) {
 	return [
@@ -36,33 +35,13 @@ function closingSignature(
 	]}</div>`;
 }
 
-const photosIn = ({ fields, answers }) => filesInAnswers(fields, answers);
-
 export const submissionLayout = {
 	title: submission => submission.title,
-	files: photosIn,
+	files: ({ fields, answers }) => filesInAnswers(fields, answers),
 	body: (submission, images) => [
 		detailsTable(jobDetails(submission.facts)),
 		filledFields(submission, images),
 		submission.authority && authorityDetails(submission.authority),
 		closingSignature(submission, isoTime(submission.signedAt)),
-	],
-};
-
-export const inspectionLayout = {
-	title: inspection => inspection.title,
-	files: photosIn,
-	body: (inspection, images) => [
-		detailsTable([
-			["Result", describeResult(inspection)],
-			...jobDetails(inspection.facts),
-			[
-				"Odometer",
-				inspection.odometer !== null &&
-					formatDistance(inspection.odometer, inspection.facts.company.distanceUnit),
-			],
-		]),
-		filledFields(inspection, images),
-		closingSignature(inspection, inspection.submittedAt),
 	],
 };

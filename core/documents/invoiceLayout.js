@@ -2,7 +2,8 @@ import { PAYMENT_LABELS } from "../invoices/lines.js";
 import { formatMoney } from "../invoices/money.js";
 import { amountOfLine } from "../invoices/totals.js";
 import { markup } from "./html.js";
-import { detailsTable, heading, jobDetails, momentIn, table } from "./parts.js";
+import { momentIn } from "./moments.js";
+import { detailsTable, heading, jobDetails, table } from "./parts.js";
 
 function chargesTable({ lines, subtotal, tax, total, taxRatePct, currency }) {
 	const money = amount => formatMoney(amount, currency);

@@ -2,14 +2,11 @@ import { describeVehicle } from "../jobs/vehicle.js";
 import { lookUp } from "../records/collections.js";
 import { pathOfSignature } from "../signatures/drawing.js";
 import { CAPACITY_LABELS, boundsOf, strokesOnPad } from "../signatures/ink.js";
-import { formatMoment, formatOffset } from "../values/time.js";
 import { markup, withLineBreaks } from "./html.js";
 import { DOCUMENT_INK } from "./styles.js";
 
 const SIGNATURE_BOX = { width: 240, height: 90 };
-
-export const momentIn = (facts, time) =>
-	`${formatMoment(time, facts.utcOffset)} (${formatOffset(facts.utcOffset)})`;
+const DECLARATION_BOX = { width: 220, height: 56 };
 
 export const paragraph = (text, style = "paragraph") =>
 	markup`<p class="${style}">${withLineBreaks(text)}</p>`;
@@ -18,6 +15,28 @@ export const heading = text => markup`<h2 class="heading">${text}</h2>`;
 
 export const table = (widths, rows, kind = "plain") =>
 	markup`<table class="${kind}" data-widths="${widths.join(" ")}">${rows}</table>`;
+
+export const THIRDS = ["34%", "33%", "33%"];
+
+/** Rows of `count` things each. `cellsOf` is given nothing for the gaps in the last row. */
+export const inRowsOf = (count, things, cellsOf) =>
+	Array.from({ length: Math.ceil(things.length / count) }, (_, row) => {
+		const cells = Array.from({ length: count }, (_, column) => things[row * count + column]);
+		return markup`<tr>${cells.map(cellsOf)}</tr>`;
+	});
+
+/** A record's outcome, to be read first. `tone` is "good", "waiting" or "bad". */
+export function banner(tone, outcome, summary) {
+	const words = [paragraph(outcome, `outcome ${tone}`), paragraph(summary, "strong")];
+	return table(["100%"], markup`<tr><td class="${tone}Ground">${words}</td></tr>`, "banner");
+}
+
+/** Label and value pairs, three across. */
+export function factsGrid(pairs) {
+	const cell = ([label, value] = []) =>
+		markup`<td width="33%">${label && [paragraph(label, "label"), paragraph(value, "answer")]}</td>`;
+	return table(THIRDS, inRowsOf(3, pairs, cell), "facts");
+}
 
 /** Label and value pairs. Those with no value are left out. */
 export function detailsTable(pairs) {
@@ -42,15 +61,28 @@ export const jobDetails = ({ job, driverName, driverCertificate, truckPlate }) =
 	["Truck", truckPlate],
 ];
 
-export function signatureBlock(signature) {
+/** With `fullHeight`, small ink takes the whole box too, so that names in a row line up. */
+export function signatureBlock(signature, box = SIGNATURE_BOX) {
 	const { left, top, right, bottom } = boundsOf(strokesOnPad(signature).flat());
 	const [width, height] = [right - left + 8, bottom - top + 8];
-	const scale = Math.min(1, SIGNATURE_BOX.width / width, SIGNATURE_BOX.height / height);
+	const scale = Math.min(1, box.width / width, box.height / height);
+	const shownHeight = box.fullHeight ? box.height : Math.ceil(height * scale);
 	const capacity = lookUp(CAPACITY_LABELS, signature.capacity) ?? signature.capacity;
-	const size = markup`width="${Math.ceil(width * scale)}" height="${Math.ceil(height * scale)}"`;
+	const size = markup`width="${Math.ceil(width * scale)}" height="${shownHeight}"`;
 	const pen = markup`stroke="${DOCUMENT_INK}" stroke-width="${1.6 / scale}" stroke-linecap="round" stroke-linejoin="round"`;
 	return [
 		markup`<svg xmlns="http://www.w3.org/2000/svg" role="img" aria-label="Signature" ${size} viewBox="${left - 4} ${top - 4} ${width} ${height}"><path d="${pathOfSignature(signature)}" fill="none" ${pen}/></svg>`,
 		paragraph(capacity ? `${signature.signerName} (${capacity})` : signature.signerName, "strong"),
 	];
+}
+
+/** A signature beside what it stands for. `about` names the record, in case they get a page alone. */
+export function declaration({ title, words, signature, moment, about }) {
+	const stated = [paragraph(words, "answer"), about.map(line => paragraph(line, "small"))];
+	const signed = [
+		signatureBlock(signature, DECLARATION_BOX),
+		paragraph(`Signed ${moment}`, "quiet"),
+	];
+	const row = markup`<tr><td width="50%">${stated}</td><td>${signed}</td></tr>`;
+	return markup`<div class="together">${heading(title)}${table(["50%", "50%"], row, "declaration")}</div>`;
 }

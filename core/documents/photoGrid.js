@@ -1,5 +1,5 @@
 import { markup } from "./html.js";
-import { paragraph, table } from "./parts.js";
+import { inRowsOf, paragraph, table } from "./parts.js";
 
 function photoCell({ url, caption }, { images, libraryPhotos }) {
 	const picture = images[url]
@@ -15,9 +15,5 @@ function photoCell({ url, caption }, { images, libraryPhotos }) {
 /** Two across. A photo is `{ url?, caption }`, and one with no URL is a skipped slot. */
 export function photoGrid(photos, sources) {
 	const cell = photo => markup`<td width="50%">${photo && photoCell(photo, sources)}</td>`;
-	const rows = Array.from(
-		{ length: Math.ceil(photos.length / 2) },
-		(_, row) => markup`<tr>${cell(photos[2 * row])}${cell(photos[2 * row + 1])}</tr>`,
-	);
-	return rows.length > 0 && table(["50%", "50%"], rows, "photos");
+	return photos.length > 0 && table(["50%", "50%"], inRowsOf(2, photos, cell), "photos");
 }

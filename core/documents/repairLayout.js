@@ -1,24 +1,42 @@
 import { REPAIR_OUTCOME_LABELS } from "../inspections/defects.js";
-import { SEVERITY_LABELS } from "../inspections/results.js";
-import { detailsTable, heading, momentIn, paragraph, signatureBlock } from "./parts.js";
+import { describeTruck } from "../inspections/report.js";
+import { defectTable, defectWords, photosOfDefect } from "./defectParts.js";
+import { momentIn } from "./moments.js";
+import { banner, declaration, factsGrid, heading, paragraph } from "./parts.js";
+import { photoGrid } from "./photoGrid.js";
+
+const DECLARATIONS = {
+	repaired: "I certify that this defect has been repaired.",
+	not_needed: "I certify that this defect needs no repair for the truck to be driven safely.",
+};
 
 export const repairLayout = {
 	title: ({ facts }) => `Repair certificate: ${facts.defects[0].label}`,
-	files: () => [],
-	body({ facts, outcome, note, mechanicName, signature, signedAt }) {
+	files: ({ facts }) => facts.defects[0].photos,
+	body({ facts, outcome, note, mechanicName, signature, signedAt }, images) {
 		const [defect] = facts.defects;
+		const result = REPAIR_OUTCOME_LABELS[outcome];
+		const moment = momentIn(facts, signedAt);
 		return [
-			detailsTable([
-				["Truck", facts.truckPlate],
-				[`${SEVERITY_LABELS[defect.severity]} defect`, [...defect.faults, defect.note].join("\n")],
-				["Reported", `${defect.reporterName}, ${momentIn(facts, defect.reportedAt)}`],
-				["Outcome", REPAIR_OUTCOME_LABELS[outcome]],
-				["Note", note],
-				["Mechanic", mechanicName],
+			banner("good", result, `${defect.label} on ${facts.truckPlate}`),
+			factsGrid([
+				["Truck", describeTruck(facts)],
+				["Reported by", defect.reporterName],
+				["Reported", momentIn(facts, defect.reportedAt)],
+				["Mechanic", mechanicName || "Not named"],
+				["Certified by", signature.signerName],
+				["Certified", moment],
 			]),
-			heading("Signature"),
-			signatureBlock(signature),
-			paragraph(`Signed ${momentIn(facts, signedAt)}`, "quiet"),
+			heading("The defect as it was reported"),
+			defectTable([defect], defectWords),
+			photoGrid(photosOfDefect(defect), { images, libraryPhotos: [] }),
+			note && [heading(outcome === "repaired" ? "Work done" : "Reason"), paragraph(note)],
+			declaration({
+				title: "Certification",
+				words: DECLARATIONS[outcome],
+				...{ signature, moment },
+				about: [describeTruck(facts), defect.label, result],
+			}),
 		];
 	},
 };

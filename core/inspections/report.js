@@ -1,6 +1,6 @@
 // What an inspection's report says, in the same words on paper and on the officer's screen.
+import { momentIn } from "../documents/moments.js";
 import { ascendingBy } from "../records/collections.js";
-import { formatMoment, formatOffset } from "../values/time.js";
 import { countOf } from "../values/words.js";
 import { PURPOSE_LABELS, TRUCK_TYPE_LABELS } from "./checklist.js";
 import { isAboutItem, repeats } from "./defects.js";
@@ -8,7 +8,6 @@ import { formatDistance } from "./odometer.js";
 import { isMajor, judgeInspection } from "./results.js";
 import { carriedDefects } from "./truckFacts.js";
 
-export const NO_DEFECTS = "No defects found";
 const NOT_RECORDED = "Not recorded";
 
 export const ROLE_LABELS = {
@@ -60,7 +59,7 @@ export function describeFindings(findings) {
 	const major = findings.filter(isMajor).length;
 	const minor = findings.length - major;
 	const counts = [major && countOf(major, "major defect"), minor && countOf(minor, "minor defect")];
-	return counts.filter(Boolean).join(" and ") || NO_DEFECTS;
+	return counts.filter(Boolean).join(" and ") || "No defects found";
 }
 
 const UNITS = [
@@ -90,9 +89,6 @@ function describePlace({ lat, lng, accuracy }) {
 	const within = accuracy ? ` (within ${Math.ceil(accuracy).toLocaleString("en-US")} m)` : "";
 	return `${lat.toFixed(5)}, ${lng.toFixed(5)}${within}`;
 }
-
-export const momentIn = ({ utcOffset }, time) =>
-	`${formatMoment(time, utcOffset)} (${formatOffset(utcOffset)})`;
 
 export const describeTruck = ({ truckPlate, truckType }) =>
 	[truckPlate, TRUCK_TYPE_LABELS[truckType]].filter(Boolean).join(" · ");

@@ -45,7 +45,8 @@ test("set-aside evidence changes nothing else, and reads as a labelled document"
 		assert.deepEqual(yard.last.changes, { setAside: [entry] });
 		assert.deepEqual([entry.payload, entry.jobId], [payload, payload.jobId ?? null]);
 		const html = documentHtml(setAsideDocument(entry, yard.records));
-		assert.ok(html.includes(`Set aside, and not part of the job. ${REASON}`));
+		const home = kind === "inspection" ? "the truck&#39;s record" : "the job";
+		assert.ok(html.includes(`Set aside, and not part of ${home}. ${REASON}`));
 		assert.match(html, expected[kind]);
 	}
 });

@@ -31,12 +31,16 @@ function layOut(definition) {
 	});
 }
 
-const TITLES = "body > h2, .question";
+const TITLES = "body > h2, .question, .lead";
+const OWN_LAYOUTS = ["photos", "checklist", "banner"];
 const LINE_ROOM = 30;
+// A row of signatures, with their names and a few lines below.
+const CHAIN_ROOM = 150;
 
 /** The points that must be left on a page for an element to begin there. */
 function roomFor(element) {
 	if (element.matches(TITLES)) return LINE_ROOM + roomFor(element.nextElementSibling);
+	if (element.matches(".chain")) return CHAIN_ROOM;
 	if (element.matches(".diagram"))
 		return LINE_ROOM + Number(element.querySelector("svg").getAttribute("height"));
 	return LINE_ROOM + (element.matches(".photos") ? LINE_ROOM + PHOTO_BOX.height : 0);
@@ -51,7 +55,7 @@ function applyLayout(page) {
 	};
 	setOptions("table", table => ({
 		widths: table.dataset.widths.split(" "),
-		layout: table.matches(".photos") ? "unruled" : "ruled",
+		layout: OWN_LAYOUTS.find(name => table.classList.contains(name)) ?? "ruled",
 		dontBreakRows: table.matches(".photos"),
 	}));
 	// The worker's `pageBreakBefore` is told only a few of a node's properties, and this is one.
@@ -60,7 +64,7 @@ function applyLayout(page) {
 	setOptions(".together", () => ({ unbreakable: true }));
 }
 
-const NO_TAG_STYLES = { h1: null, h2: null, p: null };
+const NO_TAG_STYLES = { h1: null, h2: null, h3: null, p: null };
 
 export async function pdfFromHtml(html, company) {
 	const page = new DOMParser().parseFromString(html, "text/html");

@@ -4,8 +4,8 @@ import { DOCUMENT_INK } from "@towing/core/documents/styles";
 const BEYOND_INTER =
 	/[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\0-\u036f\u2000-\u22ff]/u;
 const SHARPNESS = 4;
-// In points: the narrowest table column, and the narrower paper's text.
-const [CELL_WIDTH, PAGE_WIDTH] = [240, 510];
+// In points: the narrower paper's text, and the most that a cell's padding takes.
+const [PAGE_WIDTH, CELL_PADDING] = [510, 24];
 
 const words = new Intl.Segmenter(undefined, { granularity: "word" });
 
@@ -37,13 +37,20 @@ function drawLines(text, { fontSize = 10, bold, color = DOCUMENT_INK }, maxWidth
 	});
 }
 
+function widthFor(block) {
+	const cell = block.closest("td");
+	if (!cell) return PAGE_WIDTH;
+	const percent = parseFloat(cell.closest("table").dataset.widths.split(" ")[cell.cellIndex]);
+	return Math.floor((PAGE_WIDTH * percent) / 100) - CELL_PADDING;
+}
+
 /** Has the browser draw the text that the PDF's font cannot, so that every name is legible. */
 export function drawOtherScripts(page, styles) {
-	for (const block of page.body.querySelectorAll("h1, h2, p, td")) {
+	for (const block of page.body.querySelectorAll("h1, h2, h3, p, td")) {
 		const isLeaf = [...block.children].every(({ tagName }) => tagName === "BR");
 		if (!isLeaf || !BEYOND_INTER.test(block.textContent)) continue;
 		const style = Object.assign({}, ...[...block.classList].map(name => styles[name]));
-		const width = block.closest("td") ? CELL_WIDTH : PAGE_WIDTH;
+		const width = widthFor(block);
 		const texts = [...block.childNodes].map(node => node.textContent).filter(Boolean);
 		block.replaceChildren(...texts.flatMap(text => drawLines(text, style, width)));
 	}

@@ -1,4 +1,4 @@
-import { RULE_COLOUR } from "@towing/core/documents/styles";
+import { BANNER_PADDING, CHECKLIST_PADDING, RULE_COLOUR } from "@towing/core/documents/styles";
 import pdfMake from "pdfmake/build/pdfmake.min.js";
 
 const ruled = {
@@ -11,7 +11,19 @@ const ruled = {
 	paddingBottom: () => 4,
 };
 
-pdfMake.addTableLayouts({ ruled, unruled: { ...ruled, hLineWidth: () => 0 } });
+const unruled = { ...ruled, hLineWidth: () => 0 };
+const rowsPadded = space => ({ paddingTop: () => space, paddingBottom: () => space });
+
+pdfMake.addTableLayouts({
+	ruled,
+	photos: unruled,
+	checklist: { ...ruled, ...rowsPadded(CHECKLIST_PADDING) },
+	banner: {
+		...{ ...unruled, ...rowsPadded(BANNER_PADDING.down) },
+		paddingLeft: () => BANNER_PADDING.across,
+		paddingRight: () => BANNER_PADDING.across,
+	},
+});
 
 /** Keeps a title with what it introduces. Its `headlineLevel` is the room that the two need. */
 const pageBreakBefore = ({ headlineLevel, startPosition: { verticalRatio, pageInnerHeight } }) =>

@@ -113,6 +113,11 @@ export const fetchDocument = (kind, id) => async (_dispatch, _getState, account)
 	return record;
 };
 
+export const fetchFollowUps =
+	inspectionId =>
+	async (_dispatch, _getState, { http }) =>
+		(await http.get(`${DOCUMENT_PATHS.inspection}/${inspectionId}/follow-ups`)).items;
+
 /** If the author's phone never sent the PDF, the office makes it on opening the record. */
 export const supplyMissingPdf = document => async (_dispatch, getState, account) => {
 	const me = selectMe(getState());
@@ -121,11 +126,12 @@ export const supplyMissingPdf = document => async (_dispatch, getState, account)
 	}
 };
 
-/** The attached PDF where it is still true and can be had, and otherwise a fresh print. */
+/** The attached PDF where nothing has been added to it and it can be had, and otherwise a fresh print. */
 export const shareDocument = document => async (dispatch, _getState, account) => {
 	const { pdfUrl, status } = document.record;
+	const isWholeStory = status !== "void" && !document.followUps?.length;
 	const attached =
-		pdfUrl && status !== "void" && (await dispatch(fileUri(pdfUrl)).catch(() => undefined));
+		pdfUrl && isWholeStory && (await dispatch(fileUri(pdfUrl)).catch(() => undefined));
 	const fileName = `${documentTitle(document)
 		.replace(/[^\p{L}\p{N}]+/gu, "-")
 		.slice(0, 60)}.pdf`;

@@ -11,6 +11,7 @@ import { Text } from "../../components/Text";
 import { fetchDocument, supplyMissingPdf } from "../../store/documents";
 import { useCompany, useLoaded, useMe, useRecords, useSave } from "../../store/hooks";
 import { selectRecords } from "../../store/selectors";
+import { DocumentInspection } from "./DocumentInspection";
 import { DocumentView } from "./DocumentView";
 import { GoneScreen } from "./WaitingScreens";
 
@@ -59,13 +60,11 @@ function Document({ kind, id, onBack }) {
 			</Screen>
 		);
 	}
+	const eyebrow = record.status === "void" ? "Void" : "Locked";
+	const header = { eyebrow, onBack, aside: <SyncPill /> };
+	if (kind === "inspection") return <DocumentInspection inspection={record} {...header} />;
 	return (
-		<DocumentView
-			document={document}
-			eyebrow={record.status === "void" ? "Void" : "Locked"}
-			onBack={onBack}
-			aside={<SyncPill />}
-		>
+		<DocumentView document={document} {...header}>
 			{record.status === "issued" && <VoidButton invoiceId={id} jobId={record.jobId} />}
 		</DocumentView>
 	);

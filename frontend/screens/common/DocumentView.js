@@ -8,7 +8,7 @@ import { SHARE_LABEL } from "../../services/printer";
 import { documentPage, shareDocument } from "../../store/documents";
 import { useLoaded } from "../../store/hooks";
 
-/** A locked record, read-only. `document` is `{ kind, record, notice? }`, and must be memoised. */
+/** A locked record, read-only. `document` is as `documentHtml` takes it, and must be memoised. */
 export function DocumentView({ document, children, ...header }) {
 	const dispatch = useDispatch();
 	const page = useLoaded(useMemo(() => documentPage(document), [document]));

@@ -13,7 +13,12 @@ import { readFromServer } from "../../store/documents";
 import { useLoaded, useMoment, useRecords } from "../../store/hooks";
 import { DocumentView } from "../common/DocumentView";
 
-const KIND_LABELS = { submission: "Signed form", inspection: "Inspection", invoice: "Invoice" };
+const KIND_LABELS = {
+	submission: "Signed form",
+	inspection: "Inspection",
+	repair: "Repair certificate",
+	invoice: "Invoice",
+};
 
 export function SetAsideListScreen({ navigation, route }) {
 	const cursor = route.params?.cursor;
@@ -29,7 +34,7 @@ export function SetAsideListScreen({ navigation, route }) {
 			{items?.length === 0 && (
 				<EmptyState icon="archive-outline" title="Nothing has been set aside">
 					If a job is cancelled or reassigned while its driver has no signal, what was signed or
-					invoiced is kept here.
+					invoiced is kept here. So is an inspection or a repair certificate that was refused.
 				</EmptyState>
 			)}
 			<RowGroup>

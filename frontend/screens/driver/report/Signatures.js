@@ -1,10 +1,6 @@
+import { momentIn } from "@towing/core/documents/moments";
 import { REPAIR_OUTCOME_LABELS } from "@towing/core/inspections/defects";
-import {
-	ROLE_LABELS,
-	declarationOf,
-	earlierDefectsOf,
-	momentIn,
-} from "@towing/core/inspections/report";
+import { ROLE_LABELS, declarationOf, earlierDefectsOf } from "@towing/core/inspections/report";
 import { defectsSince } from "@towing/core/inspections/validity";
 import { allOf } from "@towing/core/records/collections";
 import { Card } from "../../../components/Card";
