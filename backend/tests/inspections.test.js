@@ -134,6 +134,25 @@ describe("a shift", () => {
 		assert.equal((await tryShift(latest)).status, 201);
 	});
 
+	test("is refused on a fail that was sent as a pass", async () => {
+		const { inspect, tryShift } = await yard();
+		const forged = await inspect({ ...BAD_BRAKES, result: "pass", failedCount: 0, flags: [] });
+		assert.deepEqual([forged.result, forged.failedCount], ["fail", 1]);
+		assertRefused(await tryShift(forged), 409, "inspection_failed");
+	});
+
+	test("is refused on yesterday's pass, a post-trip or a defect report", async () => {
+		const { inspect, tryShift } = await yard();
+		const answers = { horn: { result: "fail", note: "Faint" } };
+		for (const changes of [
+			{ at: ago(20 * HOUR) },
+			{ purpose: "post_trip" },
+			{ purpose: "defect_report", itemKey: "horn", answers },
+		]) {
+			assertRefused(await tryShift(await inspect(changes)), 409, "inspection_needed");
+		}
+	});
+
 	test("in Los Angeles at 01:00 UTC on the 16th belongs to the 15th", async () => {
 		const { inspect, tryShift } = await yard("America/Los_Angeles");
 		const inspection = await inspect({ at: "2024-01-16T01:00:00Z" });

@@ -4,6 +4,8 @@ export const SEVERITY_LABELS = { major: "Major", minor: "Minor" };
 
 export const isMajor = ({ severity }) => severity === "major";
 
+export const describeFaults = ({ faults, note }) => [...faults, note].filter(Boolean).join("; ");
+
 /** What an answer reports, if it is a fail. `faults` are the listed defects that were ticked. */
 export function findingIn(field, answer) {
 	if (field.type !== "passfail" || answer?.result !== "fail") return undefined;
@@ -12,17 +14,19 @@ export function findingIn(field, answer) {
 	return {
 		...{ fieldKey: field.key, label: field.label, faults, note, photos },
 		severity: field.critical || majorChosen ? "major" : "minor",
-		description: [...faults, note].filter(Boolean).join("; "),
+		description: describeFaults({ faults, note }),
 	};
 }
 
 /**
  * Any major defect fails the inspection. Minor ones are recorded, and the truck may go.
- * `carried` are earlier defects that are still there, and that the form has no item for.
+ * `carried` are earlier defects that are still there. One whose item failed again counts once.
  */
 export function judgeInspection(fields, answers, carried = []) {
 	const failed = fields.map(field => findingIn(field, lookUp(answers, field.key))).filter(Boolean);
-	const findings = [...carried, ...failed];
+	const failedAgain = defect =>
+		failed.some(each => each.fieldKey === defect.fieldKey && (isMajor(each) || !isMajor(defect)));
+	const findings = [...carried.filter(defect => !failedAgain(defect)), ...failed];
 	const result = findings.some(isMajor) ? "fail" : "pass";
 	return { findings, failedCount: findings.length, result };
 }

@@ -1,6 +1,7 @@
 import { allOf, ascendingBy } from "../records/collections.js";
 import { Refusal } from "../refusals.js";
 import { DAY, dayOf, shiftedBy } from "../values/time.js";
+import { isMajor } from "./results.js";
 
 export const openShiftOf = (records, driverId) =>
 	allOf(records.shifts).find(shift => shift.driverId === driverId && !shift.endedAt);
@@ -27,9 +28,7 @@ function wasGrounded(records, { truckId, driverId }, at) {
 	return allOf(records.defects).some(defect => {
 		const knownSince = defect.reportedBy === driverId ? defect.reportedAt : defect.receivedAt;
 		const stillOpen = !defect.resolvedAt || defect.resolvedAt > at;
-		return (
-			defect.truckId === truckId && defect.severity === "major" && knownSince <= at && stillOpen
-		);
+		return defect.truckId === truckId && isMajor(defect) && knownSince <= at && stillOpen;
 	});
 }
 
@@ -52,10 +51,17 @@ export function shiftRefusal(records, inspection, moment) {
 	}
 }
 
+/** The app has a driver review the repair of a major defect before the truck goes out again. */
+export const awaitsReview = (records, truckId) =>
+	allOf(records.defects).some(
+		defect => defect.truckId === truckId && defect.state === "resolved" && isMajor(defect),
+	);
+
 /** What the app asks for before a driver begins a job. A job under way can always be finished. */
 export function needBeforeNextJob(records, driverId, at) {
 	const shift = openShiftOf(records, driverId);
 	if (!shift) return "shift";
 	if (records.trucks[shift.truckId]?.outOfService) return "truck";
+	if (awaitsReview(records, shift.truckId)) return "review";
 	if (shiftedBy(shift.inspectedAt, DAY) <= at) return "inspection";
 }

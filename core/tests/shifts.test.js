@@ -1,14 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { driverDayOf, trucksOnOffer } from "../inspections/driverDay.js";
 import { needBeforeNextJob, openShiftOf, shiftRefusal } from "../inspections/shiftRule.js";
 import { allOf } from "../records/collections.js";
 import { HOUR, shiftedBy } from "../values/time.js";
-import { AN_X } from "./support/company.js";
 import { assertRefused } from "./support/refusals.js";
 import { BAD_BRAKES, readyYard } from "./support/yard.js";
 
 const start = (yard, { id }, at) => yard.write(yard.driver, "startShift", { inspectionId: id, at });
 const needOf = ({ records, driver, now }) => needBeforeNextJob(records, driver.userId, now);
+const dayOf = ({ records, driver, now: at, offsetAt }) =>
+	driverDayOf(records, driver.userId, { at, offsetAt });
+const addTruck = (yard, plate) => yard.write(yard.manager, "addTruck", { plate, type: "heavy" }).id;
 const groundTruck = (yard, at) => yard.inspect({ answers: BAD_BRAKES, at }, yard.manager);
 
 test("with no inspection there is no shift, and so no job", () => {
@@ -35,8 +38,7 @@ test("passing again does not free a grounded truck; a repair does", () => {
 	yard.inspect({ answers: BAD_BRAKES });
 	const passed = yard.inspect();
 	assertRefused(() => start(yard, passed), "truck_out_of_service");
-	const [{ id: defectId }] = allOf(yard.records.defects);
-	yard.write(yard.manager, "resolveDefect", { defectId, outcome: "repaired", signature: AN_X });
+	yard.resolve(allOf(yard.records.defects)[0]);
 	assert.equal(start(yard, passed).endedAt, null);
 });
 
@@ -94,4 +96,58 @@ test("a shift ends once, never before it began, and not by another driver", () =
 	const ended = end(yard.driver, shiftedBy(startedAt, -HOUR));
 	assert.equal(ended.endedAt, startedAt);
 	assert.deepEqual(end(yard.driver), ended);
+});
+
+test("a fail on one truck leaves the pass on another ready, and its report the one to show", () => {
+	const yard = readyYard();
+	const passed = yard.inspect();
+	const failed = yard.inspect({ truckId: addTruck(yard, "HEAVY 3"), answers: BAD_BRAKES });
+	const { ready, report, latest, obstacle } = dayOf(yard);
+	assert.deepEqual([ready, report, latest, obstacle], [passed, passed, failed, "truck"]);
+});
+
+test("on shift, the report to show is the shift's own, past midnight and past a newer pass", () => {
+	const yard = readyYard();
+	yard.now = "2027-01-16T06:00:00.000Z";
+	const passed = yard.inspect();
+	start(yard, passed);
+	assert.equal(dayOf(yard).ready, undefined);
+	yard.now = "2027-01-16T08:30:00.000Z";
+	assert.deepEqual(dayOf(yard).report, passed);
+	const other = yard.inspect({ truckId: addTruck(yard, "HEAVY 3") });
+	assert.deepEqual([dayOf(yard).report, dayOf(yard).ready], [passed, other]);
+});
+
+test("a major defect in mid-shift stops the next job and not this one, until its repair is reviewed", () => {
+	const yard = readyYard();
+	start(yard, yard.inspect());
+	const job = yard.jobAt("towing");
+	const answers = { steering: { result: "fail", defects: ["Binding"] } };
+	yard.inspect({ purpose: "defect_report", itemKey: "steering", answers });
+	assert.equal(needOf(yard), "truck");
+	yard.move(job, "delivered");
+	yard.invoice(job);
+	assert.equal(yard.move(job, "completed").status, "completed");
+
+	const { id } = yard.resolve(allOf(yard.records.defects)[0]);
+	assert.equal(needOf(yard), "review");
+	yard.inspect();
+	assert.deepEqual([dayOf(yard).ready, dayOf(yard).obstacle], [undefined, "review"]);
+	const reviewing = yard.inspect({ reviewedDefectIds: [id] });
+	assert.deepEqual([dayOf(yard).ready, needOf(yard)], [reviewing, undefined]);
+});
+
+test("trucks are offered with the driver's last first, then free ones, and grounded ones apart", () => {
+	const yard = readyYard();
+	const [taken, , last] = ["A 1", "B 2", "C 3"].map(plate => addTruck(yard, plate));
+	const { id: inspectionId } = yard.inspect({ truckId: taken }, yard.manager);
+	yard.write(yard.manager, "startShift", { inspectionId });
+	const { id: shiftId } = start(yard, yard.inspect({ truckId: last }));
+	yard.write(yard.driver, "endShift", { shiftId });
+	groundTruck(yard);
+	const groups = trucksOnOffer(yard.records, yard.driver.userId, "2027-01-15");
+	assert.deepEqual(
+		Object.values(groups).map(group => group.map(({ truck }) => truck.plate)),
+		[["C 3"], ["B 2", "A 1"], ["FLAT 12"]],
+	);
 });

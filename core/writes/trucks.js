@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MANAGERS } from "../company/roles.js";
 import { truckType } from "../inspections/checklist.js";
+import { barePlate } from "../inspections/plates.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, mustExist } from "../refusals.js";
 import { reference, requiredText } from "../values/schemas.js";
@@ -15,12 +16,10 @@ const details = {
 
 const NEW_TRUCK = { active: true, outOfService: false, lastOdometer: null, lastPreTrip: null };
 
-const barePlate = ({ plate }) => plate.toUpperCase().replace(/[\s-]/g, "");
-
 // A second entry for one truck would be a way round its defects.
 function saveTruck(truck, { records }) {
 	const twin = allOf(records.trucks).find(
-		other => other.id !== truck.id && barePlate(other) === barePlate(truck),
+		other => other.id !== truck.id && barePlate(other.plate) === barePlate(truck.plate),
 	);
 	if (twin) {
 		const message = `There is already a truck with the plate ${twin.plate}.`;

@@ -33,6 +33,8 @@ export async function inspect(device, plate, failing = {}) {
 	await device.tap("Next: Signature");
 	await device.draw(SCRIBBLE);
 	await device.tap("Sign and submit");
+	const afterwards = device.control(/^(Choose another truck|(Start|End) shift)$/);
+	if ((await afterwards.innerText()) === "Choose another truck") await device.tap("Back");
 	await device.seeScreen("Run sheet");
 }
 

@@ -1,9 +1,13 @@
 import { DRIVERS } from "@towing/core/company/roles";
-import { InspectionScreen } from "../screens/driver/InspectionScreen";
+import { GroundedScreen } from "../screens/driver/inspection/GroundedScreen";
+import { InspectionScreen } from "../screens/driver/inspection/InspectionScreen";
+import { ReportDefectScreen } from "../screens/driver/inspection/ReportDefectScreen";
 import { RunSheetScreen } from "../screens/driver/RunSheetScreen";
 
 /** A driver's screens outside a job. See screens.js for the shape. */
 export const SHIFT_SCREENS = {
 	RunSheet: [DRIVERS, "run-sheet", RunSheetScreen],
 	Inspection: [DRIVERS, "inspection", InspectionScreen],
+	ReportDefect: [DRIVERS, "report-defect", ReportDefectScreen],
+	Grounded: [DRIVERS, "grounded/:inspectionId", GroundedScreen],
 };

@@ -1,5 +1,10 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+// Ink drawn under one set of answers must not close another.
+function wipeInk({ signature }) {
+	if (signature?.strokes) signature.strokes = [];
+}
+
 /** Work in progress. A draft's id becomes its record's, so it cannot be submitted twice. */
 export const draftsSlice = createSlice({
 	name: "drafts",
@@ -12,8 +17,11 @@ export const draftsSlice = createSlice({
 			const draft = state.byId[id];
 			if (answer === undefined) delete draft.answers[key];
 			else draft.answers[key] = answer;
-			// Ink drawn under one set of answers must not close another.
-			if (draft.signature?.strokes) draft.signature.strokes = [];
+			wipeInk(draft);
+		},
+		/** What an inspection asks besides its checklist: `odometer`, `confirmedOdometer`, `verdicts`. */
+		truckAnswersChanged(state, { payload: { id, ...changes } }) {
+			wipeInk(Object.assign(state.byId[id], changes));
 		},
 		/**
 		 * Where the driver is in a form.
@@ -32,4 +40,5 @@ export const draftsSlice = createSlice({
 	},
 });
 
-export const { draftChanged, answerChanged, pageTurned, draftDropped } = draftsSlice.actions;
+export const { draftChanged, answerChanged, truckAnswersChanged, pageTurned, draftDropped } =
+	draftsSlice.actions;

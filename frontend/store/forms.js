@@ -1,7 +1,8 @@
 import { factsOf } from "@towing/core/documents/facts";
 import { checkTypedAnswers } from "@towing/core/forms/answers";
 import { findVersion } from "@towing/core/forms/versions";
-import { readOdometer } from "@towing/core/inspections/odometer";
+import { outstandingDefects } from "@towing/core/inspections/defects";
+import { ODOMETER_KEY } from "@towing/core/inspections/draft";
 import { allOf } from "@towing/core/records/collections";
 import { contentHashOf } from "@towing/core/signatures/contentHash";
 import { parseOrRefuse } from "@towing/core/values/schemas";
@@ -9,6 +10,7 @@ import { HOUR, shiftedBy } from "@towing/core/values/time";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { newCopyToken, newId } from "../services/ids";
 import { draftChanged, draftDropped, pageTurned } from "./drafts";
+import { selectDraftVersion, selectReading } from "./paging";
 import { recoverPhoto } from "./photos";
 import { holdsRecord } from "./queue";
 import { saveWrite } from "./saveWrite";
@@ -23,18 +25,28 @@ export const findDraft = (state, values) =>
 	);
 
 export function factsFor(draft, world) {
-	const { jobs, trucks } = world.records;
-	const { fields } = findVersion(world.records, draft);
-	return factsOf({ job: jobs[draft.jobId], truck: trucks[draft.truckId], fields }, world);
+	const { records } = world;
+	const { jobId, truckId, purpose } = draft;
+	const { fields } = findVersion(records, draft);
+	const defects =
+		truckId && purpose !== "defect_report" ? outstandingDefects(records, truckId) : [];
+	return factsOf(
+		{ job: records.jobs[jobId], truck: records.trucks[truckId], defects, fields },
+		world,
+	);
 }
+
+/** What tells one draft from another: there is one of each form for each subject. */
+export const subjectOf = ({ jobId, truckId, purpose, itemKey, templateId }) => ({
+	...{ jobId, truckId, purpose, itemKey, templateId },
+});
 
 /** `begun` names the subject and the template's version, and may bring answers. */
 const newDraft = begun => (dispatch, getState) => {
 	const world = worldOf(getState());
-	const { jobId, truckId, templateId } = begun;
-	const replaced = findDraft(getState(), { jobId, truckId, templateId });
+	const replaced = findDraft(getState(), subjectOf(begun));
 	if (replaced) dispatch(draftDropped(replaced.id));
-	const signature = truckId && { signerName: world.actor.displayName };
+	const signature = begun.truckId && { signerName: world.actor.displayName };
 	const draft = {
 		id: newId(),
 		answers: {},
@@ -46,21 +58,30 @@ const newDraft = begun => (dispatch, getState) => {
 	return draft.id;
 };
 
+/** An inspection that was only opened is begun afresh, so that its time taken is true. */
+export const isInspectionUnderWay = ({ answers, odometer, verdicts, begunAt }, now) =>
+	Boolean(Object.keys(answers).length > 0 || odometer || verdicts) &&
+	now <= shiftedBy(begunAt, INSPECTION_DRAFT_LIFETIME);
+
+/** Once there is ink, the draft keeps the facts that the signer was shown. */
+export const refreshFacts = id => (dispatch, getState) => {
+	const draft = getState().drafts.byId[id];
+	if (!draft.signature?.strokes?.length)
+		dispatch(draftChanged({ id, facts: factsFor(draft, worldOf(getState())) }));
+};
+
 /**
- * Opens a form for `{ jobId }` or an inspection for `{ truckId }`, and returns the draft's id.
- * A draft that was begun earlier is resumed, on the version that it was begun with.
+ * Opens a form for `{ jobId }` or an inspection for `{ truckId, purpose, itemKey? }`, and returns the
+ * draft's id. A draft that was begun earlier is resumed, on the version that it was begun with.
  */
 export const beginForm =
 	(subject, { templateId, version }) =>
 	(dispatch, getState) => {
-		const world = worldOf(getState());
-		const draft = findDraft(getState(), { ...subject, templateId });
-		const stale = draft?.truckId && shiftedBy(draft.begunAt, INSPECTION_DRAFT_LIFETIME) < world.now;
-		if (!draft || stale)
+		const draft = findDraft(getState(), subjectOf({ ...subject, templateId }));
+		const { now } = worldOf(getState());
+		if (!draft || (draft.truckId && !isInspectionUnderWay(draft, now)))
 			return dispatch(newDraft({ ...subject, templateId, templateVersion: version }));
-		// Once there is ink, the draft keeps the facts that the signer was shown.
-		if (!draft.signature?.strokes?.length)
-			dispatch(draftChanged({ id: draft.id, facts: factsFor(draft, world) }));
+		dispatch(refreshFacts(draft.id));
 		return draft.id;
 	};
 
@@ -68,34 +89,21 @@ export const beginForm =
 export const showField = (id, key) => pageTurned({ id, key, reveal: true });
 
 /** A new draft with a discarded write's answers. It has to be signed again. */
-export const beginFormFrom = ({
-	jobId,
-	truckId,
-	purpose,
-	templateId,
-	templateVersion,
-	answers,
-	libraryPhotos,
-	odometer,
-}) => {
+export const beginFormFrom = input => {
+	const { templateVersion, answers, libraryPhotos, odometer, startedAt, place } = input;
 	const unsigned = Object.entries(answers)
 		.filter(([, answer]) => !answer.strokes)
 		.map(([key, answer]) => [key, typeof answer === "number" ? String(answer) : answer]);
 	return newDraft({
-		jobId,
-		truckId,
-		purpose,
-		templateId,
-		templateVersion,
+		...{ ...subjectOf(input), templateVersion, libraryPhotos, place },
 		answers: Object.fromEntries(unsigned),
-		libraryPhotos,
 		odometer: odometer?.toString(),
+		...(startedAt && { begunAt: startedAt }),
 	});
 };
 
-function filledForm(draft, records) {
+function filledForm(draft, { fields }) {
 	const { id, templateId, templateVersion, signature, facts } = draft;
-	const { fields } = findVersion(records, draft);
 	const { answers } = checkTypedAnswers(fields, draft.answers);
 	return {
 		...{ id, templateId, templateVersion, signature, facts, answers },
@@ -104,28 +112,32 @@ function filledForm(draft, records) {
 	};
 }
 
-function hashedSubmission(draft, { records, now }) {
+function hashedSubmission(draft, version, now) {
 	const { schema, evidence } = WRITES.submitForm;
 	const input = parseOrRefuse(schema, {
-		...filledForm(draft, records),
+		...filledForm(draft, version),
 		jobId: draft.jobId,
 		signedAt: now,
 	});
-	const content = evidence.content(input, { version: findVersion(records, input), at: now });
-	return { ...input, contentHash: contentHashOf(content) };
+	return { ...input, contentHash: contentHashOf(evidence.content(input, { version, at: now })) };
+}
+
+function filledInspection(draft, version, { answers, outcome }) {
+	const { truckId, purpose, itemKey, place, begunAt: startedAt } = draft;
+	const { confirmedDefectIds, reviewedDefectIds } = outcome;
+	return {
+		...filledForm(draft, version),
+		...{ truckId, purpose, itemKey, place, startedAt, confirmedDefectIds, reviewedDefectIds },
+		odometer: answers[ODOMETER_KEY],
+	};
 }
 
 export const submitDraft = id => (dispatch, getState) => {
 	const draft = getState().drafts.byId[id];
+	const version = selectDraftVersion(getState(), id);
 	if (draft.jobId)
-		return dispatch(saveWrite("submitForm", world => hashedSubmission(draft, world)));
-	const { truckId, purpose, odometer } = draft;
-	const inspection = ({ records }) => ({
-		...filledForm(draft, records),
-		truckId,
-		purpose,
-		odometer: readOdometer(odometer).value,
-	});
+		return dispatch(saveWrite("submitForm", ({ now }) => hashedSubmission(draft, version, now)));
+	const inspection = filledInspection(draft, version, selectReading(getState(), id));
 	return dispatch(saveWrite("submitInspection", inspection));
 };
 

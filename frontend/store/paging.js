@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { fieldsWithProblems, pageNearest, readDraft } from "@towing/core/forms/pages";
 import { findVersion } from "@towing/core/forms/versions";
 import { checklistAsAsked } from "@towing/core/inspections/checklist";
+import { readInspectionDraft } from "@towing/core/inspections/draft";
 import { pageTurned } from "./drafts";
 import { selectRecords } from "./selectors";
 
@@ -23,11 +24,18 @@ export const selectDraftVersion = createSelector(
 		version && purpose ? checklistAsAsked(version, { truckType, purpose, itemKey }) : version,
 );
 
+const READ = [
+	...["answers", "facts", "templateId", "purpose", "begunAt"],
+	...["odometer", "confirmedOdometer", "verdicts"],
+];
+
 /** Read once for each change of an answer, and not for the ink that is drawn afterwards. */
 export const selectReading = createSelector(
-	[selectDraftVersion, ...["answers", "facts", "truckId", "odometer"].map(partOfDraft)],
-	(version, answers, facts, truckId, odometer) =>
-		version && readDraft(version, { answers, facts, truckId, odometer }),
+	[selectDraftVersion, ...READ.map(partOfDraft)],
+	(version, ...parts) => {
+		const draft = Object.fromEntries(READ.map((name, index) => [name, parts[index]]));
+		return version && (draft.purpose ? readInspectionDraft : readDraft)(version, draft);
+	},
 );
 
 /** Where the driver is, in values that an answer seldom changes. The review is the last page. */
@@ -40,6 +48,7 @@ export function selectPlace(state, id) {
 	const following = position.fromReview ? undefined : pages[at + 1];
 	return {
 		...{ position, at, count: pages.length + 1 },
+		ofTruck: Boolean(truckId),
 		subject: truckId ? facts.truckPlate : version.title,
 		title: pages[at]?.title ?? "Review",
 		nextTitle: position.review ? "Signature" : (following?.title ?? "Review"),

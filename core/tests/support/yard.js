@@ -12,6 +12,7 @@ import { ALL_PASS, AN_X, A_TOW, TWO_LINES } from "./company.js";
 
 export const A_PHOTO = `/media/${"a".repeat(64)}`;
 export const BAD_BRAKES = { ...ALL_PASS, service_brakes: { result: "fail", note: "Soft pedal" } };
+export const failing = (key, ...defects) => ({ ...ALL_PASS, [key]: { result: "fail", defects } });
 
 const LOS_ANGELES_IN_WINTER = () => -480;
 
@@ -117,6 +118,13 @@ export function readyYard() {
 		...{ driver, dispatcher, truck, consentForm, inspectionBody, formBody, invoiceBody },
 		...{ move, assign },
 		inspect: (changes, who = driver) => write(who, "submitInspection", inspectionBody(changes)),
+		resolve: ({ id }, changes) =>
+			write(manager, "resolveDefect", {
+				defectId: id,
+				outcome: "repaired",
+				signature: AN_X,
+				...changes,
+			}),
 		sign: (job, changes) => write(driver, "submitForm", formBody(job, changes)),
 		invoice: (job, changes) => write(driver, "issueInvoice", invoiceBody(job, changes)),
 		cancel: (job, who = dispatcher) =>

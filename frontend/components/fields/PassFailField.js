@@ -1,4 +1,4 @@
-import { RESULT_LABELS } from "@towing/core/forms/types/passFail";
+import { RESULT_LABELS, resultsOf } from "@towing/core/forms/types/passFail";
 import { findingIn } from "@towing/core/inspections/results";
 import { LIMITS } from "@towing/core/limits";
 import { useState } from "react";
@@ -8,6 +8,7 @@ import { Input } from "../Input";
 import { Inline, Stack } from "../Layout";
 import { Pill } from "../Pill";
 import { SEVERITY_PILLS } from "../records/statusLooks";
+import { IconLine } from "../Row";
 import { Text } from "../Text";
 import { FieldCard } from "./FieldCard";
 import { Photos } from "./Photos";
@@ -38,7 +39,7 @@ function ListedDefects({ field, chosen = [], onChange }) {
 	);
 }
 
-export function PassFailField({ field, answer = {}, problem, facts, onChange, onAddPhoto }) {
+export function PassFailField({ field, answer = {}, problem, facts, past, onChange, onAddPhoto }) {
 	const [asked, setAsked] = useState(false);
 	const failed = answer.result === "fail";
 	const noting = asked || failed || Boolean(answer.note) || answer.photos?.length > 0;
@@ -60,12 +61,21 @@ export function PassFailField({ field, answer = {}, problem, facts, onChange, on
 	);
 	return (
 		<FieldCard field={field} problem={problem} alarming={failed} aside={aside}>
-			<Choices
-				label={field.label}
-				options={field.allowNa === false ? RESULTS.slice(0, 2) : RESULTS}
-				value={answer.result}
-				onChange={result => onChange({ ...(result === "fail" ? answer : withoutDefects), result })}
-			/>
+			{Boolean(past) && (
+				<IconLine icon="time-outline" tone="waiting">
+					{past}
+				</IconLine>
+			)}
+			{!field.failOnly && (
+				<Choices
+					label={field.label}
+					options={RESULTS.filter(({ value }) => resultsOf(field).includes(value))}
+					value={answer.result}
+					onChange={result =>
+						onChange({ ...(result === "fail" ? answer : withoutDefects), result })
+					}
+				/>
+			)}
 			{failed && field.defects?.length > 0 && (
 				<ListedDefects
 					field={field}
@@ -79,7 +89,7 @@ export function PassFailField({ field, answer = {}, problem, facts, onChange, on
 						<Input
 							bare
 							label="Note"
-							placeholder="Note"
+							placeholder={failed ? "What is wrong?" : "Note"}
 							value={answer.note}
 							onChange={note => change({ note })}
 						/>
@@ -93,6 +103,9 @@ export function PassFailField({ field, answer = {}, problem, facts, onChange, on
 						/>
 					)}
 				</Inline>
+			)}
+			{failed && field.photoOnFail && !answer.photos?.length && !problem && (
+				<Text kind="caption">A photo of the defect is needed.</Text>
 			)}
 			<Photos
 				urls={answer.photos}

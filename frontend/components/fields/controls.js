@@ -8,7 +8,7 @@ import { WordingField } from "./Wording";
 
 /**
  * A control for each field type in `core`. Each is given
- * `{ field, answer, problem, facts, onChange, onAddPhoto, onSign }`.
+ * `{ field, answer, problem, facts, past, onChange, onAddPhoto, onSign }`.
  */
 export const FIELD_CONTROLS = {
 	section: WordingField,

@@ -10,7 +10,7 @@ import { Inline, Stack } from "../../components/Layout";
 import { IconLine } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { warn } from "../../services/toasts";
-import { beginFormFrom, findDraft } from "../../store/forms";
+import { beginFormFrom, findDraft, subjectOf } from "../../store/forms";
 import { useMoment, useRecords } from "../../store/hooks";
 import { discardedDismissed, isHandedOver } from "../../store/queue";
 
@@ -21,10 +21,10 @@ export function DiscardedCard({ entry }) {
 	const { offsetAt } = useMoment();
 	const handedOver = useSelector(state => isHandedOver(state.queue, entry));
 	const { id, label, about, reason, input, handoverId } = entry;
-	const { jobId, truckId, templateId } = input;
+	const { jobId, truckId } = input;
 	const job = records.jobs[jobId];
 	// Starting again would replace a draft that the driver has already begun.
-	const begun = useSelector(state => Boolean(findDraft(state, { jobId, truckId, templateId })));
+	const begun = useSelector(state => Boolean(findDraft(state, subjectOf(input))));
 	const canRedo =
 		!begun && findVersion(records, input) && (truckId || (job && !job.withdrawn && !isClosed(job)));
 

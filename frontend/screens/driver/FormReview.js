@@ -9,6 +9,7 @@ import { Inline } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Text } from "../../components/Text";
 import { pageTurned } from "../../store/drafts";
+import { OutcomeCard } from "./inspection/Outcome";
 
 const PAGES_AT_A_TIME = 3;
 
@@ -65,10 +66,11 @@ const WordingGaps = memo(function WordingGaps({ pages, facts }) {
 
 /** All that is about to be signed. It scrolls back to the page of `changedKey`. */
 export function FormReview({ changedKey, ...shared }) {
-	const { pages } = shared.reading;
+	const { pages, outcome } = shared.reading;
 	const drawn = useDrawnCount(pages.length);
 	return (
 		<>
+			{outcome && <OutcomeCard outcome={outcome} plate={shared.facts.truckPlate} />}
 			<WordingGaps pages={pages} facts={shared.facts} />
 			{pages.slice(0, drawn).map((page, index) => (
 				<PageReview

@@ -6,6 +6,7 @@ import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
 import { useReveal } from "../../components/useReveal";
 import { useSettling } from "../../components/useSettling";
+import { refreshFacts } from "../../store/forms";
 import { useDraft } from "../../store/hooks";
 import { goBack, goOn, selectPlace, selectReading } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
@@ -29,16 +30,17 @@ function Body({ draftId, at, position, reveal, navigation }) {
 				/>
 			) : (
 				<FormPage
+					key={reading.pages[at].key}
 					page={reading.pages[at]}
-					problems={position.checked ? reading.problems : undefined}
-					{...{ draft, reveal, navigation }}
+					{...{ draft, reading, position, reveal, navigation }}
 				/>
 			)}
 		</LibraryPhotos>
 	);
 }
 
-function Form({ draftId, place: { position, at, count, subject, title, nextTitle }, navigation }) {
+function Form({ draftId, place, navigation }) {
+	const { position, at, count, ofTruck, subject, title, nextTitle, nextKey } = place;
 	const dispatch = useDispatch();
 	const reveal = useReveal();
 	// Or a bounced tap on "Next: Review" would skip the review.
@@ -51,6 +53,12 @@ function Form({ draftId, place: { position, at, count, subject, title, nextTitle
 		if (position.reveal) reveal.show(position.key);
 	}, [reveal, position]);
 
+	function next() {
+		// A defect may have been reported, or repaired, during the walk-round.
+		if (ofTruck && !nextKey) dispatch(refreshFacts(draftId));
+		if (dispatch(goOn(draftId))) navigation.navigate("Sign", { draftId });
+	}
+
 	return (
 		<Screen
 			eyebrow={`${at + 1} of ${count} · ${subject}`}
@@ -61,7 +69,7 @@ function Form({ draftId, place: { position, at, count, subject, title, nextTitle
 			onBack={() => dispatch(goBack(draftId)) && navigation.goBack()}
 			action={{
 				label: nextTitle.length > LONGEST_ON_BUTTON ? "Next page" : `Next: ${nextTitle}`,
-				onPress: () => dispatch(goOn(draftId)) && navigation.navigate("Sign", { draftId }),
+				onPress: next,
 				disabled: justReached,
 			}}
 		>

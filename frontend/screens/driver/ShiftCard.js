@@ -1,77 +1,108 @@
 import { useNavigation } from "@react-navigation/native";
 import { describeResult } from "@towing/core/inspections/results";
+import { Refusal } from "@towing/core/refusals";
 import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Dialog } from "../../components/Dialog";
 import { Divider, Inline, Spread } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { IconLine } from "../../components/Row";
 import { Text } from "../../components/Text";
-import { useMoment } from "../../store/hooks";
-import { useBeginInspection } from "./useBeginInspection";
+import { warn } from "../../services/toasts";
+import { useMoment, useSave } from "../../store/hooks";
+import { EndShiftDialog } from "./EndShiftDialog";
+import { useBeginInspection } from "./inspection/useBeginInspection";
 import { SHIFT_NEEDS, useShift } from "./useShift";
 
-function InspectionBadge({ name = "Inspection", inspection }) {
-	const navigation = useNavigation();
+const BADGES = {
+	pass: { icon: "shield-checkmark", tone: "good" },
+	fail: { icon: "warning", tone: "bad" },
+	none: { icon: "shield-outline", tone: "waiting" },
+};
+
+function Badge({ name, inspection, link }) {
 	const { clock } = useMoment();
-	const [icon, tone] = { pass: ["shield-checkmark", "good"], fail: ["warning", "bad"] }[
-		inspection?.result
-	] ?? ["shield-outline", "waiting"];
 	return (
 		<Inline wrap gap="s" style={{ marginVertical: -8 }}>
 			<Spread least={150}>
-				<IconLine icon={icon} tone={tone} kind="strong">
+				<IconLine kind="strong" {...BADGES[inspection?.result ?? "none"]}>
 					{inspection
 						? `${name} ${describeResult(inspection).toLowerCase()} ${clock(inspection.submittedAt)}`
 						: "No inspection today"}
 				</IconLine>
 			</Spread>
-			{inspection ? (
-				<Button
-					kind="link"
-					label="Show report"
-					onPress={() => navigation.navigate("Document", { kind: "inspection", id: inspection.id })}
-				/>
-			) : (
-				<Button kind="link" label="Inspect" onPress={() => navigation.navigate("Inspection")} />
-			)}
+			<Button kind="link" {...link} />
 		</Inline>
+	);
+}
+
+/** Why today's latest inspection cannot start a shift. */
+function obstacleNotice({ obstacle, latest }) {
+	const plate = latest?.facts.truckPlate;
+	if (obstacle === "truck") {
+		const failed = latest.result === "fail" && latest.purpose !== "defect_report";
+		return {
+			tone: "bad",
+			title: `${plate} ${failed ? "failed its inspection" : "is out of service"}`,
+			children: "Do not drive it until a manager signs off the repair. You can take another truck.",
+		};
+	}
+	return (
+		obstacle === "review" && {
+			tone: "brand",
+			title: `${plate} is back in service`,
+			children: "Inspect it again and review the repair before you drive it.",
+		}
 	);
 }
 
 export function ShiftCard() {
 	const navigation = useNavigation();
-	const { shift, inspection, postTrip, owesPostTrip, truck, need, canSwitch, start, end } =
-		useShift();
+	const save = useSave();
+	const day = useShift();
+	const { shift, truck, ready, report, postTrip, owesPostTrip, need } = day;
 	const { begin, chooser } = useBeginInspection();
 	const { clock } = useMoment();
 	const [ending, setEnding] = useState(false);
-	const inspect = { label: "Inspect a truck", onPress: () => navigation.navigate("Inspection") };
-	const passed = inspection?.result === "pass";
-	const plate = inspection?.facts.truckPlate;
-	const leavesTruckUnchecked = owesPostTrip && inspection?.truckId !== shift.truckId;
+	const inspect = () => navigation.navigate("Inspection");
+	const readyPlate = ready?.facts.truckPlate;
+	const notice = shift
+		? need && !ready && { tone: need === "truck" ? "bad" : "waiting", title: SHIFT_NEEDS[need] }
+		: obstacleNotice(day);
+
+	function start() {
+		if (ready && owesPostTrip && ready.truckId !== shift.truckId) return setEnding(true);
+		if (ready) return save("startShift", { inspectionId: ready.id });
+		warn(notice ? `${notice.title}.` : new Refusal("inspection_needed").message);
+		inspect();
+	}
 
 	function beginPostTrip() {
 		setEnding(false);
-		begin({ truckId: shift.truckId, purpose: "post_trip" });
+		begin(truck, "post_trip");
 	}
+
+	const show = (label, { id }) => ({
+		label,
+		onPress: () => navigation.navigate("Report", { inspectionId: id }),
+	});
 
 	return (
 		<>
-			<Card tone={shift && "good"}>
+			<Card tone={shift && !need ? "good" : undefined}>
 				<Inline wrap gap="s">
 					<Spread least={140}>
 						<Text kind="heading">
 							{shift ? `On shift since ${clock(shift.startedAt)}` : "Off shift"}
 						</Text>
 						<Text kind="caption">
-							{truck?.plate ?? (passed ? `Ready to go in ${plate}` : "Inspect your truck first")}
+							{truck?.plate ??
+								(ready ? `Ready to go in ${readyPlate}` : "Inspect your truck first")}
 						</Text>
 					</Spread>
 					{shift ? (
 						<Button
-							kind={postTrip ? "solid" : "plain"}
+							kind={postTrip && !ready ? "solid" : "plain"}
 							label="End shift"
 							onPress={() => setEnding(true)}
 						/>
@@ -80,43 +111,36 @@ export function ShiftCard() {
 					)}
 				</Inline>
 				<Divider />
-				<InspectionBadge inspection={inspection} />
-				{postTrip && <Divider />}
-				{postTrip && <InspectionBadge name="Post-trip" inspection={postTrip} />}
-				{canSwitch && (
-					<Button
-						kind="solid"
-						label={`Start a new shift in ${plate}`}
-						onPress={leavesTruckUnchecked ? () => setEnding(true) : start}
-					/>
+				<Badge
+					name="Inspection"
+					inspection={report}
+					link={report ? show("Show report", report) : { label: "Inspect", onPress: inspect }}
+				/>
+				{postTrip && (
+					<Badge name="Post-trip" inspection={postTrip} link={show("Show post-trip", postTrip)} />
 				)}
-				{!shift && passed && <Button label="Inspect a different truck" onPress={inspect.onPress} />}
+				{shift && ready && (
+					<Button kind="solid" label={`Start a new shift in ${readyPlate}`} onPress={start} />
+				)}
+				{shift && (
+					<Inline wrap gap="s">
+						<Button
+							grow
+							label="Report a defect"
+							onPress={() => navigation.navigate("ReportDefect")}
+						/>
+						<Button
+							grow
+							label="Change truck"
+							onPress={owesPostTrip ? () => setEnding(true) : inspect}
+						/>
+					</Inline>
+				)}
+				{!shift && ready && <Button label="Inspect a different truck" onPress={inspect} />}
 			</Card>
-			{!shift && inspection?.result === "fail" && (
-				<Notice tone="bad" title={`${plate} failed its inspection`} action={inspect}>
-					Do not drive it until a manager signs off the repair. You can take another truck.
-				</Notice>
-			)}
-			{shift && need && !canSwitch && <Notice title={SHIFT_NEEDS[need]} action={inspect} />}
-			{ending && owesPostTrip && (
-				<Dialog
-					title="Do your post-trip first"
-					message="Your company requires a post-trip inspection before a shift ends."
-					confirm={{ label: `Inspect ${truck.plate}`, onPress: beginPostTrip }}
-					closeLabel="Stay on shift"
-					onClose={() => setEnding(false)}
-				/>
-			)}
+			{notice && <Notice action={{ label: "Inspect a truck", onPress: inspect }} {...notice} />}
+			{ending && <EndShiftDialog onPostTrip={beginPostTrip} onClose={() => setEnding(false)} />}
 			{chooser}
-			{ending && !owesPostTrip && (
-				<Dialog
-					title="End your shift?"
-					message="You can still finish a job that is under way."
-					confirm={{ label: "End shift", onPress: () => end().then(() => setEnding(false)) }}
-					closeLabel="Stay on shift"
-					onClose={() => setEnding(false)}
-				/>
-			)}
 		</>
 	);
 }

@@ -1,10 +1,11 @@
 import { nameOfField } from "@towing/core/forms/fieldTypes";
 import { fieldsWithProblems } from "@towing/core/forms/pages";
-import { describeResult, judgeInspection } from "@towing/core/inspections/results";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { lookUp } from "@towing/core/records/collections";
+import { countOf } from "@towing/core/values/words";
 import { useDispatch, useSelector } from "react-redux";
 import { EmptyState } from "../../components/EmptyState";
+import { Stack } from "../../components/Layout";
 import { IconLine } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { Signing } from "../../components/Signing";
@@ -16,27 +17,20 @@ import { submitDraft } from "../../store/forms";
 import { useDraft } from "../../store/hooks";
 import { selectDraftVersion, selectReading, showProblem } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
+import { OutcomeLines } from "./inspection/Outcome";
 
-function InspectionSummary({ draft, version, answers }) {
-	const outcome = judgeInspection(version.fields, answers);
-	const failed = outcome.result === "fail";
+function InspectionSummary({ draft, reading: { outcome } }) {
+	const repairs = outcome.reviewedDefectIds.length;
+	const done =
+		draft.purpose === "defect_report" ? "found this defect" : "checked each item yourself";
+	const reviewed = repairs > 0 ? `, and reviewed ${countOf(repairs, "repair")}` : "";
 	return (
-		<>
-			<IconLine
-				kind="strong"
-				icon={failed ? "warning" : "shield-checkmark"}
-				tone={failed ? "bad" : "good"}
-			>
-				{`${draft.facts.truckPlate}: ${describeResult(outcome).toLowerCase()}`}
-			</IconLine>
-			{outcome.findings.length > 0 && (
-				<Text>{outcome.findings.map(({ label }) => label).join(", ")}</Text>
-			)}
+		<Stack gap="xs">
+			<OutcomeLines outcome={outcome} plate={draft.facts.truckPlate} />
 			<Text kind="caption">
-				By signing you confirm that you checked each item yourself. The report cannot be changed
-				afterwards.
+				{`By signing you confirm that you ${done}${reviewed}. The report cannot be changed afterwards.`}
 			</Text>
-		</>
+		</Stack>
 	);
 }
 
@@ -57,7 +51,7 @@ function FormSummary({ draft, version }) {
 
 const CLOSINGS = {
 	inspection: {
-		title: "Sign the inspection",
+		title: "Sign the report",
 		label: "Sign and submit",
 		Summary: InspectionSummary,
 	},
@@ -97,7 +91,7 @@ export function SignScreen({ navigation, route }) {
 		);
 	}
 
-	const { pages, problems, answers } = reading;
+	const { pages, problems } = reading;
 	const [unfinished] = fieldsWithProblems(pages, problems);
 	// A browser's Forward button, or a typed address, can get here early.
 	if (unfinished) {
@@ -119,10 +113,10 @@ export function SignScreen({ navigation, route }) {
 	}
 
 	async function submit() {
-		await dispatch(submitDraft(id));
-		leaveDraft(navigation, draft);
+		const failed = (await dispatch(submitDraft(id))).result === "fail";
+		leaveDraft(navigation, draft, failed && { name: "Grounded", params: { inspectionId: id } });
 		dispatch(draftDropped(id));
-		tell("Signed and saved.");
+		if (!failed) tell("Signed and saved.");
 	}
 
 	const { Summary, ...closing } = CLOSINGS[draft.truckId ? "inspection" : version.kind];
@@ -134,7 +128,7 @@ export function SignScreen({ navigation, route }) {
 			onChange={signature => dispatch(draftChanged({ id, signature }))}
 			onSigned={submit}
 		>
-			<Summary {...{ draft, version, answers }} />
+			<Summary {...{ draft, version, reading }} />
 		</Signing>
 	);
 }

@@ -24,7 +24,7 @@ export function useJobActions(job) {
 	const records = useRecords();
 	const me = useMe();
 	const save = useSave();
-	const shiftNeed = useShift().need;
+	const { need: shiftNeed, shift } = useShift();
 	const [choosingDriver, setChoosingDriver] = useState(false);
 	const settling = useSettling([job.step, job.lockedForms.length, job.invoiceId].join());
 	const jobId = job.id;
@@ -41,12 +41,14 @@ export function useJobActions(job) {
 
 	function advance() {
 		if (!job.assignedDriverId) return setChoosingDriver(true);
-		if (job.assignedDriverId === me.userId && !isUnderWay(job) && shiftNeed) {
+		const mine = job.assignedDriverId === me.userId;
+		if (mine && !isUnderWay(job) && shiftNeed) {
 			warn(SHIFT_NEEDS[shiftNeed]);
 			return navigation.popTo("RunSheet");
 		}
 		const need = unmetNeed(job);
-		if (!need) return save("moveJob", { jobId, step: next.key });
+		const truckId = mine && !job.truckId ? shift?.truckId : undefined;
+		if (!need) return save("moveJob", { jobId, step: next.key, truckId });
 		warn(describeNeed(records, need));
 		openNeed(need);
 	}

@@ -105,6 +105,7 @@ export async function inspect({ failing } = {}) {
 	await tap("Next: Signature");
 	await draw();
 	await tap("Sign and submit");
+	if (failing) await tap("Back");
 }
 
 /** From the consent's first page to its signature pad. */

@@ -1,0 +1,148 @@
+import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
+import { groundsTruck } from "@towing/core/inspections/defects";
+import { trucksOnOffer } from "@towing/core/inspections/driverDay";
+import { plateIncludes } from "@towing/core/inspections/plates";
+import { countOf } from "@towing/core/values/words";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+import { Button } from "../../../components/Button";
+import { Dialog } from "../../../components/Dialog";
+import { EmptyState } from "../../../components/EmptyState";
+import { Input } from "../../../components/Input";
+import { Pill } from "../../../components/Pill";
+import {
+	IN_PROGRESS_PILL,
+	OUT_OF_SERVICE_PILL,
+	SEVERITY_PILLS,
+} from "../../../components/records/statusLooks";
+import { Row, RowGroup } from "../../../components/Row";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { findDraft, isInspectionUnderWay } from "../../../store/forms";
+import { useMe, useMoment, useRecords } from "../../../store/hooks";
+import { Findings } from "./Outcome";
+import { useBeginInspection } from "./useBeginInspection";
+
+const GROUP_LABELS = { last: "Your last truck", others: "Trucks", grounded: "Not to be driven" };
+const SEARCHED_FROM = 10;
+const MOST_LISTED = 25;
+
+function TruckRow({ entry: { truck, openDefects, shifts }, userId, now, onPress }) {
+	const begun = useSelector(state => {
+		const draft = findDraft(state, { truckId: truck.id, purpose: "pre_trip" });
+		return Boolean(draft) && isInspectionUnderWay(draft, now);
+	});
+	const holders = shifts.map(shift => (shift.driverId === userId ? "you" : shift.driverName));
+	const defects = openDefects.length > 0 && {
+		...SEVERITY_PILLS.minor,
+		label: countOf(openDefects.length, "defect"),
+	};
+	const pill =
+		(truck.outOfService && OUT_OF_SERVICE_PILL) || (begun && IN_PROGRESS_PILL) || defects;
+	const lines = [
+		`${TRUCK_TYPE_LABELS[truck.type]} · ${holders.length > 0 ? `With ${holders.join(" and ")}` : "Not taken"}`,
+		openDefects
+			.slice(0, 3)
+			.map(({ label }) => label)
+			.join(", "),
+	];
+	return (
+		<Row
+			icon="bus-outline"
+			tone={truck.outOfService ? "bad" : "brand"}
+			title={truck.plate}
+			detail={lines.filter(Boolean).join("\n")}
+			aside={pill && <Pill {...pill} />}
+			onPress={onPress}
+		/>
+	);
+}
+
+function GroundedDialog({ entry: { truck, openDefects }, onInspect, onClose }) {
+	return (
+		<Dialog
+			title={`${truck.plate} is out of service`}
+			message="No shift can start in it until a manager signs off the repair. A new inspection does not clear it."
+			closeLabel="Choose another truck"
+			onClose={onClose}
+		>
+			<Findings findings={openDefects.filter(groundsTruck)} />
+			<Button kind="link" label="Inspect it anyway" onPress={onInspect} />
+		</Dialog>
+	);
+}
+
+export function InspectionScreen({ navigation }) {
+	const { userId } = useMe();
+	const { at: now, today } = useMoment();
+	const groups = trucksOnOffer(useRecords(), userId, today);
+	const { forms, begin, chooser } = useBeginInspection();
+	const [sought, setSought] = useState("");
+	const [groundedId, setGroundedId] = useState();
+
+	const all = Object.values(groups).flat();
+	const found = all.filter(({ truck }) => plateIncludes(truck, sought));
+	const listed = new Set(found.slice(0, MOST_LISTED));
+	const grounded = all.find(({ truck }) => truck.id === groundedId && truck.outOfService);
+	const lacking = (all.length === 0 && "a truck") || (forms.length === 0 && "an inspection form");
+	const header = {
+		eyebrow: "Which truck?",
+		title: "Pre-trip inspection",
+		onBack: navigation.goBack,
+	};
+
+	function inspect({ truck }) {
+		setGroundedId(undefined);
+		begin(truck, "pre_trip");
+	}
+
+	const row = entry => (
+		<TruckRow
+			key={entry.truck.id}
+			onPress={() => (entry.truck.outOfService ? setGroundedId(entry.truck.id) : inspect(entry))}
+			{...{ entry, userId, now }}
+		/>
+	);
+
+	if (lacking) {
+		return (
+			<Screen {...header}>
+				<EmptyState icon="shield-outline" tone="waiting" title="There is nothing to inspect yet">
+					{`Ask your manager to add ${lacking}.`}
+				</EmptyState>
+			</Screen>
+		);
+	}
+	return (
+		<Screen {...header}>
+			{all.length >= SEARCHED_FROM && (
+				<Input
+					label="Find a plate"
+					autoCapitalize="characters"
+					autoCorrect={false}
+					value={sought}
+					onChange={setSought}
+				/>
+			)}
+			{Object.entries(groups).map(([name, entries]) => (
+				<RowGroup key={name} label={GROUP_LABELS[name]}>
+					{entries.filter(entry => listed.has(entry)).map(row)}
+				</RowGroup>
+			))}
+			{found.length === 0 && <EmptyState icon="search-outline" title="No truck has that plate" />}
+			{found.length > listed.size && (
+				<Text kind="caption" centred>
+					{`Type part of a plate to find the other ${found.length - listed.size}.`}
+				</Text>
+			)}
+			{grounded && (
+				<GroundedDialog
+					entry={grounded}
+					onInspect={() => inspect(grounded)}
+					onClose={() => setGroundedId(undefined)}
+				/>
+			)}
+			{chooser}
+		</Screen>
+	);
+}
