@@ -20,12 +20,13 @@ const BADGES = {
 	none: { icon: "shield-outline", tone: "waiting" },
 };
 
-function Badge({ name, inspection, link }) {
+/** A pass that is `overtaken` no longer lets the truck take a job, and must not look as if it did. */
+function Badge({ name, inspection, overtaken, link }) {
 	const { clock } = useMoment();
 	return (
-		<Inline wrap gap="s" style={{ marginVertical: -8 }}>
+		<Inline wrap gap="s" style={{ marginVertical: -4 }}>
 			<Spread least={150}>
-				<IconLine kind="strong" {...BADGES[inspection?.result ?? "none"]}>
+				<IconLine kind="strong" {...BADGES[(!overtaken && inspection?.result) || "none"]}>
 					{inspection
 						? `${name} ${describeResult(inspection).toLowerCase()} ${clock(inspection.submittedAt)}`
 						: "No inspection today"}
@@ -114,6 +115,7 @@ export function ShiftCard() {
 				<Badge
 					name="Inspection"
 					inspection={report}
+					overtaken={report?.result === "pass" && Boolean(shift ? need : !ready)}
 					link={report ? show("Show report", report) : { label: "Inspect", onPress: inspect }}
 				/>
 				{postTrip && (

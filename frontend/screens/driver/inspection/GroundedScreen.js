@@ -58,11 +58,11 @@ export function GroundedScreen({ navigation, route }) {
 								: "Your managers have been told."}
 						</IconLine>
 						<IconLine icon="construct-outline">
-							It returns when a manager signs off the repair. Inspecting it again does not clear it.
+							It returns when a manager signs off the repair. A new inspection does not clear it.
 						</IconLine>
 						{inHand && (
 							<IconLine icon="clipboard-outline">
-								{`Job ${inHand.number} stays with you. You can still finish it, or report that you can't.`}
+								{`Job ${inHand.number} stays with you, and its paperwork still works. Tell dispatch if it needs another truck.`}
 							</IconLine>
 						)}
 					</Card>

@@ -18,6 +18,7 @@ import {
 import { Row, RowGroup } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
+import { clearToasts } from "../../../services/toasts";
 import { findDraft, isInspectionUnderWay } from "../../../store/forms";
 import { useMe, useMoment, useRecords } from "../../../store/hooks";
 import { Findings } from "./Outcome";
@@ -96,12 +97,15 @@ export function InspectionScreen({ navigation }) {
 		begin(truck, "pre_trip");
 	}
 
+	function choose(entry) {
+		// What sent the driver here has been acted on, and would cover the answers.
+		clearToasts();
+		if (entry.truck.outOfService) setGroundedId(entry.truck.id);
+		else inspect(entry);
+	}
+
 	const row = entry => (
-		<TruckRow
-			key={entry.truck.id}
-			onPress={() => (entry.truck.outOfService ? setGroundedId(entry.truck.id) : inspect(entry))}
-			{...{ entry, userId, now }}
-		/>
+		<TruckRow key={entry.truck.id} onPress={() => choose(entry)} {...{ entry, userId, now }} />
 	);
 
 	if (lacking) {
