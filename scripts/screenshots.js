@@ -35,10 +35,10 @@ await shoot();
 await driver.page.emulateMedia({ colorScheme: "dark" });
 await driver.page.goto(`${server.url}/app/inspection`);
 await driver.tap("LIFT 7");
-await driver.fill({ Odometer: "84,210" });
-await driver.choose("Pass", driver.group("Service brakes"));
-await driver.choose("Fail", driver.group("Parking brake"));
-await driver.tick("Does not hold");
+await driver.fill({ Odometer: "47,902" });
+await driver.choose("Pass", driver.group("Seat belt"));
+await driver.choose("Fail", driver.group("Steering"));
+await driver.tick("Too much play");
 await shoot();
 
 const sheet = await browser.newPage({ viewport: { width: 1660, height: 884 } });

@@ -96,7 +96,7 @@ test("a real server, from its first start through a restart", async t => {
 	});
 });
 
-test("the demo has a one-tap sign-in for each role, and jobs in several states", async t => {
+test("the demo has a one-tap sign-in for each role, and jobs and trucks in several states", async t => {
 	const { environment, remove } = await emptyFolder();
 	const demo = await serveCommand("demo", environment);
 	t.after(async () => {
@@ -111,4 +111,20 @@ test("the demo has a one-tap sign-in for each role, and jobs in several states",
 	}
 	assert.deepEqual(statuses.driver, ["assigned", "completed", "on_scene"]);
 	assert.deepEqual(statuses.manager, ["assigned", "completed", "new", "on_scene", "towing"]);
+
+	const manager = callerOf(
+		demo,
+		await callerOf(demo).ok("POST /demo/sign-in", { role: "manager" }),
+	);
+	const listed = async (path, describe) =>
+		(await manager.ok(`GET ${path}`)).items.map(describe).sort();
+	assert.deepEqual(await listed("/fleet", ({ truck, standing }) => `${truck.plate} ${standing}`), [
+		...["FLAT 12 ready", "FLAT 15 with_defects", "HEAVY 3 out_of_service"],
+		...["LIFT 7 not_inspected", "LIFT 9 not_inspected"],
+	]);
+	assert.deepEqual(
+		await listed("/defects", each => [each.state, each.severity, each.timesConfirmed].join(" ")),
+		[...["open major 0", "open minor 0", "open minor 2", "resolved major 0", "reviewed minor 0"]],
+	);
+	assert.deepEqual(await listed("/flags", ({ flags }) => flags[0].kind), ["fast"]);
 });
