@@ -27,6 +27,14 @@ export function typesToCompare(form) {
 	return form.fields.some(differs) ? types : [];
 }
 
+/** For the key of a field that a type is never asked, that of the type's own first section. */
+export function counterpartOf(form, type, key) {
+	const asked = fieldsAskedOf(form, type);
+	const holdsKey = fields => fields.some(field => field.key === key);
+	if (form.kind !== "inspection" || holdsKey(asked) || !holdsKey(form.fields)) return undefined;
+	return asked.find(({ truckTypes }) => truckTypes?.length > 0)?.key;
+}
+
 /** A list of types with one added or taken out. All of them is stored as none. */
 export function withTypeToggled(types, toggled) {
 	const chosen = TYPES.filter(type => types.includes(type) !== (type === toggled));

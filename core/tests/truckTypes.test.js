@@ -9,6 +9,7 @@ import { mergeDrafts } from "../forms/merging.js";
 import { definitionOf, problemsOfPublishing } from "../forms/templateChecks.js";
 import { findVersion } from "../forms/versions.js";
 import {
+	counterpartOf,
 	trucksWithoutChecklist,
 	typesGiven,
 	typesToCompare,
@@ -109,6 +110,11 @@ test("types are worth comparing only where their checklists differ", () => {
 	assert.deepEqual(typesToCompare(formOf(FIELDS)), ["flatbed", "wheel-lift", "heavy"]);
 	assert.deepEqual(typesToCompare(formOf(FIELDS, { truckTypes: ["wheel-lift", "heavy"] })), []);
 	assert.deepEqual(typesToCompare(formOf(FIELDS, { kind: "custom" })), []);
+});
+
+test("another truck's gear leads to this truck's own, and anything else stays where it is", () => {
+	const onHeavy = key => counterpartOf(formOf(FIELDS), "heavy", key);
+	assert.deepEqual(["Locks", "Horn", "Gone"].map(onHeavy), ["Lift", undefined, undefined]);
 });
 
 test("a company is not ready while a truck in use has no inspection form", () => {

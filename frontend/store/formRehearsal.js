@@ -13,10 +13,16 @@ const pretendVersion = definition => ({
 	...definition,
 });
 
+const retypeTruck = type => (dispatch, getState) => {
+	const truck = selectRecords(getState()).trucks[PRETEND.truckId];
+	if (type && type !== truck.type) dispatch(changesReceived({ trucks: [{ ...truck, type }] }));
+};
+
 /** A Rehearsal's `begin`, for filling a form that need not be published. */
-export const rehearseForm = definition => dispatch => {
+export const rehearseForm = (definition, truckType) => dispatch => {
 	const version = pretendVersion(definition);
 	const { jobId, truckId } = PRETEND;
+	dispatch(retypeTruck(truckType));
 	dispatch(changesReceived({ templateVersions: [version] }));
 	const draftId = dispatch(
 		beginForm(
@@ -27,8 +33,8 @@ export const rehearseForm = definition => dispatch => {
 	return { name: "Form", params: { draftId } };
 };
 
-/** Swaps in an edited form and keeps the answers so far. Gives the draft, if it is still open. */
-export const reviseRehearsedForm = definition => (dispatch, getState) => {
+/** Swaps in an edited form or another truck, and keeps the answers. Gives the draft, if still open. */
+export const reviseRehearsedForm = (definition, truckType) => (dispatch, getState) => {
 	const draft = findDraft(getState(), NAMED);
 	if (!draft) return undefined;
 	const before = findVersion(selectRecords(getState()), NAMED).fields;
@@ -39,6 +45,7 @@ export const reviseRehearsedForm = definition => (dispatch, getState) => {
 	);
 	const answers = Object.fromEntries(kept.map(({ key }) => [key, draft.answers[key]]));
 	dispatch(draftChanged({ id: draft.id, answers }));
+	dispatch(retypeTruck(truckType));
 	dispatch(changesReceived({ templateVersions: [pretendVersion(definition)] }));
 	dispatch(draftChanged({ id: draft.id, facts: factsFor(draft, worldOf(getState())) }));
 	return draft;

@@ -16,6 +16,7 @@ import { PublishDialog } from "../forms/PublishDialog";
 import { addField, addImported } from "./fieldCommands";
 import { titleOfField } from "./FieldRow";
 import { LivePreview } from "./LivePreview";
+import { TruckTypeTicks } from "./TruckTypeTicks";
 import { TYPE_OPTIONS, iconOfType } from "./typeLooks";
 
 function Rename({ definition, published, session, onClose }) {
@@ -49,6 +50,24 @@ function Rename({ definition, published, session, onClose }) {
 	);
 }
 
+function Trucks({ definition, session, onClose }) {
+	const [truckTypes, setTruckTypes] = useState(definition.truckTypes);
+	function save() {
+		session.change({ truckTypes });
+		onClose();
+	}
+	return (
+		<Dialog title="Which trucks?" confirm={{ label: "Save", onPress: save }} onClose={onClose}>
+			<TruckTypeTicks
+				label="Trucks that get this form"
+				help="A truck with a form for its own type gets that, and not one for all trucks. To vary only the gear, choose trucks on a section."
+				value={truckTypes}
+				onChange={setTruckTypes}
+			/>
+		</Dialog>
+	);
+}
+
 function Publish({ template, definition, published, session, onClose }) {
 	const dispatch = useDispatch();
 	async function onPublish() {
@@ -56,7 +75,11 @@ function Publish({ template, definition, published, session, onClose }) {
 		tell(`Version ${version} is published.`);
 	}
 	return (
-		<PublishDialog {...{ definition, published, onPublish, onClose }} onShowField={session.open} />
+		<PublishDialog
+			{...{ definition, published, onPublish, onClose }}
+			templateId={template.id}
+			onShowField={session.open}
+		/>
 	);
 }
 
@@ -143,6 +166,7 @@ export const BUILDER_DIALOGS = {
 	paste: Paste,
 	find: Find,
 	rename: Rename,
+	trucks: Trucks,
 	publish: Publish,
 	history: History,
 	more: More,

@@ -2,6 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { changesBetween } from "@towing/core/forms/changes";
 import { TEMPLATE_KIND_LABELS, problemsOfFields } from "@towing/core/forms/templateChecks";
 import { isArchived, publishedVersionOf } from "@towing/core/forms/versions";
+import { describeTruckTypes } from "@towing/core/inspections/checklist";
 import { lookUp } from "@towing/core/records/collections";
 import { countOf } from "@towing/core/values/words";
 import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
@@ -10,6 +11,7 @@ import { Button, IconButton } from "../../../components/Button";
 import { PhoneFrame } from "../../../components/DriverView";
 import { EmptyState } from "../../../components/EmptyState";
 import { Inline, Stack } from "../../../components/Layout";
+import { Chip } from "../../../components/Menu";
 import { Notice } from "../../../components/Notice";
 import { Pill } from "../../../components/Pill";
 import { SyncNotices, SyncPill } from "../../../components/records/SyncStatus";
@@ -84,7 +86,8 @@ const AddButtons = memo(function AddButtons({ empty, session, show }) {
 	);
 });
 
-const Standing = memo(function Standing({ published, definition, archived }) {
+const Standing = memo(function Standing({ published, definition, archived, show }) {
+	const { kind, truckTypes } = definition;
 	const changes = useMemo(
 		() => published && changesBetween(published, definition).length,
 		[published, definition],
@@ -100,6 +103,14 @@ const Standing = memo(function Standing({ published, definition, archived }) {
 			<Inline wrap gap="s">
 				<Pill {...standingOf(published, changes)} />
 				<SyncPill />
+				{(kind === "inspection" || truckTypes.length > 0) && (
+					<Chip
+						label={`For ${describeTruckTypes(truckTypes)}`}
+						icon="bus-outline"
+						endIcon="chevron-down"
+						onPress={() => show("trucks")}
+					/>
+				)}
 			</Inline>
 		</>
 	);
@@ -114,7 +125,10 @@ function Builder({ template, published, archived, onBack }) {
 	const listIsDrawn = useDeferredValue(true, false);
 	const settled = useSettled(definition, AFTER_PAINT);
 	const settledKey = useSettled(session.openKey, AFTER_PAINT);
-	const problems = useMemo(() => problemsOfFields(settled.fields, settled.kind), [settled]);
+	const problems = useMemo(
+		() => problemsOfFields(settled.fields, settled.kind, settled.truckTypes),
+		[settled],
+	);
 	useFocusEffect(useCallback(() => watchUndoKeys(session), [session]));
 
 	const publishLabel = `Publish v${template.version + 1}`;
@@ -140,15 +154,10 @@ function Builder({ template, published, archived, onBack }) {
 		>
 			<Inline gap="xl" style={{ flex: 1, alignItems: "stretch" }}>
 				<Stack grow gap="none">
-					<EditNotices
-						formId={template.id}
-
-						onLeave={onBack}
-					/>
+					<EditNotices formId={template.id} onLeave={onBack} />
 					<FieldList
-						{...{ definition, problems, session }}
-						settledFields={settled.fields}
-						header={<Standing {...{ published, archived }} definition={settled} />}
+						{...{ definition, settled, problems, session }}
+						header={<Standing {...{ published, archived, show }} definition={settled} />}
 						footer={<AddButtons empty={definition.fields.length === 0} {...{ session, show }} />}
 					/>
 				</Stack>

@@ -1,5 +1,6 @@
 import { describeCondition } from "@towing/core/forms/conditions";
 import { gapsFor, spanOf, withMoved } from "@towing/core/forms/editing";
+import { typesByField } from "@towing/core/inspections/coverage";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { DragList } from "../../../components/DragList";
@@ -60,18 +61,16 @@ const Item = memo(function Item({ first, last, height, fields, kind, onEditorHei
 	);
 });
 
-/** The form's fields, one of them open. `settledFields` lag a little, and name conditions' questions. */
-export function FieldList({ definition, settledFields, problems, session, header, footer }) {
+/** The form's fields, one of them open. `settled` lags a little, and is read for what rows say. */
+export function FieldList({ definition, settled, problems, session, header, footer }) {
 	const { fields, kind } = definition;
 	const { openKey } = session;
 	const list = useRef();
 	const [[width, headerHeight], setTop] = useState([0, 0]);
 	const [editorHeight, setEditorHeight] = useState(0);
 	const height = Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
-	const byKey = useMemo(
-		() => new Map(settledFields.map(field => [field.key, field])),
-		[settledFields],
-	);
+	const byKey = useMemo(() => new Map(settled.fields.map(field => [field.key, field])), [settled]);
+	const askedOf = useMemo(() => typesByField(settled), [settled]);
 
 	const tops = [headerHeight];
 	for (const [index, { key }] of fields.entries()) {
@@ -92,6 +91,7 @@ export function FieldList({ definition, settledFields, problems, session, header
 				last={opensCard(fields, index + 1)}
 				fields={open ? fields : undefined}
 				held={end - start - 1}
+				unasked={field.type === "section" && askedOf.get(field.key)?.length === 0}
 				condition={field.showIf && describeCondition(field.showIf, byKey)}
 				problem={problems.get(field.key)}
 				wide={width >= WIDE}

@@ -1,6 +1,7 @@
 import { FIELD_TYPES } from "@towing/core/forms/fieldTypes";
 import { withMergeLabels } from "@towing/core/forms/mergeFields";
-import { countOf } from "@towing/core/values/words";
+import { describeTruckTypes } from "@towing/core/inspections/checklist";
+import { capitalised, countOf } from "@towing/core/values/words";
 import { memo } from "react";
 import { View } from "react-native";
 import { Icon, Tile } from "../../../components/Icon";
@@ -29,10 +30,20 @@ export function titleOfField({ label, text, type }) {
 	);
 }
 
-/** A field's line in the list. `condition` is its condition in words, and `held` a section's count. */
+function trucksPill({ truckTypes }, unasked) {
+	if (unasked) return { label: "No truck gets this", icon: "bus-outline", tone: "waiting" };
+	if (!truckTypes?.length) return undefined;
+	return { label: capitalised(describeTruckTypes(truckTypes)), icon: "bus-outline", tone: "brand" };
+}
+
+/**
+ * A field's line in the list. `condition` is its condition in words, and `held` a section's count.
+ * An `unasked` section is for none of the trucks that the form is for.
+ */
 export const FieldRow = memo(function FieldRow({
 	field,
 	held,
+	unasked,
 	condition,
 	problem,
 	open,
@@ -42,12 +53,14 @@ export const FieldRow = memo(function FieldRow({
 	const isSection = field.type === "section";
 	const pills = [
 		problem && { label: "Needs mending", icon: "warning", tone: "waiting" },
+		trucksPill(field, unasked),
 		field.critical && { label: "Critical", icon: "alert-circle", tone: "bad" },
 		condition && { label: `When ${condition}`, icon: "git-branch-outline" },
 	].filter(Boolean);
 	const kind = isSection ? countOf(held, "field") : FIELD_TYPES[field.type].name;
 	const caption = [
 		...(wide ? [] : pills.map(({ label }) => label)),
+		field.photoOnFail && "Photo on a fail",
 		kind,
 		field.required && "Required",
 	];

@@ -5,6 +5,7 @@ import { Inline, Spread } from "../../../components/Layout";
 import { Switch } from "../../../components/Switch";
 import { NameList } from "./NameList";
 import { NumberInput } from "./NumberInput";
+import { TruckTypeTicks } from "./TruckTypeTicks";
 import { TypedInput } from "./TypedInput";
 import { WordingInput } from "./WordingInput";
 
@@ -38,6 +39,8 @@ function ListSetting({ name, field, session, set }) {
 /** The controls for whichever settings the field's type has. */
 export function FieldSettings({ field, kind, session, set }) {
 	const has = name => name in (FIELD_TYPES[field.type].settings ?? {});
+	// On another kind of form, such a setting came with a paste, and must be there to be taken off.
+	const offersForInspections = name => has(name) && (kind === "inspection" || Boolean(field[name]));
 	const isSection = field.type === "section";
 	const bound = name => ({
 		value: field[name],
@@ -53,6 +56,13 @@ export function FieldSettings({ field, kind, session, set }) {
 	const countsPhotos = has("slots");
 	return (
 		<>
+			{offersForInspections("truckTypes") && (
+				<TruckTypeTicks
+					label="Trucks that get this section"
+					value={field.truckTypes}
+					onChange={types => set({ truckTypes: types.length > 0 ? types : undefined })}
+				/>
+			)}
 			{has("text") && (
 				<WordingInput
 					label={isSection ? "Words under the heading (optional)" : "Wording"}
@@ -65,10 +75,9 @@ export function FieldSettings({ field, kind, session, set }) {
 			{takesAnswer(field) && (
 				<Inline wrap gap="xl" style={{ rowGap: 0 }}>
 					{toggle("required", "Required")}
-					{has("critical") &&
-						(kind === "inspection" || field.critical) &&
-						toggle("critical", "Critical")}
+					{offersForInspections("critical") && toggle("critical", "Critical")}
 					{has("allowNa") && toggle("allowNa", "Allow N/A", true)}
+					{offersForInspections("photoOnFail") && toggle("photoOnFail", "Photo needed on a fail")}
 				</Inline>
 			)}
 			{Object.keys(LISTS)

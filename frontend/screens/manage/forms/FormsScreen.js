@@ -1,6 +1,8 @@
 import { changesBetween } from "@towing/core/forms/changes";
 import { TEMPLATE_KIND_LABELS } from "@towing/core/forms/templateChecks";
 import { isArchived, publishedVersionOf } from "@towing/core/forms/versions";
+import { describeTruckTypes } from "@towing/core/inspections/checklist";
+import { typesGiven } from "@towing/core/inspections/coverage";
 import { allOf } from "@towing/core/records/collections";
 import { STARTERS } from "@towing/core/starters/starters";
 import { servicesNeeding } from "@towing/core/workflows/versions";
@@ -19,6 +21,7 @@ import { useRecords, useSave } from "../../../store/hooks";
 import { KIND_LOOKS } from "./kindLooks";
 import { NewFormDialog } from "./NewFormDialog";
 import { CHECK_THE_LAW, StarterPreview } from "./StarterPreview";
+import { TrucksWithoutForm } from "./TrucksWithoutForm";
 
 function VersionPills({ template, published }) {
 	const changed = useMemo(
@@ -34,15 +37,28 @@ function VersionPills({ template, published }) {
 	);
 }
 
+function trucksOf({ id, kind, published, truckTypes }, records) {
+	if (kind !== "inspection") return undefined;
+	if (!published) return `For ${describeTruckTypes(truckTypes)}`;
+	const types = typesGiven(records, id);
+	return types.length > 0
+		? `Given to ${describeTruckTypes(types)}`
+		: "Not in use: each type of truck has its own";
+}
+
 function FormRow({ template, onPress }) {
 	const records = useRecords();
-	const kind = TEMPLATE_KIND_LABELS[template.kind];
 	const services = servicesNeeding(records, template.id);
+	const details = [
+		TEMPLATE_KIND_LABELS[template.kind],
+		trucksOf(template, records),
+		services.length > 0 && `Used in ${services.join(", ")}`,
+	];
 	return (
 		<Row
 			icon={KIND_LOOKS[template.kind].icon}
 			title={template.title}
-			detail={services.length > 0 ? `${kind} · Used in ${services.join(", ")}` : kind}
+			detail={details.filter(Boolean).join(" · ")}
 			aside={<VersionPills template={template} published={publishedVersionOf(records, template)} />}
 			onPress={onPress}
 		/>
@@ -92,6 +108,7 @@ export function FormsScreen({ navigation }) {
 					checklist with New form.
 				</EmptyState>
 			)}
+			{inUse.length > 0 && <TrucksWithoutForm />}
 			<RowGroup label="Your forms">
 				{inUse.map(template => (
 					<FormRow key={template.id} template={template} onPress={() => open(template)} />

@@ -9,6 +9,7 @@ import { IconLine, Row, RowGroup, Section } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 import { ShortList } from "../ShortList";
 import { MissingDetails } from "./MissingDetails";
+import { TrucksWithoutForm } from "./TrucksWithoutForm";
 
 const FIRST_SHOWN = 8;
 
@@ -47,7 +48,7 @@ function ProblemsDialog({ problems, onShowField, onClose }) {
 	);
 }
 
-function ChangesDialog({ definition, published, onPublish, onClose }) {
+function ChangesDialog({ templateId, definition, published, onPublish, onClose }) {
 	// Publishing moves `published` on while this is still open.
 	const [before] = useState(published);
 	const [failure, setFailure] = useState();
@@ -78,6 +79,9 @@ function ChangesDialog({ definition, published, onPublish, onClose }) {
 			onClose={onClose}
 		>
 			<MissingDetails form={definition} />
+			{definition.kind === "inspection" && (
+				<TrucksWithoutForm publishing={{ ...definition, templateId }} />
+			)}
 			<Section label={before ? `Changed since version ${before.version}` : "The first version"}>
 				<Stack gap="s">
 					<ShortList items={changes} first={FIRST_SHOWN}>

@@ -1,28 +1,47 @@
 import { sectionsOf } from "@towing/core/forms/answers";
 import { describeCondition } from "@towing/core/forms/conditions";
-import { marksOfField } from "@towing/core/forms/import/summary";
+import { countsOfFields, marksOfField } from "@towing/core/forms/import/summary";
 import { withMergeLabels } from "@towing/core/forms/mergeFields";
 import { definitionOf } from "@towing/core/forms/templateChecks";
 import { unusedTitle } from "@towing/core/forms/versions";
-import { useState } from "react";
+import { fieldsAskedOf, typesToCompare } from "@towing/core/inspections/coverage";
+import { SEVERITY_LABELS } from "@towing/core/inspections/results";
+import { useMemo, useState } from "react";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { DriverView } from "../../../components/DriverView";
 import { Inline, Stack } from "../../../components/Layout";
+import { SEVERITY_PILLS } from "../../../components/records/statusLooks";
 import { Section } from "../../../components/Row";
 import { Text } from "../../../components/Text";
-import { Rehearsal } from "../../../navigation/Rehearsal";
 import { newId } from "../../../services/ids";
 import { tell } from "../../../services/toasts";
-import { rehearseForm } from "../../../store/formRehearsal";
 import { useRecords, useSave } from "../../../store/hooks";
+import { LivePreview } from "../builder/LivePreview";
 import { MissingDetails } from "./MissingDetails";
+import { TruckTypeSwitch } from "./TruckTypeSwitch";
 
 export const CHECK_THE_LAW =
 	"Starters are not legal advice. Check them against the law where you work.";
 
 const withBlanks = text => withMergeLabels(text).replaceAll("{{", "[").replaceAll("}}", "]");
+
+/** In full, since which defects ground a truck is what a manager must check against the law. */
+const GradedDefects = ({ defects = [] }) =>
+	Object.entries(SEVERITY_LABELS).map(([grade, name]) => {
+		const labels = defects.filter(({ severity }) => severity === grade).map(({ label }) => label);
+		return (
+			labels.length > 0 && (
+				<Text key={grade} kind="caption">
+					<Text kind="caption" tone={SEVERITY_PILLS[grade].tone}>
+						{name}:
+					</Text>{" "}
+					{labels.join("; ")}
+				</Text>
+			)
+		);
+	});
 
 function OutlineLine({ field, fieldsByKey }) {
 	const { label, text, critical, showIf } = field;
@@ -35,6 +54,7 @@ function OutlineLine({ field, fieldsByKey }) {
 		<Stack gap="none">
 			{text ? <Text>{withBlanks(text)}</Text> : <Text kind="strong">{label}</Text>}
 			{marks.length > 0 && <Text kind="caption">{marks.join(" · ")}</Text>}
+			<GradedDefects defects={field.defects} />
 		</Stack>
 	);
 }
@@ -54,26 +74,17 @@ function Outline({ fields }) {
 	);
 }
 
-function Trial({ starter, onClose }) {
-	const [run, setRun] = useState(0);
-	return (
-		<DriverView onClose={onClose}>
-			<Rehearsal
-				key={run}
-				begin={rehearseForm(definitionOf(starter))}
-				onRestart={() => setRun(run + 1)}
-			/>
-		</DriverView>
-	);
-}
-
 export function StarterPreview({ starter, onEdit, onClose }) {
 	const save = useSave();
 	const records = useRecords();
 	const [trying, setTrying] = useState(false);
+	const types = typesToCompare(starter);
+	const [truckType, setTruckType] = useState(types[0]);
+	const fields = truckType ? fieldsAskedOf(starter, truckType) : starter.fields;
+	const definition = useMemo(() => definitionOf(starter), [starter]);
 	// One id, so that a second try after a failure makes no second copy.
 	const [copy] = useState(() => ({
-		...definitionOf(starter),
+		...definition,
 		id: newId(),
 		title: unusedTitle(records, starter.title),
 	}));
@@ -85,7 +96,13 @@ export function StarterPreview({ starter, onEdit, onClose }) {
 		tell(`“${copy.title}” is published.`);
 	}
 
-	if (trying) return <Trial starter={starter} onClose={() => setTrying(false)} />;
+	if (trying) {
+		return (
+			<DriverView onClose={() => setTrying(false)}>
+				<LivePreview definition={definition} firstTruckType={truckType} />
+			</DriverView>
+		);
+	}
 	return (
 		<Dialog
 			title={starter.title}
@@ -103,7 +120,11 @@ export function StarterPreview({ starter, onEdit, onClose }) {
 					onPress={() => save("createTemplate", copy).then(onEdit)}
 				/>
 			</Inline>
-			<Outline fields={starter.fields} />
+			{truckType && <TruckTypeSwitch types={types} value={truckType} onChange={setTruckType} />}
+			<Text tone="quiet" role="status">
+				{countsOfFields(fields)}
+			</Text>
+			<Outline fields={fields} />
 		</Dialog>
 	);
 }
