@@ -1,10 +1,9 @@
 import { filesInAnswers } from "../forms/answers.js";
 import {
-	VERDICT_LABELS,
 	declarationOf,
 	describeFindings,
 	describeForm,
-	describeTruck,
+	describeVerdict,
 	earlierDefectsOf,
 	findingsOf,
 	particularsOf,
@@ -20,7 +19,8 @@ import { photoGrid } from "./photoGrid.js";
 function resultBanner(inspection, findings) {
 	const summary = describeFindings(findings);
 	const result = describeResult(inspection);
-	if (inspection.result === "fail") return banner("bad", result, `${summary}. Not to be driven.`);
+	if (inspection.result === "fail")
+		return banner("bad", result, `${summary}. Not to be driven until certified.`);
 	return banner(findings.length > 0 ? "waiting" : "good", result, summary);
 }
 
@@ -38,7 +38,7 @@ function defectsBlock(findings, sources) {
 	];
 }
 
-const VERDICT_STYLES = { still_there: "waiting", reviewed: "good" };
+const VERDICT_STYLES = { there: "waiting", read: "good" };
 
 function earlierBlock(defects, facts) {
 	const by = (what, name, time) =>
@@ -50,7 +50,7 @@ function earlierBlock(defects, facts) {
 			paragraph([describeRepair(repair), repair.note].filter(Boolean).join(". "), "answer"),
 			by("Certified", repair.signerName, repair.signedAt),
 		],
-		paragraph(`This inspection: ${VERDICT_LABELS[verdict]}`, VERDICT_STYLES[verdict] ?? "strong"),
+		paragraph(`This inspection: ${describeVerdict(verdict)}`, VERDICT_STYLES[verdict] ?? "strong"),
 	];
 	return [heading("Earlier defects and repairs shown to the driver"), defectTable(defects, words)];
 }
@@ -61,15 +61,16 @@ const driversDeclaration = inspection =>
 		words: declarationOf(inspection),
 		signature: inspection.signature,
 		moment: momentIn(inspection.facts, inspection.submittedAt),
-		about: [describeTruck(inspection.facts), describeResult(inspection), describeForm(inspection)],
+		about: [inspection.facts.truckPlate, describeResult(inspection), describeForm(inspection)],
 	});
 
 export const inspectionLayout = {
 	title: inspection => inspection.title,
 	files: ({ fields, answers }) => filesInAnswers(fields, answers),
 	body(inspection, images, followUps = []) {
-		const { facts, libraryPhotos, purpose } = inspection;
-		const sources = { facts, images, libraryPhotos };
+		const { facts, purpose } = inspection;
+		// A photo from the library is a flag, and flags are for managers alone.
+		const sources = { facts, images, libraryPhotos: [] };
 		const findings = findingsOf(inspection);
 		const earlier = earlierDefectsOf(inspection);
 		return [

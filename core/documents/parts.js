@@ -31,11 +31,15 @@ export function banner(tone, outcome, summary) {
 	return table(["100%"], markup`<tr><td class="${tone}Ground">${words}</td></tr>`, "banner");
 }
 
-/** Label and value pairs, three across. */
-export function factsGrid(pairs) {
-	const cell = ([label, value] = []) =>
-		markup`<td width="33%">${label && [paragraph(label, "label"), paragraph(value, "answer")]}</td>`;
-	return table(THIRDS, inRowsOf(3, pairs, cell), "facts");
+/** Three across. Each fact is `[label, value, detail?]`. */
+export function factsGrid(facts) {
+	const words = ([label, value, detail]) => [
+		paragraph(label, "label"),
+		paragraph(value, "answer"),
+		detail && paragraph(detail, "small"),
+	];
+	const cell = fact => markup`<td width="33%">${fact && words(fact)}</td>`;
+	return table(THIRDS, inRowsOf(3, facts, cell), "facts");
 }
 
 /** Label and value pairs. Those with no value are left out. */
@@ -78,7 +82,7 @@ export function signatureBlock(signature, box = SIGNATURE_BOX) {
 
 /** A signature beside what it stands for. `about` names the record, in case they get a page alone. */
 export function declaration({ title, words, signature, moment, about }) {
-	const stated = [paragraph(words, "answer"), about.map(line => paragraph(line, "small"))];
+	const stated = [paragraph(words, "answer"), paragraph(about.join(" · "), "small")];
 	const signed = [
 		signatureBlock(signature, DECLARATION_BOX),
 		paragraph(`Signed ${moment}`, "quiet"),

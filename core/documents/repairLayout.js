@@ -1,13 +1,13 @@
 import { REPAIR_OUTCOME_LABELS } from "../inspections/defects.js";
-import { describeTruck } from "../inspections/report.js";
+import { truckAndType } from "../inspections/report.js";
 import { defectTable, defectWords, photosOfDefect } from "./defectParts.js";
-import { momentIn } from "./moments.js";
+import { momentAndZone, momentIn } from "./moments.js";
 import { banner, declaration, factsGrid, heading, paragraph } from "./parts.js";
 import { photoGrid } from "./photoGrid.js";
 
 const DECLARATIONS = {
 	repaired: "I certify that this defect has been repaired.",
-	not_needed: "I certify that this defect needs no repair for the truck to be driven safely.",
+	not_needed: "I certify that this defect needs no repair.",
 };
 
 export const repairLayout = {
@@ -16,16 +16,15 @@ export const repairLayout = {
 	body({ facts, outcome, note, mechanicName, signature, signedAt }, images) {
 		const [defect] = facts.defects;
 		const result = REPAIR_OUTCOME_LABELS[outcome];
-		const moment = momentIn(facts, signedAt);
 		return [
 			banner("good", result, `${defect.label} on ${facts.truckPlate}`),
 			factsGrid([
-				["Truck", describeTruck(facts)],
+				["Truck", ...truckAndType(facts)],
 				["Reported by", defect.reporterName],
-				["Reported", momentIn(facts, defect.reportedAt)],
+				["Reported", ...momentAndZone(facts, defect.reportedAt)],
 				["Mechanic", mechanicName || "Not named"],
 				["Certified by", signature.signerName],
-				["Certified", moment],
+				["Certified", ...momentAndZone(facts, signedAt)],
 			]),
 			heading("The defect as it was reported"),
 			defectTable([defect], defectWords),
@@ -34,8 +33,9 @@ export const repairLayout = {
 			declaration({
 				title: "Certification",
 				words: DECLARATIONS[outcome],
-				...{ signature, moment },
-				about: [describeTruck(facts), defect.label, result],
+				signature,
+				moment: momentIn(facts, signedAt),
+				about: [facts.truckPlate, defect.label, result],
 			}),
 		];
 	},

@@ -42,7 +42,6 @@ export const documentStyles = ({ primaryColor }) => ({
 	goodGround: { fillColor: "#E9F6F0" },
 	waitingGround: { fillColor: "#FCF3E1" },
 	badGround: { fillColor: "#FBECEA" },
-	banner: { marginTop: 2, marginBottom: 6 },
 	label: { fontSize: 8, bold: true, color: "#6D6359", marginBottom: 1 },
 	lead: { color: "#6D6359" },
 	right: { alignment: "right" },
@@ -89,6 +88,7 @@ ${classes.join("\n")}
 .diagram td,.declaration td{display:block;width:auto;border:0;padding:0}
 .facts tr,.checklist tr{display:contents}
 .facts td,.checklist td,.chain td{display:block;width:auto}
+.facts td:last-child{padding-right:8pt}
 .facts tbody{display:grid;grid-template-columns:1fr 1fr}
 .checklist tbody{display:grid;grid-template-columns:auto 1fr}
 .facts td:empty,.checklist td:empty{display:none}}`;

@@ -1,5 +1,5 @@
 // What an inspection's report says, in the same words on paper and on the officer's screen.
-import { momentIn } from "../documents/moments.js";
+import { momentAndZone } from "../documents/moments.js";
 import { ascendingBy } from "../records/collections.js";
 import { countOf } from "../values/words.js";
 import { PURPOSE_LABELS, TRUCK_TYPE_LABELS } from "./checklist.js";
@@ -7,20 +7,12 @@ import { isAboutItem, repeats } from "./defects.js";
 import { formatDistance } from "./odometer.js";
 import { isMajor, judgeInspection } from "./results.js";
 import { carriedDefects } from "./truckFacts.js";
-
-const NOT_RECORDED = "Not recorded";
+import { VERDICT_LABELS } from "./verdicts.js";
 
 export const ROLE_LABELS = {
 	reporter: "Reporting driver",
 	certifier: "Certified for the company",
 	reviewer: "Reviewing driver",
-};
-
-export const VERDICT_LABELS = {
-	still_there: "Still there",
-	not_found: "Not found",
-	reviewed: "Repair reviewed",
-	not_reviewed: "Repair not reviewed",
 };
 
 /** The findings of an inspection's failed items that are on the same item as `defect`. */
@@ -29,29 +21,25 @@ export function findingsAbout(defect, { fields, answers, templateId }) {
 	return judgeInspection(items, answers).findings;
 }
 
-const repeatsOf = (defect, inspection) =>
-	findingsAbout(defect, inspection).filter(finding => repeats(finding, defect));
-
-/** All that was wrong, major first. A defect that was both confirmed and failed again is one. */
-export function findingsOf(inspection) {
-	const { fields, answers, facts, confirmedDefectIds } = inspection;
-	const isRestated = defect =>
-		repeatsOf(defect, inspection).some(finding => isMajor(finding) || !isMajor(defect));
-	const carried = carriedDefects(facts, confirmedDefectIds).filter(each => !isRestated(each));
-	return judgeInspection(fields, answers, carried).findings.sort(ascendingBy("severity"));
+/** All that was wrong, major first. */
+export function findingsOf({ fields, answers, facts, confirmedDefectIds }) {
+	const { findings } = judgeInspection(fields, answers, carriedDefects(facts, confirmedDefectIds));
+	return findings.sort(ascendingBy("severity"));
 }
 
-function verdictOn(defect, inspection) {
+function recordedVerdict(defect, inspection) {
 	const { reviewedDefectIds, confirmedDefectIds } = inspection;
-	if (defect.repair) return reviewedDefectIds.includes(defect.id) ? "reviewed" : "not_reviewed";
-	const found = confirmedDefectIds.includes(defect.id) || repeatsOf(defect, inspection).length > 0;
-	return found ? "still_there" : "not_found";
+	if (defect.repair) return reviewedDefectIds.includes(defect.id) ? "read" : "unread";
+	const failedAgain = findingsAbout(defect, inspection).some(finding => repeats(finding, defect));
+	return failedAgain || confirmedDefectIds.includes(defect.id) ? "there" : "gone";
 }
+
+export const describeVerdict = verdict => VERDICT_LABELS[verdict] ?? "Repair not reviewed";
 
 /** The defects and repairs that the driver was shown, each with the driver's `verdict`. */
 export function earlierDefectsOf(inspection) {
 	const shown = inspection.purpose === "defect_report" ? [] : (inspection.facts.defects ?? []);
-	return shown.map(defect => ({ ...defect, verdict: verdictOn(defect, inspection) }));
+	return shown.map(defect => ({ ...defect, verdict: recordedVerdict(defect, inspection) }));
 }
 
 /** Such as "1 major defect and 2 minor defects". */
@@ -85,41 +73,40 @@ export function describeAge({ submittedAt }, at) {
 	return minutes < 1 ? "Signed just now" : `Signed ${formatSpan(minutes * 60)} ago`;
 }
 
-function describePlace({ lat, lng, accuracy }) {
-	const within = accuracy ? ` (within ${Math.ceil(accuracy).toLocaleString("en-US")} m)` : "";
-	return `${lat.toFixed(5)}, ${lng.toFixed(5)}${within}`;
-}
-
-export const describeTruck = ({ truckPlate, truckType }) =>
-	[truckPlate, TRUCK_TYPE_LABELS[truckType]].filter(Boolean).join(" · ");
+const placeAndAccuracy = ({ lat, lng, accuracy }) => [
+	`${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+	accuracy > 0 && `Within ${Math.ceil(accuracy).toLocaleString("en-US")} m`,
+];
 
 export const describeForm = ({ formTitle, templateVersion }) =>
 	`${formTitle}, version ${templateVersion}`;
 
-/** `[label, value]` pairs. */
+export const truckAndType = ({ truckPlate, truckType }) => [
+	truckPlate,
+	TRUCK_TYPE_LABELS[truckType],
+];
+
+/** Each is `[label, value, detail?]`. */
 export function particularsOf(inspection) {
 	const { facts, purpose, odometer, place, startedAt, submittedAt, durationSeconds } = inspection;
-	const certificate = facts.driverCertificate && `Certificate ${facts.driverCertificate}`;
-	return [
-		["Truck", describeTruck(facts)],
-		["Driver", [facts.driverName, certificate].filter(Boolean).join("\n")],
-		["Odometer", odometer !== null && formatDistance(odometer, facts.company.distanceUnit)],
-		["Started", startedAt && momentIn(facts, startedAt)],
-		["Signed", momentIn(facts, submittedAt)],
-		["Time taken", durationSeconds !== null && formatSpan(durationSeconds)],
-		["Purpose", PURPOSE_LABELS[purpose]],
-		["Place", place && describePlace(place)],
-		["Checklist", describeForm(inspection)],
-	].map(([label, value]) => [label, value || NOT_RECORDED]);
+	const { driverName, driverCertificate, company } = facts;
+	return Object.entries({
+		Truck: truckAndType(facts),
+		Driver: [driverName, driverCertificate && `Certificate ${driverCertificate}`],
+		Odometer: odometer !== null && [formatDistance(odometer, company.distanceUnit)],
+		Started: startedAt && momentAndZone(facts, startedAt),
+		Signed: momentAndZone(facts, submittedAt),
+		"Time taken": durationSeconds !== null && [formatSpan(durationSeconds)],
+		Purpose: [PURPOSE_LABELS[purpose]],
+		Place: place && placeAndAccuracy(place),
+		Form: [inspection.formTitle, `Version ${inspection.templateVersion}`],
+	}).map(([label, known]) => [label, ...(known || ["Not recorded"])]);
 }
 
 /** What the driver's signature stands for. */
 export function declarationOf(inspection) {
-	if (inspection.purpose === "defect_report") return "I found this defect as it is described here.";
-	const reviewed =
-		earlierDefectsOf(inspection).length > 0 &&
-		"I have read the truck's earlier defects and repairs that are listed here.";
-	return ["I checked each item myself, and this report shows what I found.", reviewed]
-		.filter(Boolean)
-		.join(" ");
+	if (inspection.purpose === "defect_report") return "I confirm that I found this defect.";
+	const { length } = earlierDefectsOf(inspection).filter(({ verdict }) => verdict === "read");
+	const reviewed = length > 0 ? `, and reviewed ${countOf(length, "repair")}` : "";
+	return `I confirm that I checked each item myself${reviewed}.`;
 }

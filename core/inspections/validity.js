@@ -13,16 +13,19 @@ export const VALIDITY_LABELS = {
 	not_pre_trip: "Not a pre-trip",
 };
 
+const wasShownRepaired = ({ id }, { facts }) =>
+	Boolean(facts.defects?.some(shown => shown.id === id && shown.repair));
+
 /** Whether a defect was open at any time since an inspection of its truck was signed. */
-const outlasted = ({ id, truckId, resolvedAt }, inspection) =>
-	truckId === inspection.truckId &&
-	// Its driver saw the repair, whatever the two devices' clocks said.
-	!inspection.reviewedDefectIds.includes(id) &&
-	(!resolvedAt || resolvedAt > inspection.submittedAt);
+const outlasted = (defect, inspection) =>
+	defect.truckId === inspection.truckId &&
+	// A repair that the driver saw came first, whatever the two devices' clocks said.
+	!wasShownRepaired(defect, inspection) &&
+	(!defect.resolvedAt || defect.resolvedAt > inspection.submittedAt);
 
 /** Whether a phone needs a defect, and its certificate, to show this report to an officer. */
 export const bearsOnReport = (defect, inspection) =>
-	outlasted(defect, inspection) || inspection.reviewedDefectIds.includes(defect.id);
+	outlasted(defect, inspection) || wasShownRepaired(defect, inspection);
 
 /** What a report cannot say about its truck: defects found since, and repairs since. Oldest first. */
 export function defectsSince(inspection, records) {

@@ -63,11 +63,11 @@ test("a clean report gives its result first, then who, when and where, and every
 	const answers = { horn: { result: "pass", note: "A little quiet" }, fuel: "Half" };
 	assertShows(
 		reportOf(check(answers, { place, startedAt })),
-		"|Sample check|Passed|No defects found|Truck|FLAT 12 · Flatbed|Driver|Sample Driver|",
-		"|Odometer|84,210 mi|Started|15 January 2027, 08:02 (UTC-08:00)|",
-		"|Time taken|6 min 20 s|Purpose|Pre-trip inspection|Place|43.65123, -79.38000 (within 12 m)|",
+		"|Sample check|Passed|No defects found|Truck|FLAT 12|Flatbed|Driver|Sample Driver|",
+		"|Odometer|84,210 mi|Started|15 January 2027, 08:02|UTC-08:00|",
+		"|Time taken|6 min 20 s|Purpose|Pre-trip inspection|Place|43.65123, -79.38000|Within 12 m|",
 		"|Cab|Pass|Brakes|Pass|Horn|A little quiet|N/A|Winch|Fuel|Half|Driver's declaration|",
-		"|FLAT 12 · Flatbed|Passed|Sample check, version 1|Sample Signer|Signed 15 January 2027",
+		"|FLAT 12 · Passed · Sample check, version 1|Sample Signer|Signed 15 January 2027",
 	);
 	assertShows(reportOf(check()), "|Time taken|Not recorded|", "|Place|Not recorded|");
 });
@@ -76,14 +76,16 @@ test("a failed report lists its defects, major first, and never a flag", () => {
 	const { check, now } = reportYard();
 	check();
 	const answers = { brakes: fail("Soft <pedal>", [A_PHOTO]), horn: fail("Silent") };
-	const record = check(answers, { startedAt: shiftedBy(now, MINUTE), odometer: 1 });
+	const flagged = { startedAt: shiftedBy(now, MINUTE), odometer: 1, libraryPhotos: [A_PHOTO] };
+	const record = check(answers, flagged);
 	const text = reportOf(record);
 	assertShows(
 		text,
-		"|Failed|1 major defect and 1 minor defect. Not to be driven.|",
+		"|Failed|1 major defect and 1 minor defect. Not to be driven until certified.|",
 		"|Defects|Major|Brakes|Soft &lt;pedal&gt;|Minor|Horn|Silent|",
 	);
-	assert.deepEqual(record.flags, ["fast", "odometer"]);
+	assert.deepEqual(record.flags, ["fast", "odometer", "library_photo"]);
+	assert.doesNotMatch(text, /library/);
 	for (const label of Object.values(FLAG_LABELS)) assert.ok(!text.includes(label));
 });
 
@@ -99,14 +101,15 @@ test("a report says what the driver made of each earlier defect, with no other d
 	const record = check({}, { reviewedDefectIds: [brakes, winch], confirmedDefectIds: [horn] });
 	assert.deepEqual(
 		earlierDefectsOf(record).map(({ label, verdict }) => `${label} ${verdict}`),
-		["Brakes reviewed", "Winch not_found", "Horn still_there"],
+		["Brakes read", "Winch gone", "Horn there"],
 	);
 	assertShows(
 		reportOf(record),
 		"|Passed with defects|1 minor defect|",
 		"|Minor|Horn|Silent|Reported earlier, and still there|",
 		`|Repaired. Mechanic: Sample Mechanic. New pads|Certified by ${repair.signerName}, 15 January`,
-		"I have read the truck's earlier defects and repairs",
+		"|This inspection: Not found|",
+		"|I confirm that I checked each item myself, and reviewed 1 repair.|",
 	);
 	assert.deepEqual(imagesInDocument({ kind: "inspection", record }), []);
 	assert.doesNotMatch(reportOf(record), /not available/);
@@ -243,6 +246,14 @@ test("a major defect since ends a report for good, and a minor one is only liste
 		["grounded", "failed", "valid"],
 	);
 	assert.deepEqual(since(), ["Winch", "Horn", "Brakes"]);
+});
+
+test("a pass that overlooked an open major defect is not made valid by its repair", () => {
+	const { check, certify, validity } = reportYard();
+	const { defectIds } = check({ brakes: fail("Soft") });
+	const overlooked = check({}, { reviewedDefectIds: defectIds });
+	certify(defectIds[0]);
+	assert.equal(validity(overlooked), "grounded");
 });
 
 test("a report's age is in whole minutes, hours or days", () => {

@@ -21,7 +21,7 @@ export function DiscardedCard({ entry }) {
 	const { offsetAt } = useMoment();
 	const handedOver = useSelector(state => isHandedOver(state.queue, entry));
 	const { id, label, about, reason, input, handoverId } = entry;
-	const { jobId, truckId } = input;
+	const { jobId, truckId, defectId } = input;
 	const job = records.jobs[jobId];
 	// Starting again would replace a draft that the driver has already begun.
 	const begun = useSelector(state => Boolean(findDraft(state, subjectOf(input))));
@@ -65,6 +65,13 @@ export function DiscardedCard({ entry }) {
 						grow
 						label="Start again from its answers"
 						onPress={() => navigation.navigate("Form", { draftId: dispatch(beginFormFrom(input)) })}
+					/>
+				)}
+				{records.defects[defectId] && (
+					<Button
+						grow
+						label="Open the defect"
+						onPress={() => navigation.navigate("Defect", { defectId })}
 					/>
 				)}
 				<Button grow label="Dismiss" onPress={dismiss} />

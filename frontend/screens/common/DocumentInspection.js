@@ -96,6 +96,11 @@ export function DocumentInspection({ inspection: record, ...header }) {
 					This is the report as it was signed. Later repairs and reviews could not be loaded.
 				</IconLine>
 			)}
+			{followUps?.some(({ certificate }) => certificate) && (
+				<IconLine icon="construct" tone="good">
+					Later signatures are at the end of the report.
+				</IconLine>
+			)}
 			{isManager && <ManagerNotes inspection={record} />}
 		</DocumentView>
 	);

@@ -1,4 +1,4 @@
-import { VERDICT_LABELS, earlierDefectsOf, findingsOf } from "@towing/core/inspections/report";
+import { describeVerdict, earlierDefectsOf, findingsOf } from "@towing/core/inspections/report";
 import { defectsSince } from "@towing/core/inspections/validity";
 import { Card } from "../../../components/Card";
 import { DefectSummary } from "../../../components/records/DefectSummary";
@@ -6,11 +6,14 @@ import { IconLine, Section } from "../../../components/Row";
 import { useRecords } from "../../../store/hooks";
 
 const VERDICT_LOOKS = {
-	still_there: { icon: "alert-circle", tone: "waiting" },
-	not_found: { icon: "search", tone: "quiet" },
-	reviewed: { icon: "checkmark-circle", tone: "good" },
-	not_reviewed: { icon: "help-circle", tone: "waiting" },
+	there: { icon: "alert-circle", tone: "waiting" },
+	gone: { icon: "search", tone: "quiet" },
+	read: { icon: "checkmark-circle", tone: "good" },
+	unread: { icon: "help-circle", tone: "waiting" },
 };
+
+// Only this report's own photos are sure to be on the phone.
+const withoutPhotos = defect => ({ ...defect, photos: [] });
 
 const DefectList = ({ label, defects }) =>
 	defects.length > 0 && (
@@ -20,7 +23,7 @@ const DefectList = ({ label, defects }) =>
 					<DefectSummary defect={defect} />
 					{defect.verdict && (
 						<IconLine {...VERDICT_LOOKS[defect.verdict]} kind="heading">
-							{VERDICT_LABELS[defect.verdict]}
+							{describeVerdict(defect.verdict)}
 						</IconLine>
 					)}
 				</Card>
@@ -33,12 +36,16 @@ export function ReportDefects({ inspection }) {
 		reporterName: inspection.facts.driverName,
 		reportedAt: inspection.submittedAt,
 	};
-	const found = findingsOf(inspection).map(finding => ({ ...byDriver, ...finding }));
+	const found = findingsOf(inspection).map(finding =>
+		finding.reportedAt ? withoutPhotos(finding) : { ...byDriver, ...finding },
+	);
+	const since = defectsSince(inspection, useRecords()).map(withoutPhotos);
+	const earlier = earlierDefectsOf(inspection).map(withoutPhotos);
 	return (
 		<>
 			<DefectList label="Defects found" defects={found} />
-			<DefectList label="Since this report" defects={defectsSince(inspection, useRecords())} />
-			<DefectList label="Earlier defects and repairs" defects={earlierDefectsOf(inspection)} />
+			<DefectList label="Since this report" defects={since} />
+			<DefectList label="Earlier defects and repairs" defects={earlier} />
 		</>
 	);
 }

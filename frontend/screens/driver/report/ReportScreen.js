@@ -1,7 +1,6 @@
 import { lookUp } from "@towing/core/records/collections";
 import { useDispatch } from "react-redux";
 import { EmptyState } from "../../../components/EmptyState";
-import { LibraryPhotos } from "../../../components/fields/Photos";
 import { Screen } from "../../../components/Screen";
 import { SHARE_LABEL } from "../../../services/printer";
 import { shareDocument } from "../../../store/documents";
@@ -36,13 +35,11 @@ export function ReportScreen({ navigation, route }) {
 	const share = () => dispatch(shareDocument({ kind: "inspection", record: inspection }));
 	return (
 		<Screen {...header} action={{ label: SHARE_LABEL, onPress: share }}>
-			<LibraryPhotos value={inspection.libraryPhotos}>
-				<Standing inspection={inspection} />
-				<Particulars inspection={inspection} />
-				<ReportDefects inspection={inspection} />
-				<Signatures inspection={inspection} />
-				<Checklist inspection={inspection} />
-			</LibraryPhotos>
+			<Standing inspection={inspection} />
+			<Particulars inspection={inspection} />
+			<ReportDefects inspection={inspection} />
+			<Signatures inspection={inspection} />
+			<Checklist inspection={inspection} />
 		</Screen>
 	);
 }

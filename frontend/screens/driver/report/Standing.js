@@ -20,7 +20,7 @@ const LOOKS = {
 	grounded: {
 		icon: "ban",
 		tone: "bad",
-		reason: () => "The truck has been out of service since this was signed.",
+		reason: () => "A major defect took the truck out of service. It needs a new inspection.",
 	},
 	not_pre_trip: {
 		icon: "information-circle",
@@ -66,13 +66,17 @@ export function Standing({ inspection }) {
 	);
 }
 
+// In characters: what fits beside another value on the narrowest phone.
+const SHORT_VALUE = 14;
+
 export const Particulars = ({ inspection }) => (
 	<Card>
 		<Inline top wrap>
-			{particularsOf(inspection).map(([label, value]) => (
-				<Spread key={label} least={value.length > 16 ? 280 : 120}>
+			{particularsOf(inspection).map(([label, value, detail]) => (
+				<Spread key={label} least={value.length > SHORT_VALUE ? 280 : 120}>
 					<Text kind="label">{label}</Text>
 					<Text kind="heading">{value}</Text>
+					{Boolean(detail) && <Text tone="quiet">{detail}</Text>}
 				</Spread>
 			))}
 		</Inline>
