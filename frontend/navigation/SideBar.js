@@ -35,15 +35,15 @@ export function SideBar({ openScreens, onOpen }) {
 		<ScrollView
 			role="navigation"
 			style={bar}
-			contentContainerStyle={{ padding: SPACE.m, gap: SPACE.l }}
+			contentContainerStyle={{ padding: SPACE.m, gap: SPACE.m }}
 		>
 			<Inline>
 				<Tile icon="car" />
 				<Text kind="heading">{useCompany().name}</Text>
 			</Inline>
 			{menu.map(({ label, items }) => (
-				<Stack key={label} gap="xs">
-					<Text kind="label" style={{ paddingHorizontal: SPACE.m }}>
+				<Stack key={label} gap="none">
+					<Text kind="label" style={{ paddingHorizontal: SPACE.m, paddingBottom: SPACE.xs }}>
 						{label}
 					</Text>
 					{items.map(({ screen, icon, title }) => {

@@ -20,7 +20,8 @@ function Byline({ what, who, at }) {
 
 function Report({ defect, title, age, onPress }) {
 	const { severity, faults, note, reporterName, reportedAt, timesConfirmed } = defect;
-	const confirmed = timesConfirmed > 0 && `Confirmed ${countOf(timesConfirmed, "time")}`;
+	const times = timesConfirmed === 1 ? "once" : `${timesConfirmed} times`;
+	const confirmed = timesConfirmed > 0 && `Confirmed ${times}`;
 	const Box = onPress ? Touchable : View;
 	return (
 		<Box onPress={onPress}>

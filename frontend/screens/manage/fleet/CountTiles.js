@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Inline } from "../../../components/Layout";
 import { RADIUS, SPACE } from "../../../components/scales";
@@ -5,7 +6,13 @@ import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { useLook } from "../../../context/Look";
 
-const TILE = { flexGrow: 1, padding: SPACE.m, borderRadius: RADIUS.button, borderWidth: 1 };
+const TILE = {
+	flexGrow: 1,
+	flexShrink: 1,
+	padding: SPACE.m,
+	borderRadius: RADIUS.button,
+	borderWidth: 1,
+};
 
 /**
  * Counts that filter a list: a tap chooses one, and a second tap lets it go. `tiles` are
@@ -13,6 +20,7 @@ const TILE = { flexGrow: 1, padding: SPACE.m, borderRadius: RADIUS.button, borde
  */
 export function CountTiles({ tiles, least, chosen, onChoose }) {
 	const { colours, tones } = useLook();
+	const { fontScale } = useWindowDimensions();
 	return (
 		<Inline wrap gap="s" role="group" aria-label="Show only" style={{ alignItems: "stretch" }}>
 			{tiles.map(({ value, count, label, icon, tone }) => {
@@ -28,7 +36,7 @@ export function CountTiles({ tiles, least, chosen, onChoose }) {
 						role="checkbox"
 						aria-checked={on}
 						aria-label={`${count} ${label}`}
-						style={[TILE, surface, { flexBasis: least }]}
+						style={[TILE, surface, { flexBasis: least * fontScale }]}
 						onPress={() => onChoose(on ? undefined : value)}
 					>
 						<Inline gap="xs">

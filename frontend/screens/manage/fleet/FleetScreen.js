@@ -26,6 +26,7 @@ import { ShiftLine } from "./ShiftLine";
 import { TruckCard } from "./TruckCard";
 
 const SEARCH_FROM = 9;
+const SEARCH_LABEL = "Search by plate or driver";
 
 function EndShiftDialog({ shift, when, onClose }) {
 	const save = useSave();
@@ -45,11 +46,13 @@ function EndShiftDialog({ shift, when, onClose }) {
 	);
 }
 
-// A truck seldom needs a second inspection, so that tile appears only when it has something to say.
-const tilesFor = (groups, chosen) =>
-	Object.entries(groups)
+function StandingTiles({ groups, chosen, onChoose }) {
+	// A truck seldom needs a second inspection, so that tile appears only with something to say.
+	const tiles = Object.entries(groups)
 		.map(([value, { length: count }]) => ({ value, count, ...standingPill(value) }))
 		.filter(({ value, count }) => value !== "inspect_again" || count > 0 || value === chosen);
+	return <CountTiles {...{ tiles, chosen, onChoose }} least={tiles.length > 4 ? 88 : 130} />;
+}
 
 export function FleetScreen({ navigation }) {
 	const records = useRecords();
@@ -62,7 +65,9 @@ export function FleetScreen({ navigation }) {
 	const fleet = useMemo(() => fleetOf(records, today), [records, today]);
 
 	const groups = byStanding(searchFleet(fleet, search));
-	const shown = groups[standing] ?? Object.values(groups).flat();
+	// A search covers the whole fleet, and takes the tiles' place so that it shows above the keyboard.
+	const searching = search !== "";
+	const shown = standing && !searching ? groups[standing] : Object.values(groups).flat();
 	const ending = records.shifts[endingId];
 	const when = time =>
 		dayOf(time, offsetAt(time)) === today ? clock(time) : formatMoment(time, offsetAt(time));
@@ -74,8 +79,20 @@ export function FleetScreen({ navigation }) {
 		setSearch("");
 	}
 
+	const searchBox = (fleet.length >= SEARCH_FROM || searching) && (
+		<Input
+			bare
+			label={SEARCH_LABEL}
+			placeholder={SEARCH_LABEL}
+			autoCorrect={false}
+			inputMode="search"
+			value={search}
+			onChange={setSearch}
+		/>
+	);
+
 	return (
-		<Screen title="Fleet" {...header} scrollsItself wide={desk}>
+		<Screen title="Fleet" {...header} tools={searchBox} scrollsItself wide={desk}>
 			<CardList
 				items={shown}
 				columns={desk ? 2 : 1}
@@ -84,26 +101,14 @@ export function FleetScreen({ navigation }) {
 			>
 				<SyncNotices />
 				<OfflineNotice />
-				{fleet.length > 0 && (
-					<CountTiles
-						tiles={tilesFor(groups, standing)}
-						least={130}
-						chosen={standing}
-						onChoose={setStanding}
-					/>
+				{fleet.length > 0 && !searching && (
+					<StandingTiles groups={groups} chosen={standing} onChoose={setStanding} />
 				)}
-				<Inline wrap gap="s">
-					<Button grow icon="construct-outline" label="Defects" onPress={open("Defects")} />
-					<Button grow icon="reader-outline" label="Inspections" onPress={open("Inspections")} />
-				</Inline>
-				{(fleet.length >= SEARCH_FROM || search !== "") && (
-					<Input
-						label="Search by plate or driver"
-						autoCorrect={false}
-						inputMode="search"
-						value={search}
-						onChange={setSearch}
-					/>
+				{!desk && !searching && (
+					<Inline wrap gap="s">
+						<Button grow icon="construct-outline" label="Defects" onPress={open("Defects")} />
+						<Button grow icon="reader-outline" label="Inspections" onPress={open("Inspections")} />
+					</Inline>
 				)}
 				<RowGroup label="On shift in a truck that is not in use">
 					{shiftsOutsideFleet(records).map(shift => (

@@ -6,7 +6,7 @@ import { Text } from "../../../components/Text";
 
 export function ShiftLine({ shift, when, onEndShift }) {
 	return (
-		<Inline gap="s" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs }}>
+		<Inline gap="s" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
 			<Icon name="person" tone="brand" size={18} />
 			<Stack grow gap="none">
 				<Text kind="strong">{shift.driverName}</Text>

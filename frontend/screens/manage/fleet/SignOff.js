@@ -68,15 +68,16 @@ function AlongWith({ others, ids, onChange }) {
 }
 
 function Declaration({ defects, outcome }) {
-	const { headline } = effectOfSignOff(useRecords(), defects);
+	const { service, headline } = effectOfSignOff(useRecords(), defects);
 	return (
 		<>
 			<IconLine icon="construct" tone="brand" kind="strong">
 				{`${REPAIR_OUTCOME_LABELS[outcome]}: ${defects.map(({ label }) => label).join(", ")}`}
 			</IconLine>
-			<Text kind="caption">
-				{`By signing you certify this, and it cannot be changed afterwards. ${headline}.`}
-			</Text>
+			<IconLine icon="bus" tone={service === "grounded" ? "bad" : "good"} kind="strong">
+				{headline}
+			</IconLine>
+			<Text kind="caption">By signing you certify this. It cannot be changed afterwards.</Text>
 		</>
 	);
 }
@@ -102,7 +103,7 @@ export function SignOff({ defect, header }) {
 	if (signing && draft) {
 		return (
 			<Signing
-				{...header}
+				eyebrow={header.eyebrow}
 				title="Certify the work"
 				label={`Sign off ${defects.length > 1 ? countOf(defects.length, "defect") : "the defect"}`}
 				signature={signature}

@@ -31,8 +31,10 @@ function Tier({ onPress, children }) {
 	);
 }
 
-const describePreTrip = (last, when) =>
-	last ? `${describeResult(last)} · ${when(last.at)} · ${last.driverName}` : "No pre-trip yet";
+function describePreTrip(last, when) {
+	if (!last) return "No pre-trip yet";
+	return `Pre-trip ${describeResult(last).toLowerCase()}, ${when(last.at)} · ${last.driverName}`;
+}
 
 /** One entry of `fleetOf`. `when` puts a time into words. */
 export function TruckCard({ truck, standing, openDefects, shifts, when, onEndShift }) {
