@@ -3,6 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { documentHtml, documentTitle } from "../documents/document.js";
 import { setAsideDocument } from "../documents/setAsideDocument.js";
+import { AN_X } from "./support/company.js";
 import { forAll } from "./support/properties.js";
 import { BAD_BRAKES, readyYard } from "./support/yard.js";
 
@@ -14,10 +15,16 @@ function bodiesFrom(yard, job) {
 		const { facts } = yard.onPhone(yard.driver, name, given);
 		return JSON.parse(JSON.stringify({ ...given, facts, at: yard.now }));
 	};
+	const [defectId] = yard.inspect({ answers: BAD_BRAKES }).defectIds;
+	const certified = { defectId, outcome: "repaired", note: "New pads", signature: AN_X };
+	const { repair } = yard.write(yard.manager, "resolveDefect", certified);
+	const { facts } = yard.records.repairs[repair.id];
+	const inspected = { answers: BAD_BRAKES, reviewedDefectIds: [defectId], startedAt: yard.now };
 	const answers = { agreed: true, has_damage: true, damage: "Dented door" };
 	return {
 		submission: body("submitForm", yard.formBody(job, { answers, signedAt: yard.now })),
-		inspection: body("submitInspection", yard.inspectionBody({ answers: BAD_BRAKES })),
+		inspection: body("submitInspection", yard.inspectionBody(inspected)),
+		repair: { ...certified, facts, at: yard.now },
 		invoice: body("issueInvoice", yard.invoiceBody(job, { taxRatePct: 10, currency: "USD" })),
 	};
 }
@@ -39,13 +46,18 @@ function withPart(body, path, part) {
 test("set-aside evidence changes nothing else, and reads as a labelled document", () => {
 	const yard = readyYard();
 	const job = yard.jobAt("on_scene");
-	const expected = { submission: /Dented door/, inspection: /Soft pedal/, invoice: /\$126\.50/ };
+	const expected = {
+		submission: /Dented door/,
+		inspection: /Soft pedal/,
+		repair: /New pads/,
+		invoice: /\$126\.50/,
+	};
 	for (const [kind, payload] of Object.entries(bodiesFrom(yard, job))) {
 		const entry = yard.write(yard.driver, "setAside", { kind, reason: REASON, payload });
 		assert.deepEqual(yard.last.changes, { setAside: [entry] });
 		assert.deepEqual([entry.payload, entry.jobId], [payload, payload.jobId ?? null]);
 		const html = documentHtml(setAsideDocument(entry, yard.records));
-		const home = kind === "inspection" ? "the truck&#39;s record" : "the job";
+		const home = payload.jobId ? "the job" : "the truck&#39;s record";
 		assert.ok(html.includes(`Set aside, and not part of ${home}. ${REASON}`));
 		assert.match(html, expected[kind]);
 	}
