@@ -161,6 +161,11 @@ test("a failed critical item grounds the truck until a manager signs the repair 
 	await manager.tap("Sign off the defect");
 	await driver.page.getByText("Out of service", { exact: true }).waitFor({ state: "hidden" });
 
+	// The repair comes before the checklist, and the draft resumes where it was left.
+	await driver.tap("FLAT 12");
+	await driver.tick("I have reviewed this repair");
+	await driver.tap(/^Next:/);
+	await driver.page.goBack();
 	await inspect(driver, "FLAT 12");
 	await driver.tap("Start shift");
 	await driver.see("On shift since");
