@@ -99,7 +99,8 @@ CREATE TABLE defects (
 );
 CREATE INDEX ON defects ("truckId", "reportedAt", id);
 CREATE INDEX ON defects ("companyId", state);
-CREATE INDEX ON defects ("companyId", "truckId") WHERE severity = 'major';
+CREATE INDEX ON defects ("companyId", coalesce("resolvedAt", 'infinity'), "reportedAt")
+	WHERE severity = 'major';
 CREATE TABLE repairs (
 	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, "defectId" text NOT NULL UNIQUE REFERENCES defects,
 	"truckId" uuid NOT NULL REFERENCES trucks, outcome text NOT NULL, note text NOT NULL,

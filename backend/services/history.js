@@ -21,15 +21,18 @@ async function readPage(sources, input, { store, company }, size = LIMITS.pageSi
 	const bounds = { truckId, cursor, ...timesOfDays(input, company.timeZone), limit: size + 1 };
 	const found = [];
 	for (const { select, entryOf } of sources) {
-		for (const row of await store.newest(select, bounds)) found.push({ ...row, entryOf });
+		const rows = await store.newest(select, bounds);
+		found.push(...rows.map(row => ({ ...row, entryOf })));
+		// Nothing older can be on this page, which spares the later sources most of their work.
+		if (rows.length > size) bounds.since = rows.at(-1).at;
 	}
-	const { items: rows, next } = pageOf(found, size);
-	const ids = [...new Set(rows.flatMap(row => row.defectIds))];
+	const { items, next } = pageOf(found, size);
+	const ids = [...new Set(items.flatMap(row => row.defectIds))];
 	const loaded = ids.length > 0 ? await store.all("defects", { id: ids }) : [];
 	const defects = new Map(loaded.map(defect => [defect.id, defect]));
 	const defectsOf = row => row.defectIds.map(id => defects.get(id));
 	const offsetAt = offsetIn(company.timeZone);
-	return { items: rows.map(row => row.entryOf(row, defectsOf(row), offsetAt)), next };
+	return { items: items.map(row => row.entryOf(row, defectsOf(row), offsetAt)), next };
 }
 
 const listOf = sourcesFor => async (input, caller) => {

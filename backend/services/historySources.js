@@ -1,6 +1,7 @@
 // Where history comes from. Each `select` has a "companyId", a "truckId", an `id`, a time `at`,
 // and the "defectIds" whose records `entryOf` is given.
 import { groundedEntry, inspectionEntry, repairEntry } from "@towing/core/inspections/history";
+import { EARLIEST, LATEST } from "../database/newest.js";
 
 const FLAGGED = "json_array_length(flags) > 0";
 
@@ -30,9 +31,11 @@ export const REPAIRS = {
 	entryOf: (row, ...rest) => repairEntry({ ...row, signedAt: row.at }, ...rest),
 };
 
+const GROUNDED_UNTIL = `coalesce(defects."resolvedAt", 'infinity')`;
+
 // `groundedAt` in core, as a range that an index can read.
 const whileGrounded = time => `"truckId" = defects."truckId"
-	AND ${time} >= defects."reportedAt" AND ${time} < coalesce(defects."resolvedAt", 'infinity')`;
+	AND ${time} >= defects."reportedAt" AND ${time} < ${GROUNDED_UNTIL}`;
 
 // A job that has changed hands does not record who began it, so it names nobody.
 const SOLE_DRIVER = `(SELECT "displayName" FROM members
@@ -48,7 +51,7 @@ export const GROUNDED_WORK = {
 			UNION ALL
 			SELECT id, "begunAt", number, ${SOLE_DRIVER} FROM jobs WHERE ${whileGrounded('"begunAt"')}
 		) AS work
-		WHERE severity = 'major'
+		WHERE severity = 'major' AND ${GROUNDED_UNTIL} > ${EARLIEST} AND "reportedAt" <= ${LATEST}
 		GROUP BY defects."companyId", defects."truckId", work.id, at, number, "driverName"`,
 	entryOf: groundedEntry,
 };
