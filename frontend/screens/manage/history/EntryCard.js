@@ -36,15 +36,11 @@ function Detail({ icon, tone, title, children }) {
 
 function FoundDefect({ defect, entryId }) {
 	const { label, description, severity, inspectionId, repair } = defect;
-	const title = [
-		label,
-		SEVERITY_LABELS[severity],
-		inspectionId !== entryId && "Still there",
-		repair && `Now signed off: ${REPAIR_OUTCOME_LABELS[repair.outcome].toLowerCase()}`,
-	];
+	const title = [label, SEVERITY_LABELS[severity], inspectionId !== entryId && "Still there"];
+	const since = repair && `Since signed off: ${REPAIR_OUTCOME_LABELS[repair.outcome]}`;
 	return (
 		<Detail {...SEVERITY_PILLS[severity]} title={title.filter(Boolean).join(" · ")}>
-			{description}
+			{[description, since].filter(Boolean).join("\n")}
 		</Detail>
 	);
 }
@@ -58,11 +54,13 @@ function RepairedDefect({ defect: { label, repair } }) {
 	);
 }
 
+const unbroken = words => words.replace(" ", "\u00A0");
+
 function Byline({ entry: { kind, by, odometer, distanceUnit, durationSeconds } }) {
 	const parts = [
 		kind === "repair" ? `Certified by ${by}` : by,
-		Number.isInteger(odometer) && formatDistance(odometer, distanceUnit),
-		Number.isInteger(durationSeconds) && formatDuration(durationSeconds),
+		Number.isInteger(odometer) && unbroken(formatDistance(odometer, distanceUnit)),
+		Number.isInteger(durationSeconds) && unbroken(formatDuration(durationSeconds)),
 	].filter(Boolean);
 	return parts.length > 0 && <IconLine icon="person-outline">{parts.join(" · ")}</IconLine>;
 }
@@ -76,9 +74,8 @@ export const EntryCard = memo(function EntryCard({ entry, showsTruck, onOpen }) 
 				<Tile {...TILES[entry.kind]} size={40} />
 				<Inline wrap gap="s" style={{ flex: 1 }}>
 					<Spread least={150}>
-						<Text kind="strong">
-							{showsTruck ? `${entry.truckPlate} · ${entry.title}` : entry.title}
-						</Text>
+						{showsTruck && <Text kind="heading">{entry.truckPlate}</Text>}
+						<Text kind={showsTruck ? "caption" : "strong"}>{entry.title}</Text>
 						<Text kind="caption">{formatMoment(entry.at, entry.utcOffset)}</Text>
 					</Spread>
 					{entry.result && <Pill {...resultLook(entry)} label={describeResult(entry)} />}
