@@ -47,7 +47,7 @@ for (const colorScheme of ["light", "dark"]) {
 		await driver.tap("Back");
 		await driver.seeScreen("Review");
 		await assertUsable(driver);
-		for (const path of ["run-sheet", "sync", "settings", "inspection"]) {
+		for (const path of ["run-sheet", "sync", "settings", "report-defect", "inspection"]) {
 			await driver.page.goto(`${product.api.url}/app/${path}`);
 			await driver.page.getByRole("main").waitFor();
 			await assertUsable(driver);
@@ -66,6 +66,9 @@ test("the office's screens are usable on a desk, with a pale yellow brand colour
 		"home",
 		`dispatch?jobId=${job.id}`,
 		"new-job",
+		"fleet",
+		"defects",
+		"inspections",
 		"trucks?edit=new",
 		"rates",
 		"people",

@@ -1,19 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { boundsOf } from "@towing/core/signatures/ink";
-import { readyCompany } from "@towing/core/tests/support/company";
-import { DESK, PHONE, eventually } from "./support/browser.js";
+import { PHONE, eventually } from "./support/browser.js";
 import { pdfsOfJob } from "./support/pdfs.js";
 import { useProduct } from "./support/product.js";
-import {
-	SCRIBBLE,
-	addPhoto,
-	fillConsent,
-	inspect,
-	issueInvoice,
-	openFromMenu,
-	signConsent,
-} from "./support/steps.js";
+import { SCRIBBLE, addPhoto, fillConsent, issueInvoice, signConsent } from "./support/steps.js";
 
 const product = useProduct();
 
@@ -141,35 +132,6 @@ test("ink survives turning the phone and reloading, and stays whole", async () =
 	assert.ok(signature.strokes[0].length > SCRIBBLE[0].length / 2);
 	const { right, bottom } = boundsOf(signature.strokes.flat());
 	assert.ok(right <= signature.width && bottom <= signature.height, "no ink is off the pad");
-});
-
-test("a failed critical item grounds the truck until a manager signs the repair off", async () => {
-	const company = await readyCompany(product.api);
-	const manager = await product.openAs(company.manager, { ...DESK, hasTouch: true });
-	const driver = await product.openAs(company.driver);
-	await driver.tap("Inspect");
-	await inspect(driver, "FLAT 12", { "Service brakes": "Weak or pulling" });
-	await driver.see("FLAT 12 failed its inspection");
-	await driver.tap("Start shift");
-	await driver.control(/FLAT 12.*Out of service/).waitFor();
-
-	await openFromMenu(manager, "Defects");
-	await manager.tap("FLAT 12: Service brakes");
-	await manager.choose("Repaired");
-	await manager.tap("Next: Signature");
-	await manager.draw(SCRIBBLE);
-	await manager.tap("Sign off the defect");
-	await driver.page.getByText("Out of service", { exact: true }).waitFor({ state: "hidden" });
-
-	// The repair comes before the checklist, and the draft resumes where it was left.
-	await driver.tap("FLAT 12");
-	await driver.tick("I have reviewed this repair");
-	await driver.tap(/^Next:/);
-	await driver.page.goBack();
-	await inspect(driver, "FLAT 12");
-	await driver.tap("Start shift");
-	await driver.see("On shift since");
-	assert.equal((await company.manager.ok("GET /trucks")).items[0].outOfService, false);
 });
 
 test("an issued invoice offers only Void, and its reissue starts from its lines", async () => {

@@ -7,6 +7,7 @@ import { maySeeDocument } from "@towing/core/jobs/access";
 import { DOCUMENT_COLLECTIONS, recordsFrom } from "@towing/core/records/collections";
 import { mustExist } from "@towing/core/refusals";
 import { addDays, isoTime } from "@towing/core/values/time";
+import { bare } from "@towing/core/values/words";
 import { Op, col, fn, literal, where } from "sequelize";
 import { isUuid } from "../database/companyStore.js";
 
@@ -17,8 +18,7 @@ function startOfDay(day, timeZone) {
 
 /** Matches whatever the case, spaces or dashes. */
 function searchFor(words) {
-	const bare = words.toLowerCase().replace(/[\s-]/g, "");
-	return where(fn("strpos", col("searchText"), literal(quoted(bare))), Op.gt, 0);
+	return where(fn("strpos", col("searchText"), literal(quoted(bare(words)))), Op.gt, 0);
 }
 
 // Sequelize doubles a "$" in a function's argument, so the text travels as hex.

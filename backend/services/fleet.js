@@ -18,7 +18,7 @@ export const readDefect = async ({ id }, { store }) =>
 export async function readFleet(_input, { store, company, now }) {
 	const records = recordsFrom({
 		trucks: await store.all("trucks", { active: true }),
-		defects: await store.all("defects", { state: "open" }),
+		defects: await store.all("defects", { state: ["open", "resolved"] }),
 		shifts: await store.all("shifts", { endedAt: null }),
 	});
 	const date = todayIn(company.timeZone, now);

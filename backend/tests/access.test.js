@@ -41,6 +41,12 @@ const MANAGERS_ONLY = [
 	"PUT /workflows/:serviceType",
 	"GET /workflows/:serviceType/versions",
 	"POST /defects/:defectId/resolve",
+	"GET /fleet",
+	"GET /flags",
+	"GET /inspections",
+	"GET /inspections.csv",
+	"GET /trucks/:truckId/history",
+	"GET /trucks/:truckId/failures",
 	"GET /set-aside/:id",
 ];
 const FORBIDDEN = {

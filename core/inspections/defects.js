@@ -10,6 +10,9 @@ export const isOpen = defect => defect.state === "open";
 
 export const groundsTruck = defect => isOpen(defect) && isMajor(defect);
 
+/** The app has a driver review the repair of a major defect before its truck goes out again. */
+export const needsReview = defect => defect.state === "resolved" && isMajor(defect);
+
 export const gravestFirst = ascendingBy("severity", "reportedAt", "id");
 
 /** A truck's open defects, and its repairs that no driver has reviewed yet. */

@@ -1,19 +1,19 @@
 import { ascendingBy } from "../records/collections.js";
 import { fleetOf } from "./fleet.js";
 import {
-	awaitsReview,
 	bearsOnShift,
 	inspectionsToday,
 	lastShiftOf,
+	needBeforeDriving,
 	openShiftOf,
 	shiftRefusal,
 } from "./shiftRule.js";
 
 function obstacleTo(records, inspection, moment) {
 	if (!inspection) return undefined;
-	if (records.trucks[inspection.truckId].outOfService) return "truck";
-	if (awaitsReview(records, inspection.truckId)) return "review";
-	return shiftRefusal(records, inspection, moment) && "inspection";
+	const { id: inspectionId, truckId } = inspection;
+	const need = needBeforeDriving(records, { truckId, inspectionId }, moment.at);
+	return need ?? (shiftRefusal(records, inspection, moment) && "inspection");
 }
 
 /**
@@ -42,10 +42,10 @@ export function driverDayOf(records, driverId, moment) {
 export function trucksOnOffer(records, driverId, today) {
 	const lastTruckId = lastShiftOf(records, driverId)?.truckId;
 	const groups = { last: [], others: [], grounded: [] };
-	for (const { shifts, ...entry } of fleetOf(records, today)) {
+	for (const entry of fleetOf(records, today)) {
 		const { id, outOfService } = entry.truck;
 		const group = (id === lastTruckId && "last") || (outOfService ? "grounded" : "others");
-		groups[group].push({ ...entry, shifts, taken: shifts.length > 0 });
+		groups[group].push({ ...entry, taken: entry.shifts.length > 0 });
 	}
 	groups.others.sort(ascendingBy("taken"));
 	return groups;

@@ -1,5 +1,6 @@
-import { allOf, ascendingBy } from "../records/collections.js";
-import { gravestFirst, isOpen } from "./defects.js";
+import { allOf } from "../records/collections.js";
+import { bare } from "../values/words.js";
+import { gravestFirst, isOpen, needsReview } from "./defects.js";
 
 /** Gravest first. */
 export const STANDING_LABELS = {
@@ -10,13 +11,18 @@ export const STANDING_LABELS = {
 	ready: "Ready",
 };
 
-function standingOf({ outOfService, lastPreTrip }, openDefects, today) {
+function standingOf({ outOfService, lastPreTrip }, { openDefects, repaired, today }) {
 	if (outOfService) return "out_of_service";
 	if (lastPreTrip?.date !== today) return "not_inspected";
-	// Its defects have been signed off since, but a failed inspection starts no shift.
-	if (lastPreTrip.result === "fail") return "inspect_again";
+	// It is back in service, but what grounded it has ended today's inspection.
+	if (repaired || lastPreTrip.result === "fail") return "inspect_again";
 	return openDefects.length > 0 ? "with_defects" : "ready";
 }
+
+const PLATE_ORDER = new Intl.Collator("en", { numeric: true });
+
+/** "TOW 2" comes before "TOW 10". */
+export const byPlate = (one, other) => PLATE_ORDER.compare(one.plate, other.plate);
 
 function byTruck(list) {
 	const groups = {};
@@ -27,13 +33,14 @@ function byTruck(list) {
 /** Each truck in use, by plate: `{ truck, standing, openDefects, shifts }`. Its shifts are open ones. */
 export function fleetOf(records, today) {
 	const defects = byTruck(allOf(records.defects).filter(isOpen).sort(gravestFirst));
+	const unreviewed = byTruck(allOf(records.defects).filter(needsReview));
 	const shifts = byTruck(allOf(records.shifts).filter(({ endedAt }) => !endedAt));
 	return allOf(records.trucks)
 		.filter(({ active }) => active)
-		.sort(ascendingBy("plate"))
+		.sort(byPlate)
 		.map(truck => {
 			const openDefects = defects[truck.id] ?? [];
-			const standing = standingOf(truck, openDefects, today);
+			const standing = standingOf(truck, { openDefects, repaired: truck.id in unreviewed, today });
 			return { truck, standing, openDefects, shifts: shifts[truck.id] ?? [] };
 		});
 }
@@ -41,8 +48,6 @@ export function fleetOf(records, today) {
 /** Open shifts in trucks that have been taken out of use, which `fleetOf` does not list. */
 export const shiftsOutsideFleet = ({ shifts, trucks }) =>
 	allOf(shifts).filter(({ endedAt, truckId }) => !endedAt && !trucks[truckId].active);
-
-const bare = words => words.toLowerCase().replace(/[\s-]/g, "");
 
 /** The entries whose plate or driver matches, whatever the case, spaces or dashes. */
 export function searchFleet(fleet, search) {

@@ -1,7 +1,9 @@
 import { allOf, ascendingBy } from "../records/collections.js";
 import { Refusal } from "../refusals.js";
-import { DAY, dayOf, shiftedBy } from "../values/time.js";
+import { dayOf } from "../values/time.js";
+import { needsReview } from "./defects.js";
 import { isMajor } from "./results.js";
+import { expiryOf, validityOf } from "./validity.js";
 
 export const openShiftOf = (records, driverId) =>
 	allOf(records.shifts).find(shift => shift.driverId === driverId && !shift.endedAt);
@@ -51,17 +53,18 @@ export function shiftRefusal(records, inspection, moment) {
 	}
 }
 
-/** The app has a driver review the repair of a major defect before the truck goes out again. */
-export const awaitsReview = (records, truckId) =>
-	allOf(records.defects).some(
-		defect => defect.truckId === truckId && defect.state === "resolved" && isMajor(defect),
-	);
+/** What the app asks for before a truck goes out on this inspection. The server asks less. */
+export function needBeforeDriving(records, { truckId, inspectionId, inspectedAt }, at) {
+	if (records.trucks[truckId]?.outOfService) return "truck";
+	if (allOf(records.defects).some(each => each.truckId === truckId && needsReview(each)))
+		return "review";
+	const report = records.inspections[inspectionId];
+	const lapsed = report ? validityOf(report, records, at) !== "valid" : expiryOf(inspectedAt) <= at;
+	return lapsed ? "inspection" : undefined;
+}
 
 /** What the app asks for before a driver begins a job. A job under way can always be finished. */
 export function needBeforeNextJob(records, driverId, at) {
 	const shift = openShiftOf(records, driverId);
-	if (!shift) return "shift";
-	if (records.trucks[shift.truckId]?.outOfService) return "truck";
-	if (awaitsReview(records, shift.truckId)) return "review";
-	if (shiftedBy(shift.inspectedAt, DAY) <= at) return "inspection";
+	return shift ? needBeforeDriving(records, shift, at) : "shift";
 }

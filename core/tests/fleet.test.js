@@ -64,6 +64,8 @@ test("a truck that failed today and was repaired is neither ready nor called uni
 	assert.equal(standingOn(yard), "inspect_again");
 	assert.equal(standingOn(yard, addDays(TODAY, 1)), "not_inspected");
 	yard.inspect();
+	assert.equal(standingOn(yard), "inspect_again");
+	yard.inspect({ reviewedDefectIds: Object.keys(yard.records.defects) });
 	assert.equal(standingOn(yard), "ready");
 });
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { driverDayOf, trucksOnOffer } from "../inspections/driverDay.js";
+import { fleetOf } from "../inspections/fleet.js";
 import { needBeforeNextJob, openShiftOf, shiftRefusal } from "../inspections/shiftRule.js";
 import { allOf } from "../records/collections.js";
 import { HOUR, shiftedBy } from "../values/time.js";
@@ -131,15 +132,18 @@ test("a major defect in mid-shift stops the next job and not this one, until its
 
 	const { id } = yard.resolve(allOf(yard.records.defects)[0]);
 	assert.equal(needOf(yard), "review");
+	assert.equal(fleetOf(yard.records, "2027-01-15")[0].standing, "inspect_again");
 	yard.inspect();
 	assert.deepEqual([dayOf(yard).ready, dayOf(yard).obstacle], [undefined, "review"]);
 	const reviewing = yard.inspect({ reviewedDefectIds: [id] });
-	assert.deepEqual([dayOf(yard).ready, needOf(yard)], [reviewing, undefined]);
+	assert.deepEqual([dayOf(yard).ready, needOf(yard)], [reviewing, "inspection"]);
+	start(yard, reviewing);
+	assert.equal(needOf(yard), undefined);
 });
 
 test("trucks are offered with the driver's last first, then free ones, and grounded ones apart", () => {
 	const yard = readyYard();
-	const [taken, , last] = ["A 1", "B 2", "C 3"].map(plate => addTruck(yard, plate));
+	const [taken, , last] = ["A 1", "B 10", "C 3", "B 2"].map(plate => addTruck(yard, plate));
 	const { id: inspectionId } = yard.inspect({ truckId: taken }, yard.manager);
 	yard.write(yard.manager, "startShift", { inspectionId });
 	const { id: shiftId } = start(yard, yard.inspect({ truckId: last }));
@@ -148,6 +152,6 @@ test("trucks are offered with the driver's last first, then free ones, and groun
 	const groups = trucksOnOffer(yard.records, yard.driver.userId, "2027-01-15");
 	assert.deepEqual(
 		Object.values(groups).map(group => group.map(({ truck }) => truck.plate)),
-		[["C 3"], ["B 2", "A 1"], ["FLAT 12"]],
+		[["C 3"], ["B 2", "B 10", "A 1"], ["FLAT 12"]],
 	);
 });

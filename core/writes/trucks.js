@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { MANAGERS } from "../company/roles.js";
 import { truckType } from "../inspections/checklist.js";
-import { barePlate } from "../inspections/plates.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, mustExist } from "../refusals.js";
 import { reference, requiredText } from "../values/schemas.js";
+import { bare } from "../values/words.js";
 import { act, creation, editedValues, optionalEach } from "./inputs.js";
 import { changeTo } from "./perform.js";
 
@@ -19,7 +19,7 @@ const NEW_TRUCK = { active: true, outOfService: false, lastOdometer: null, lastP
 // A second entry for one truck would be a way round its defects.
 function saveTruck(truck, { records }) {
 	const twin = allOf(records.trucks).find(
-		other => other.id !== truck.id && barePlate(other.plate) === barePlate(truck.plate),
+		other => other.id !== truck.id && bare(other.plate) === bare(truck.plate),
 	);
 	if (twin) {
 		const message = `There is already a truck with the plate ${twin.plate}.`;

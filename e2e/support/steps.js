@@ -20,8 +20,13 @@ export async function signIn(device, api, email) {
 }
 
 /** From the list of trucks to the run sheet. `failing` maps an item to the defect to tick. */
-export async function inspect(device, plate, failing = {}) {
+export async function inspect(device, plate, failing) {
 	await device.tap(plate);
+	await walkRound(device, failing);
+}
+
+/** From the checklist's first page to the run sheet. */
+export async function walkRound(device, failing = {}) {
 	await device.fill({ Odometer: "84,210" });
 	for (const { fields } of sectionsOf(inspectionStarter.fields)) {
 		for (const { label } of fields) {

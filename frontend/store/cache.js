@@ -9,7 +9,9 @@ import {
 
 /** What the snapshot no longer has, but a draft or a queued write still names. */
 function sparedFrom(previous, fresh, namedKeys) {
-	const spared = Object.entries(previous).map(([name, collection]) => {
+	// A defect that has left the snapshot is closed, and an old copy would show it as open.
+	const { defects: _closed, ...others } = previous;
+	const spared = Object.entries(others).map(([name, collection]) => {
 		const kept = namedKeys
 			.filter(key => collection[key] && !fresh[name][key])
 			.map(key => collection[key]);

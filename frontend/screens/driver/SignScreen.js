@@ -1,8 +1,8 @@
 import { nameOfField } from "@towing/core/forms/fieldTypes";
 import { fieldsWithProblems } from "@towing/core/forms/pages";
+import { declarationOf } from "@towing/core/inspections/report";
 import { describeVehicle } from "@towing/core/jobs/vehicle";
 import { lookUp } from "@towing/core/records/collections";
-import { countOf } from "@towing/core/values/words";
 import { useDispatch, useSelector } from "react-redux";
 import { EmptyState } from "../../components/EmptyState";
 import { Stack } from "../../components/Layout";
@@ -19,17 +19,12 @@ import { selectDraftVersion, selectReading, showProblem } from "../../store/pagi
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 import { OutcomeLines } from "./inspection/Outcome";
 
-function InspectionSummary({ draft, reading: { outcome } }) {
-	const repairs = outcome.reviewedDefectIds.length;
-	const done =
-		draft.purpose === "defect_report" ? "found this defect" : "checked each item yourself";
-	const reviewed = repairs > 0 ? `, and reviewed ${countOf(repairs, "repair")}` : "";
+function InspectionSummary({ draft, version: { fields }, reading: { answers, outcome } }) {
+	const declaration = declarationOf({ ...draft, ...outcome, fields, answers });
 	return (
 		<Stack gap="xs">
 			<OutcomeLines outcome={outcome} plate={draft.facts.truckPlate} />
-			<Text kind="caption">
-				{`By signing you confirm that you ${done}${reviewed}. The report cannot be changed afterwards.`}
-			</Text>
+			<Text kind="caption">{`${declaration} The report cannot be changed afterwards.`}</Text>
 		</Stack>
 	);
 }

@@ -7,7 +7,7 @@ export const SHIFT_NEEDS = {
 	shift: "Start your shift before you begin a job.",
 	truck: "Your truck is out of service. Inspect another before your next job.",
 	review: "Your truck has been repaired. Inspect it and review the repair before your next job.",
-	inspection: "Your inspection is over 24 hours old. Do a new one before your next job.",
+	inspection: "Your inspection is no longer valid. Do a new one before your next job.",
 };
 
 /** `driverDayOf`, with the shift's truck and post-trip, and what is needed before the next job. */

@@ -1,5 +1,6 @@
-import { allOf, ascendingBy } from "@towing/core/records/collections";
+import { allOf } from "@towing/core/records/collections";
 import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
+import { byPlate } from "@towing/core/inspections/fleet";
 import { optionsFrom } from "../../components/Choices";
 import { Pill } from "../../components/Pill";
 import { OUT_OF_SERVICE_PILL, RETIRED_PILL } from "../../components/records/statusLooks";
@@ -32,6 +33,6 @@ function rowFor({ plate, type, active, outOfService }) {
 }
 
 export function TrucksScreen() {
-	const trucks = allOf(useRecords().trucks).sort(ascendingBy("plate"));
+	const trucks = allOf(useRecords().trucks).sort(byPlate);
 	return <ListEditor kind={TRUCKS} records={trucks} rowFor={rowFor} />;
 }

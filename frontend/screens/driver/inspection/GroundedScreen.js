@@ -1,5 +1,4 @@
-import { judgeInspection } from "@towing/core/inspections/results";
-import { carriedDefects } from "@towing/core/inspections/truckFacts";
+import { findingsOf } from "@towing/core/inspections/report";
 import { allOf, lookUp } from "@towing/core/records/collections";
 import { isToDo, isUnderWay } from "@towing/core/workflows/steps";
 import { useSelector } from "react-redux";
@@ -24,8 +23,7 @@ export function GroundedScreen({ navigation, route }) {
 	const inspection = lookUp(records.inspections, inspectionId);
 	if (!inspection) return <GoneScreen title="Inspection" onBack={navigation.goBack} />;
 
-	const { truckId, fields, answers, facts, confirmedDefectIds } = inspection;
-	const { findings } = judgeInspection(fields, answers, carriedDefects(facts, confirmedDefectIds));
+	const { truckId, facts } = inspection;
 	const grounded = records.trucks[truckId].outOfService;
 	const inHand = allOf(records.jobs).find(
 		job => job.assignedDriverId === userId && !job.withdrawn && isToDo(job) && isUnderWay(job),
@@ -41,7 +39,7 @@ export function GroundedScreen({ navigation, route }) {
 			action={{ label: grounded ? "Choose another truck" : "Inspect a truck", onPress: toTrucks }}
 		>
 			<Card tone={grounded ? "bad" : undefined}>
-				<Findings findings={findings} />
+				<Findings findings={findingsOf(inspection)} />
 			</Card>
 			{grounded && (
 				<Section label="What happens now">

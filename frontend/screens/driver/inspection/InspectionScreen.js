@@ -1,7 +1,7 @@
 import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { groundsTruck } from "@towing/core/inspections/defects";
 import { trucksOnOffer } from "@towing/core/inspections/driverDay";
-import { plateIncludes } from "@towing/core/inspections/plates";
+import { searchFleet } from "@towing/core/inspections/fleet";
 import { countOf } from "@towing/core/values/words";
 import { useState } from "react";
 import { useSelector } from "react-redux";
@@ -82,7 +82,7 @@ export function InspectionScreen({ navigation }) {
 	const [groundedId, setGroundedId] = useState();
 
 	const all = Object.values(groups).flat();
-	const found = all.filter(({ truck }) => plateIncludes(truck, sought));
+	const found = searchFleet(all, sought);
 	const listed = new Set(found.slice(0, MOST_LISTED));
 	const grounded = all.find(({ truck }) => truck.id === groundedId && truck.outOfService);
 	const lacking = (all.length === 0 && "a truck") || (forms.length === 0 && "an inspection form");
