@@ -20,7 +20,7 @@ export function failureMessage({ fields, answers, facts, purpose, confirmedDefec
 }
 
 /** For the managers, and for any other driver who is on shift in the truck. */
-export function failureAlerts(inspection, { records, now }) {
+export function failureAlerts(inspection, { records, at }) {
 	const { id, truckId, driverId } = inspection;
 	const driving = allOf(records.shifts).filter(
 		shift => shift.truckId === truckId && !shift.endedAt,
@@ -29,18 +29,18 @@ export function failureAlerts(inspection, { records, now }) {
 	return alertsTo(
 		userIds.filter(userId => userId !== driverId),
 		{ kind: "inspection_failed", subjectId: id, truckId, ...failureMessage(inspection) },
-		now,
+		at,
 	);
 }
 
 /** For the driver and the managers, when a phone that was offline did `what` in a grounded truck. */
-export const groundedAlerts = ({ subjectId, truck, what }, { records, actor, now }) =>
-	alertsTo(
-		[actor.userId, ...managerIds(records)],
-		{
-			...{ kind: "truck_grounded", subjectId, truckId: truck.id },
-			title: `${truck.plate} was taken out of service while a phone was offline`,
-			body: `${actor.displayName} ${what} in it before the phone had heard.`,
-		},
-		now,
-	);
+export function groundedAlerts({ subjectId, truck, what }, { records, actor, at }) {
+	const news = { kind: "truck_grounded", subjectId, truckId: truck.id };
+	const title = `${truck.plate} was taken out of service while a phone was offline`;
+	const tell = (userIds, body) => alertsTo(userIds, { ...news, title, body }, at);
+	const others = managerIds(records).filter(userId => userId !== actor.userId);
+	return [
+		...tell([actor.userId], `You ${what} in it before your phone had heard.`),
+		...tell(others, `${actor.displayName} ${what} in it before the phone had heard.`),
+	];
+}
