@@ -1,20 +1,83 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readyCompany } from "@towing/core/tests/support/company";
+import { BAD_BRAKES } from "@towing/core/tests/support/yard";
+import { DESK, eventually } from "./support/browser.js";
+import { notificationsOn, tapNotification } from "./support/notifications.js";
 import { pdfsOfJob } from "./support/pdfs.js";
 import { useProduct } from "./support/product.js";
-import { SCRIBBLE, fillConsent, issueInvoice, signConsent, synced } from "./support/steps.js";
+import {
+	SCRIBBLE,
+	fillConsent,
+	inspect,
+	issueInvoice,
+	signConsent,
+	synced,
+} from "./support/steps.js";
 
 const product = useProduct();
 
-test("acceptance check 1: with no inspection today, Start shift is blocked and opens the inspection", async () => {
+/** A driver on a phone and their manager at a desk, who has allowed notifications. */
+async function driverAndManager() {
 	const company = await readyCompany(product.api);
-	const driver = await product.openAs(company.driver);
+	const [driver, manager] = await Promise.all([
+		product.openAs(company.driver),
+		product.openAs(company.manager, { ...DESK, permissions: ["notifications"] }),
+	]);
+	await manager.installed();
+	const shifts = async () => (await company.manager.ok("GET /sync")).records.shifts;
+	return { company, driver, manager, shifts };
+}
+
+test("acceptance check 1: with no inspection today, Start shift is blocked and opens the inspection", async () => {
+	const { driver, manager, shifts } = await driverAndManager();
 	await driver.see("No inspection today");
 	await driver.tap("Start shift");
 	await driver.seeScreen("Pre-trip inspection");
 	await driver.see("Inspect your truck before you start a shift.");
-	assert.deepEqual((await company.driver.ok("GET /sync")).records.shifts, []);
+	await manager.control(/0 of 1 truck on shift.*Not inspected today/).waitFor();
+	assert.deepEqual(await shifts(), []);
+});
+
+test("acceptance check 2: a failed critical item fails the inspection, blocks the shift, and pushes to the manager", async () => {
+	const { company, driver, manager, shifts } = await driverAndManager();
+	const title = "FLAT 12 failed its inspection";
+	await driver.tap("Start shift");
+	await inspect(driver, "FLAT 12", { "Service brakes": "Weak or pulling" });
+	await driver.see(title);
+
+	await eventually(async () => (await notificationsOn(manager)).length > 0, "a notification");
+	assert.deepEqual(await notificationsOn(manager), [
+		{ title, body: "Service brakes. Reported by Sample Driver." },
+	]);
+	await manager.see("Out of service: FLAT 12");
+	assert.equal(await manager.page.getByText(title).count(), 1, "the stored alert, and no toast");
+
+	await driver.tap("Start shift");
+	await driver.seeScreen("Pre-trip inspection");
+	await driver.tap("Back");
+	await driver.see("Off shift");
+	await synced(driver);
+	assert.deepEqual(await shifts(), []);
+	const [{ id, result }] = (await company.driver.ok("GET /sync")).records.inspections;
+	assert.equal(result, "fail");
+
+	await manager.tap(/Open report/);
+	await manager.page.waitForURL(`**/app/document/inspection/${id}`);
+	await manager.control("Download PDF").waitFor();
+	await eventually(async () => (await notificationsOn(manager)).length === 0, "its withdrawal");
+	await manager.tap("Back");
+	await manager.seeScreen("Home");
+	assert.equal(await manager.shows(title), false);
+
+	const again = await company.driver.ok(
+		"POST /inspections",
+		company.inspectionBody({ answers: BAD_BRAKES }),
+	);
+	await tapNotification(manager, title);
+	await manager.page.waitForURL(`**/app/document/inspection/${again.id}`);
+	const unread = async () => (await company.manager.ok("GET /sync")).records.alerts;
+	await eventually(async () => (await unread()).length === 0, "the tap marking it read");
 });
 
 test("acceptance check 3: on scene with no consent, Start tow is refused and opens the consent", async () => {

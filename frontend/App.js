@@ -12,6 +12,8 @@ import { LoadingScreen, StoppedScreen } from "./screens/common/WaitingScreens";
 import { SetupScreen } from "./screens/signIn/SetupScreen";
 import { SignInScreen } from "./screens/signIn/SignInScreen";
 import { LAUNCH_PROBLEM } from "./services/address";
+// Modules otherwise load when first used, which is too late to hear the tap that opened the app.
+import "./services/notifications";
 import { createDeviceStore, loadDevice } from "./store/device";
 import { DeviceStoreContext, useDevice, useDeviceDispatch } from "./store/hooks";
 

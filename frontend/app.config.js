@@ -1,4 +1,13 @@
+import { withEntitlementsPlist } from "expo/config-plugins.js";
+
 const BUNDLE_ID = "example.towingdriverworkflow";
+
+// Expo adds Apple's push entitlement wherever expo-notifications is installed. Local ones need none.
+const withoutRemotePush = config =>
+	withEntitlementsPlist(config, plist => {
+		delete plist.modResults["aps-environment"];
+		return plist;
+	});
 
 export default {
 	name: "Towing Driver Workflow",
@@ -12,6 +21,7 @@ export default {
 	web: { output: "single" },
 	experiments: { baseUrl: "/app" },
 	plugins: [
+		withoutRemotePush,
 		"expo-secure-store",
 		[
 			"expo-image-picker",

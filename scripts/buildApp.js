@@ -33,6 +33,7 @@ await whenStale({ stamp: "frontend/dist/.built-from", sources }, async () => {
 		dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
 		navigateFallback: "index.html",
 		swDest: path.join(build, "service-worker.js"),
+		importScripts: ["notification-taps.js"],
 		inlineWorkboxRuntime: true,
 		sourcemap: false,
 		clientsClaim: true,

@@ -5,18 +5,33 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { OFFICE, hasRole } from "@towing/core/company/roles";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useDispatch } from "react-redux";
 import { useIsDesk, useLook } from "../context/Look";
+import { receivePushes } from "../store/push";
 import { HOME_SCREENS } from "./menu";
+import { openSubject } from "./openSubject";
 import { screensFor } from "./screens";
 import { SideBar } from "./SideBar";
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
+/** Gives the navigator's `onReady`. A tap that launched the app waits for it. */
+function usePushes(navigator) {
+	const dispatch = useDispatch();
+	const [ready, setReady] = useState(false);
+	useEffect(
+		() => (ready ? dispatch(receivePushes(subject => openSubject(navigator, subject))) : undefined),
+		[ready, dispatch, navigator],
+	);
+	return () => setReady(true);
+}
+
 /** Only the screens of the signed-in role are mounted, so no link can open another's. */
 export function RoleNavigator({ role, companyName }) {
 	const navigator = useNavigationContainerRef();
+	const onReady = usePushes(navigator);
 	const { colours, scheme } = useLook();
 	const hasSideBar = useIsDesk() && hasRole({ role }, OFFICE);
 	const home = HOME_SCREENS[role];
@@ -57,6 +72,7 @@ export function RoleNavigator({ role, companyName }) {
 	return (
 		<NavigationContainer
 			ref={navigator}
+			onReady={onReady}
 			theme={theme}
 			linking={linking}
 			documentTitle={{ formatter: () => companyName }}

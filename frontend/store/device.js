@@ -10,6 +10,7 @@ import {
 } from "../services/address";
 import { createHttp } from "../services/http";
 import { keyValue } from "../services/keyValue";
+import { withdrawAllPushes } from "../services/pushGateway";
 import { forgetSignIn, keepSignIn, readSignIn } from "../services/secrets";
 
 const PREFERENCES = "preferences";
@@ -23,7 +24,7 @@ const slice = createSlice({
 		renewing: false,
 		farewell: null,
 		setupToken: setupTokenAtLaunch(),
-		preferences: { appearance: "system", server: DEFAULT_SERVER },
+		preferences: { appearance: "system", server: DEFAULT_SERVER, offerNotifications: true },
 	}),
 	reducers: { changed: (state, { payload }) => ({ ...state, ...payload }) },
 });
@@ -50,11 +51,13 @@ export const prefer = choices => (dispatch, getState) => {
 const post = (server, path, body) =>
 	createHttp({ serverUrl: serverUrlFrom(server) }).send("POST", path, body);
 
-const signInWith = (server, path, body) => async dispatch => {
+const signInWith = (server, path, body) => async (dispatch, getState) => {
 	const { token, membership } = await post(server, path, body);
 	const { userId, email } = membership;
 	const signIn = { serverUrl: serverUrlFrom(server), token, userId, email };
 	await keepSignIn(signIn);
+	// Someone else can sign in over a sign-in that has expired.
+	if (getState().signIn?.userId !== userId) withdrawAllPushes();
 	// The code is spent by now, and remembering the address only saves typing it next time.
 	await dispatch(prefer({ server })).catch(() => undefined);
 	dispatch(changed({ signIn, renewing: false, farewell: null }));
@@ -92,6 +95,7 @@ export const signOut = farewell => async (dispatch, getState) => {
 	await forgetSignIn();
 	forgetScreenAddress();
 	dispatch(changed({ signIn: null, farewell }));
+	withdrawAllPushes();
 	// With no signal the token cannot be revoked, but this device no longer has it.
 	createHttp(signIn)
 		.send("POST", "/auth/sign-out", {})

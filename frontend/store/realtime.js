@@ -2,8 +2,8 @@ import { MINUTE } from "@towing/core/values/time";
 import { AppState } from "react-native";
 import { watchNetwork } from "../services/connectivity";
 import { openSocket } from "../services/socket";
-import { tell, warn } from "../services/toasts";
 import { linkChanged, waitsCutShort } from "./link";
+import { startPush } from "./push";
 
 /** Listens for the server's events, and for every sign that it can be reached again. */
 export function startRealtime(account) {
@@ -26,13 +26,9 @@ export function startRealtime(account) {
 		connect: wake,
 		"records.changed": account.receive,
 		"job.updated": job => account.receive({ jobs: [job] }),
-		"job.assigned"(job) {
-			tell(`New job: ${job.pickup.address}`);
-			// A job that was another driver's may bring an invoice with it.
-			if (job.invoiceId) account.refresh();
-		},
+		// A job that was another driver's may bring an invoice with it.
+		"job.assigned": job => job.invoiceId && account.refresh(),
 		"job.withdrawn": account.refresh,
-		"inspection.failed": ({ facts }) => warn(`${facts.truckPlate} failed its inspection.`),
 		disconnect: reason => reason === "io server disconnect" && account.refresh().then(reconnect),
 	};
 	for (const [event, handler] of Object.entries(HANDLERS)) socket.on(event, handler);
@@ -49,9 +45,10 @@ export function startRealtime(account) {
 		() => account.refresh().then(() => account.closed || reconnect()),
 		MINUTE,
 	);
-	account.refresh();
+	const stopPush = startPush(account, socket, account.refresh());
 
 	return () => {
+		stopPush();
 		stopNetwork();
 		appState.remove();
 		clearInterval(everyMinute);

@@ -14,6 +14,7 @@ jest.mock("expo-file-system", () => require("./fakes/fileSystem"));
 jest.mock("expo-image-manipulator", () => require("./fakes/imageManipulator"));
 jest.mock("expo-image-picker", () => require("./fakes/imagePicker"));
 jest.mock("expo-location", () => require("./fakes/location"));
+jest.mock("expo-notifications", () => require("./fakes/notifications"));
 jest.mock("expo-print", () => require("./fakes/print"));
 jest.mock("expo-secure-store", () => require("./fakes/secureStore"));
 jest.mock("expo-sharing", () => require("./fakes/sharing"));

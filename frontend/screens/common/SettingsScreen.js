@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { Choices, optionsFrom } from "../../components/Choices";
 import { Dialog } from "../../components/Dialog";
+import { NotificationSetting } from "../../components/records/NotificationControls";
 import { Row, RowGroup, Section } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { prefer, signOut } from "../../store/device";
@@ -38,6 +39,7 @@ export function SettingsScreen({ navigation }) {
 				/>
 				<Row icon="log-out-outline" tone="bad" title="Sign out" onPress={() => setLeaving(true)} />
 			</RowGroup>
+			<NotificationSetting />
 			<Section label="Appearance">
 				<Card>
 					<Choices

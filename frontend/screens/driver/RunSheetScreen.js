@@ -6,7 +6,9 @@ import { countOf } from "@towing/core/values/words";
 import { isToDo } from "@towing/core/workflows/steps";
 import { useCallback, useDeferredValue } from "react";
 import { EmptyState } from "../../components/EmptyState";
+import { Alerts } from "../../components/records/Alerts";
 import { JobTicket } from "../../components/records/JobTicket";
+import { NotificationOffer } from "../../components/records/NotificationControls";
 import { SyncNotices } from "../../components/records/SyncStatus";
 import { Section } from "../../components/Row";
 import { Screen } from "../../components/Screen";
@@ -46,6 +48,7 @@ export function RunSheetScreen({ navigation }) {
 	return (
 		<Screen title="Run sheet" {...useTopLevelHeader()}>
 			<SyncNotices />
+			<Alerts />
 			<ShiftCard />
 			<Section label={`${formatWeekday(today)} · ${countOf(sheet.length, "job")}`}>
 				{tickets(toDo)}
@@ -58,6 +61,7 @@ export function RunSheetScreen({ navigation }) {
 					</EmptyState>
 				)}
 			</Section>
+			<NotificationOffer />
 			{finished.length > 0 && <Section label="Finished">{tickets(finished)}</Section>}
 			{later.length > 0 && <Section label="Coming up">{tickets(later)}</Section>}
 		</Screen>

@@ -1,13 +1,14 @@
 import { readinessOf } from "@towing/core/company/readiness";
-import { allOf } from "@towing/core/records/collections";
-import { Notice } from "../../components/Notice";
 import { Pill } from "../../components/Pill";
+import { Alerts } from "../../components/records/Alerts";
+import { NotificationOffer } from "../../components/records/NotificationControls";
 import { SyncNotices } from "../../components/records/SyncStatus";
 import { Row, RowGroup } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { menuFor } from "../../navigation/menu";
 import { useTopLevelHeader } from "../../navigation/useTopLevelHeader";
 import { useMe, useRecords } from "../../store/hooks";
+import { FleetSummary } from "./FleetSummary";
 
 const FIRST_STEPS = {
 	trucks: {
@@ -63,21 +64,14 @@ function Checklist({ navigation }) {
 }
 
 export function HomeScreen({ navigation }) {
-	const grounded = allOf(useRecords().trucks).filter(
-		({ active, outOfService }) => active && outOfService,
-	);
 	const menu = menuFor(useMe());
 	return (
 		<Screen title="Home" {...useTopLevelHeader()}>
 			<SyncNotices />
-			{grounded.length > 0 && (
-				<Notice
-					tone="bad"
-					title={`Out of service: ${grounded.map(({ plate }) => plate).join(", ")}`}
-					action={{ label: "See the defects", onPress: () => navigation.navigate("Trucks") }}
-				/>
-			)}
+			<Alerts />
 			<Checklist navigation={navigation} />
+			<FleetSummary />
+			<NotificationOffer />
 			{menu.map(({ label, items }) => (
 				<RowGroup key={label} label={label}>
 					{items

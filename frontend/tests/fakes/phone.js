@@ -23,6 +23,13 @@ export function resetPhone() {
 		cameraAllowed: true,
 		locationAllowed: true,
 		coords: { latitude: 34.0522, longitude: -118.2437, accuracy: 8 },
+		notificationPermission: "undetermined",
+		// What the user says to the prompt: "granted" or "denied".
+		notificationAnswer: "granted",
+		channels: {},
+		// Those that are showing.
+		notifications: [],
+		lastNotificationResponse: null,
 		// What the next picker does: "photo", "cancel", "unreadable" or "never-returns".
 		nextPick: "photo",
 		pendingPick: null,

@@ -1,7 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import { tapNotification } from "../fakes/notifications";
 import { phone } from "../fakes/phone";
+import { open } from "../support/account";
 import {
 	draw,
+	elsewhere,
 	fillConsent,
 	group,
 	inspect,
@@ -36,7 +39,10 @@ test("acceptance check 1: with no inspection today, Start Shift is blocked and o
 	expect(sentTo("POST /shifts")).toEqual([]);
 });
 
-test("a failed critical item fails the inspection and keeps the shift blocked", async () => {
+test("acceptance check 2: a failed critical item fails the inspection, blocks the shift, and pushes to the manager", async () => {
+	phone.notificationPermission = "granted";
+	// There is one fake phone, so the manager's account runs beside the driver's screens.
+	const manager = await open(company.manager);
 	await launchAs(company.driver);
 	await tap("Inspect");
 	await inspect({ failing: "Service brakes" });
@@ -45,6 +51,21 @@ test("a failed critical item fails the inspection and keeps the shift blocked", 
 	await tap("Start shift");
 	expect(sentTo("POST /shifts")).toEqual([]);
 	expect(await company.inspections()).toMatchObject([{ result: "fail", failedCount: 1 }]);
+	expect(phone.notifications).toMatchObject([
+		{
+			title: "FLAT 12 failed its inspection",
+			body: "Service brakes. Reported by Sample Driver.",
+			data: { recipient: company.manager.userId },
+		},
+	]);
+
+	screen.unmount();
+	await manager.close();
+	await launchAs(company.manager);
+	await elsewhere(() => tapNotification(phone.notifications[0]));
+	expect(screen.getByText("Share PDF")).toBeOnTheScreen();
+	expect(sentTo(`GET /inspections/${(await company.inspections())[0].id}`)).toHaveLength(1);
+	expect((await company.manager.ok("GET /sync")).records.alerts).toEqual([]);
 });
 
 test("acceptance check 3: on scene with no consent, Start tow is refused and opens the consent form", async () => {
