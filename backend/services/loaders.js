@@ -91,6 +91,7 @@ export const LOADERS = {
 
 	archiveTemplate: inTurn(async (_, { store }) => ({
 		...(await allForms(store)),
+		trucks: await store.all("trucks", { active: true }),
 		workflows: await newestWorkflows(store),
 	})),
 

@@ -1,21 +1,16 @@
 import { alertsTo, managerIds } from "../alerts/alerts.js";
 import { allOf } from "../records/collections.js";
-import { countOf } from "../values/words.js";
-import { carriedDefects } from "./truckFacts.js";
-import { isMajor, judgeInspection } from "./results.js";
-
-const MOST_NAMED = 3;
+import { listLabels } from "../values/words.js";
+import { findingsOf } from "./report.js";
+import { isMajor } from "./results.js";
 
 /** The words of a failed inspection's notification and of its stored alert. */
-export function failureMessage({ fields, answers, facts, purpose, confirmedDefectIds }) {
-	const { findings } = judgeInspection(fields, answers, carriedDefects(facts, confirmedDefectIds));
-	const labels = findings.filter(isMajor).map(({ label }) => label);
-	const more = labels.length > MOST_NAMED && countOf(labels.length - MOST_NAMED, "other");
-	const named = [...labels.slice(0, MOST_NAMED), more].filter(Boolean).join(", ");
+export function failureMessage(inspection) {
+	const { facts, purpose } = inspection;
 	const what = purpose === "defect_report" ? "has a major defect" : "failed its inspection";
 	return {
 		title: `${facts.truckPlate} ${what}`,
-		body: `${named}. Reported by ${facts.driverName}.`,
+		body: `${listLabels(findingsOf(inspection).filter(isMajor))}. Reported by ${facts.driverName}.`,
 	};
 }
 

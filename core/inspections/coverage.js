@@ -59,3 +59,13 @@ export function trucksWithoutChecklist(records, publishing) {
 		truck => truck.active && checklistsFor(versions, truck).length === 0,
 	);
 }
+
+/** The trucks in use that have this form and no other. */
+export function trucksRelyingOn(records, templateId) {
+	const versions = latestVersions(records, "inspection");
+	const others = versions.filter(version => version.templateId !== templateId);
+	const isServedBy = (forms, truck) => checklistsFor(forms, truck).length > 0;
+	return allOf(records.trucks).filter(
+		truck => truck.active && isServedBy(versions, truck) && !isServedBy(others, truck),
+	);
+}

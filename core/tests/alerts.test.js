@@ -53,7 +53,7 @@ test("the words name three major defects, count the rest, and leave out minor on
 	);
 	yard.inspect({ ...form, answers });
 	assert.deepEqual(wordsFor(yard, yard.manager), [
-		[FAILED, "Brakes, Steering, Tyres, 2 others. Reported by Sample Driver."],
+		[FAILED, "Brakes; Steering; Tyres and 2 others. Reported by Sample Driver."],
 	]);
 });
 

@@ -149,3 +149,15 @@ test("a spreadsheet can say which fails need a photo", () => {
 		"Row 5: “Number” takes no photo on a fail, so “yes” was left out.",
 	]);
 });
+
+test("the only inspection for a type of truck in use cannot be archived", () => {
+	const { write, publish, manager } = emptyYard();
+	const [{ templateId }] = ["heavy", "flatbed"].map(type =>
+		publish(formOf([item("Horn")], { truckTypes: [type] })),
+	);
+	const { id: truckId } = write(manager, "addTruck", { plate: "HEAVY 3", type: "heavy" });
+	const archive = () => write(manager, "archiveTemplate", { templateId, archived: true });
+	assert.throws(archive, /your only inspection for heavy trucks/);
+	write(manager, "editTruck", { truckId, active: false });
+	assert.doesNotThrow(archive);
+});

@@ -5,3 +5,10 @@ export const countOf = (count, noun) =>
 
 /** Without case, spaces or dashes, as plates and numbers are compared. */
 export const bare = words => words.toLowerCase().replace(/[\s-]/g, "");
+
+/** The records' labels in a line, up to `most`. A label may hold commas of its own. */
+export function listLabels(records, most = 3) {
+	const named = records.slice(0, most).map(({ label }) => label);
+	const more = records.length > most ? ` and ${countOf(records.length - most, "other")}` : "";
+	return named.join("; ") + more;
+}

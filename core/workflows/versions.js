@@ -1,5 +1,7 @@
 import { latestVersionOf, latestVersions } from "../forms/versions.js";
 import { serviceName } from "../jobs/runSheet.js";
+import { describeTruckTypes } from "../inspections/checklist.js";
+import { trucksRelyingOn } from "../inspections/coverage.js";
 import { allOf, ascendingBy } from "../records/collections.js";
 import { tows } from "./gates.js";
 import { STANDARD_STEPS } from "./steps.js";
@@ -63,4 +65,7 @@ export function whyFormIsNeeded(records, { id, title }) {
 	if (stops && latestVersions(records, kind).every(({ templateId }) => templateId === id)) {
 		return `“${title}” is your only ${kind}, and no ${stops} can start without one. Publish another first.`;
 	}
+	const types = trucksRelyingOn(records, id).map(({ type }) => type);
+	if (types.length > 0)
+		return `“${title}” is your only inspection for ${describeTruckTypes(types)}. Publish another first.`;
 }

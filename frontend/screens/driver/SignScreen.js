@@ -66,6 +66,7 @@ export function SignScreen({ navigation, route }) {
 	const draft = useDraft(id);
 	const version = useSelector(state => selectDraftVersion(state, id));
 	const reading = useSelector(state => selectReading(state, id));
+	const pretend = useSelector(state => state.link.pretend);
 	if (!version)
 		return <FinishedDraftScreen title="Signature" navigation={navigation} route={route} />;
 
@@ -111,7 +112,7 @@ export function SignScreen({ navigation, route }) {
 		const failed = (await dispatch(submitDraft(id))).result === "fail";
 		leaveDraft(navigation, draft, failed && { name: "Grounded", params: { inspectionId: id } });
 		dispatch(draftDropped(id));
-		if (!failed) tell("Signed and saved.");
+		if (!failed && !pretend) tell("Signed and saved.");
 	}
 
 	const { Summary, ...closing } = CLOSINGS[draft.truckId ? "inspection" : version.kind];

@@ -1,4 +1,5 @@
 import { readinessOf } from "@towing/core/company/readiness";
+import { latestVersions } from "@towing/core/forms/versions";
 import { Pill } from "../../components/Pill";
 import { Alerts } from "../../components/records/Alerts";
 import { NotificationOffer } from "../../components/records/NotificationControls";
@@ -9,6 +10,7 @@ import { menuFor } from "../../navigation/menu";
 import { useTopLevelHeader } from "../../navigation/useTopLevelHeader";
 import { useMe, useRecords } from "../../store/hooks";
 import { FleetSummary } from "./FleetSummary";
+import { TrucksWithoutForm } from "./forms/TrucksWithoutForm";
 
 const FIRST_STEPS = {
 	trucks: {
@@ -65,10 +67,13 @@ function Checklist({ navigation }) {
 
 export function HomeScreen({ navigation }) {
 	const menu = menuFor(useMe());
+	const hasInspection = latestVersions(useRecords(), "inspection").length > 0;
+	const toForms = { label: "Open Forms", onPress: () => navigation.navigate("Forms") };
 	return (
 		<Screen title="Home" {...useTopLevelHeader()}>
 			<SyncNotices />
 			<Alerts />
+			{hasInspection && <TrucksWithoutForm action={toForms} />}
 			<Checklist navigation={navigation} />
 			<FleetSummary />
 			<NotificationOffer />

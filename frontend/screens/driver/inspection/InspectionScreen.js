@@ -2,7 +2,7 @@ import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { groundsTruck } from "@towing/core/inspections/defects";
 import { trucksOnOffer } from "@towing/core/inspections/driverDay";
 import { searchFleet } from "@towing/core/inspections/fleet";
-import { countOf } from "@towing/core/values/words";
+import { countOf, listLabels } from "@towing/core/values/words";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { Button } from "../../../components/Button";
@@ -42,10 +42,7 @@ function TruckRow({ entry: { truck, openDefects, shifts }, userId, now, onPress 
 		(truck.outOfService && OUT_OF_SERVICE_PILL) || (begun && IN_PROGRESS_PILL) || defects;
 	const lines = [
 		`${TRUCK_TYPE_LABELS[truck.type]} · ${holders.length > 0 ? `With ${holders.join(" and ")}` : "Not taken"}`,
-		openDefects
-			.slice(0, 3)
-			.map(({ label }) => label)
-			.join(", "),
+		listLabels(openDefects),
 	];
 	return (
 		<Row

@@ -1,4 +1,5 @@
 import { effectOfSignOff } from "@towing/core/inspections/signOff";
+import { listLabels } from "@towing/core/values/words";
 import { Notice } from "../../../components/Notice";
 import { useRecords } from "../../../store/hooks";
 
@@ -9,8 +10,7 @@ export function ServiceNotice({ defects }) {
 	const { service, headline, grounding } = effectOfSignOff(useRecords(), defects);
 	return (
 		<Notice tone={TONES[service]} title={headline}>
-			{grounding.length > 0 &&
-				`Still to sign off: ${grounding.map(({ label }) => label).join(", ")}`}
+			{grounding.length > 0 && `Still to sign off: ${listLabels(grounding, Infinity)}`}
 		</Notice>
 	);
 }

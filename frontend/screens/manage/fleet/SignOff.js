@@ -5,7 +5,7 @@ import {
 	effectOfSignOff,
 	otherOpenDefects,
 } from "@towing/core/inspections/signOff";
-import { countOf } from "@towing/core/values/words";
+import { countOf, listLabels } from "@towing/core/values/words";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../../components/Button";
@@ -72,7 +72,7 @@ function Declaration({ defects, outcome }) {
 	return (
 		<>
 			<IconLine icon="construct" tone="brand" kind="strong">
-				{`${REPAIR_OUTCOME_LABELS[outcome]}: ${defects.map(({ label }) => label).join(", ")}`}
+				{`${REPAIR_OUTCOME_LABELS[outcome]}: ${listLabels(defects, Infinity)}`}
 			</IconLine>
 			<IconLine icon="bus" tone={service === "grounded" ? "bad" : "good"} kind="strong">
 				{headline}

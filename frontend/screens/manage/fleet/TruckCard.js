@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { describeResult } from "@towing/core/inspections/results";
-import { countOf } from "@towing/core/values/words";
+import { countOf, listLabels } from "@towing/core/values/words";
 import { Fragment } from "react";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
@@ -62,7 +62,7 @@ export function TruckCard({ truck, standing, openDefects, shifts, when, onEndShi
 					<Tier onPress={open("Defects")}>
 						<Icon name="construct-outline" tone={SEVERITY_PILLS[gravest.severity].tone} size={18} />
 						<Text grow numberOfLines={2}>
-							{`${countOf(openDefects.length, "open defect")}: ${openDefects.map(({ label }) => label).join(", ")}`}
+							{`${countOf(openDefects.length, "open defect")}: ${listLabels(openDefects)}`}
 						</Text>
 					</Tier>
 				</>
