@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { documentOf } from "@towing/core/inspections/history";
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { Button } from "../../../components/Button";
 import { EmptyState, LoadFailure, Skeleton } from "../../../components/EmptyState";
 import { Notice } from "../../../components/Notice";
@@ -8,6 +8,7 @@ import { useHistoryList } from "../../../store/history";
 import { EntryCard } from "./EntryCard";
 
 const AT_A_TIME = 20;
+const ONE_SCREENFUL = 4;
 
 function NotLoaded({ list }) {
 	if (!list.error) return <Skeleton />;
@@ -35,12 +36,19 @@ function NotCurrent({ list: { offline, error, retry } }) {
 	);
 }
 
+/** The first few are drawn at once, and the rest after them. */
+function Cards({ entries, most, showsTruck }) {
+	const { navigate } = useNavigation();
+	const open = useCallback(entry => navigate("Document", documentOf(entry)), [navigate]);
+	return entries
+		.slice(0, useDeferredValue(most, ONE_SCREENFUL))
+		.map(entry => <EntryCard key={entry.id} entry={entry} showsTruck={showsTruck} onOpen={open} />);
+}
+
 /** The entries at `path`, newest first, or `children` if there are none. Its `key` is its query. */
 export function EntryList({ path, params, truckId, children }) {
-	const { navigate } = useNavigation();
 	const list = useHistoryList(path, params, truckId);
 	const [most, setMost] = useState(AT_A_TIME);
-	const open = useCallback(entry => navigate("Document", documentOf(entry)), [navigate]);
 	const { items, loadOlder } = list;
 	if (!items) return <NotLoaded list={list} />;
 
@@ -53,9 +61,7 @@ export function EntryList({ path, params, truckId, children }) {
 		<>
 			{list.error && <NotCurrent list={list} />}
 			{items.length === 0 && children}
-			{items.slice(0, most).map(entry => (
-				<EntryCard key={entry.id} entry={entry} showsTruck={!truckId} onOpen={open} />
-			))}
+			<Cards entries={items} most={most} showsTruck={!truckId} />
 			{(items.length > most || loadOlder) && <Button label="Show older" onPress={showOlder} />}
 		</>
 	);
