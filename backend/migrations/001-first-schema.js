@@ -77,6 +77,7 @@ CREATE TABLE inspections (
 	"driverId" uuid NOT NULL REFERENCES members, "truckId" uuid NOT NULL REFERENCES trucks,
 	purpose text NOT NULL, "formTitle" text NOT NULL, date date NOT NULL, odometer integer,
 	"startedAt" timestamptz, "durationSeconds" bigint, place json, flags json NOT NULL,
+	"comparedOdometer" json,
 	"failedCount" integer NOT NULL, result text NOT NULL, "defectIds" json NOT NULL,
 	"reviewedDefectIds" json NOT NULL, "confirmedDefectIds" json NOT NULL,
 	${searchableBy("title", TRUCK_PLATE)}

@@ -29,7 +29,7 @@ export const fleetModels = {
 		date: DATEONLY,
 		startedAt: DATE,
 		...each(TEXT, "purpose formTitle result"),
-		...each(JSON, "place flags defectIds reviewedDefectIds confirmedDefectIds"),
+		...each(JSON, "place flags comparedOdometer defectIds reviewedDefectIds confirmedDefectIds"),
 	},
 	defects: {
 		...owned({ id: key(TEXT) }),

@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { MANAGERS, OFFICE, hasRole } from "@towing/core/company/roles";
 import { setAsideDocument } from "@towing/core/documents/setAsideDocument";
 import { versionKey } from "@towing/core/forms/versions";
@@ -6,15 +5,10 @@ import { followUpsOf } from "@towing/core/inspections/followUps";
 import { maySeeDocument } from "@towing/core/jobs/access";
 import { DOCUMENT_COLLECTIONS, recordsFrom } from "@towing/core/records/collections";
 import { mustExist } from "@towing/core/refusals";
-import { addDays, isoTime } from "@towing/core/values/time";
 import { bare } from "@towing/core/values/words";
 import { Op, col, fn, literal, where } from "sequelize";
 import { isUuid } from "../database/companyStore.js";
-
-function startOfDay(day, timeZone) {
-	const [year, month, date] = day.split("-").map(Number);
-	return isoTime(new TZDate(year, month - 1, date, timeZone).getTime());
-}
+import { timesOfDays } from "./dayRange.js";
 
 /** Matches whatever the case, spaces or dashes. */
 function searchFor(words) {
@@ -33,13 +27,14 @@ const withinJobsOf = ({ userId }) => ({
 
 export function listDocuments({ jobId, from, to, q, setAside, cursor }, { store, actor, company }) {
 	if (jobId) mustExist(isUuid(jobId), "job");
+	const { since, before } = timesOfDays({ from, to }, company.timeZone);
 	const filters = [
 		!hasRole(actor, MANAGERS) && { setAside: false },
 		!hasRole(actor, OFFICE) && withinJobsOf(actor),
 		setAside !== undefined && { setAside },
 		jobId && { jobId },
-		from && { at: { [Op.gte]: startOfDay(from, company.timeZone) } },
-		to && to < "9999" && { at: { [Op.lt]: startOfDay(addDays(to, 1), company.timeZone) } },
+		since && { at: { [Op.gte]: since } },
+		before && { at: { [Op.lt]: before } },
 		q && searchFor(q),
 	];
 	const paging = { order: ["at"], newestFirst: true, cursor };

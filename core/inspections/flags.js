@@ -8,7 +8,7 @@ export const FLAG_LABELS = {
 	grounded: "Begun while the truck was out of service",
 };
 
-export const LEAST_SECONDS_PER_ITEM = 3;
+const LEAST_SECONDS_PER_ITEM = 3;
 
 function isTooFast({ purpose, fields, answers, durationSeconds }) {
 	const items = fields.filter(
@@ -21,11 +21,11 @@ function isTooFast({ purpose, fields, answers, durationSeconds }) {
 export const readingOf = ({ odometer, submittedAt }) =>
 	odometer === null ? undefined : { reading: odometer, at: submittedAt };
 
-export const flagsOf = (inspection, truck) =>
+export const flagsOf = inspection =>
 	[
 		isTooFast(inspection) && "fast",
 		odometerDoubt(
-			truck.lastOdometer,
+			inspection.comparedOdometer,
 			readingOf(inspection),
 			inspection.facts.company.distanceUnit,
 		) && "odometer",

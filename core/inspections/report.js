@@ -1,6 +1,8 @@
 // What an inspection's report says, in the same words on paper and on the officer's screen.
 import { momentAndZone } from "../documents/moments.js";
 import { ascendingBy } from "../records/collections.js";
+import { formatSeconds, formatSpan } from "../values/spans.js";
+import { MINUTE } from "../values/time.js";
 import { countOf } from "../values/words.js";
 import { PURPOSE_LABELS, TRUCK_TYPE_LABELS } from "./checklist.js";
 import { isAboutItem, repeats } from "./defects.js";
@@ -50,27 +52,11 @@ export function describeFindings(findings) {
 	return counts.filter(Boolean).join(" and ") || "No defects found";
 }
 
-const UNITS = [
-	["d", 86_400],
-	["h", 3600],
-	["min", 60],
-	["s", 1],
-];
-
-/** In its two largest units, such as "6 min 20 s". */
-function formatSpan(seconds) {
-	const counts = UNITS.map(([unit, size], index) => {
-		const rest = index === 0 ? seconds : seconds % UNITS[index - 1][1];
-		return { unit, count: Math.floor(rest / size) };
-	});
-	const first = counts.findIndex(({ count }) => count > 0);
-	const named = first < 0 ? [] : counts.slice(first, first + 2).filter(({ count }) => count > 0);
-	return named.map(({ count, unit }) => `${count} ${unit}`).join(" ") || "0 s";
-}
-
 export function describeAge({ submittedAt }, at) {
-	const minutes = Math.floor((Date.parse(at) - Date.parse(submittedAt)) / 60_000);
-	return minutes < 1 ? "Signed just now" : `Signed ${formatSpan(minutes * 60)} ago`;
+	const minutes = Math.floor((Date.parse(at) - Date.parse(submittedAt)) / MINUTE);
+	return minutes < 1
+		? "Signed just now"
+		: `Signed ${formatSpan(minutes * MINUTE, { finely: true })} ago`;
 }
 
 const placeAndAccuracy = ({ lat, lng, accuracy }) => [
@@ -96,7 +82,7 @@ export function particularsOf(inspection) {
 		Odometer: odometer !== null && [formatDistance(odometer, company.distanceUnit)],
 		Started: startedAt && momentAndZone(facts, startedAt),
 		Signed: momentAndZone(facts, submittedAt),
-		"Time taken": durationSeconds !== null && [formatSpan(durationSeconds)],
+		"Time taken": durationSeconds !== null && [formatSeconds(durationSeconds)],
 		Purpose: [PURPOSE_LABELS[purpose]],
 		Place: place && placeAndAccuracy(place),
 		Form: [inspection.formTitle, `Version ${inspection.templateVersion}`],

@@ -1,6 +1,6 @@
 import { allOf } from "../records/collections.js";
-import { DAY, HOUR, MINUTE } from "../values/time.js";
-import { countOf } from "../values/words.js";
+import { formatSpan } from "../values/spans.js";
+import { MINUTE } from "../values/time.js";
 import { gravestFirst, groundsTruck, isOpen, outstandingDefects } from "./defects.js";
 import { isMajor } from "./results.js";
 
@@ -43,11 +43,8 @@ export function effectOfSignOff(records, defects) {
 	return { service, grounding, headline: `${truck.plate} ${words}` };
 }
 
-const UNITS = { day: DAY, hour: HOUR, minute: MINUTE };
-
 /** Such as "Open for 3 days". */
 export function describeTimeOpen({ reportedAt }, now) {
 	const age = Date.parse(now) - Date.parse(reportedAt);
-	const unit = Object.keys(UNITS).find(name => age >= UNITS[name]);
-	return unit ? `Open for ${countOf(Math.floor(age / UNITS[unit]), unit)}` : "Just reported";
+	return age < MINUTE ? "Just reported" : `Open for ${formatSpan(age)}`;
 }

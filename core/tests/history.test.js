@@ -8,8 +8,8 @@ import {
 	inspectionEntry,
 } from "../inspections/history.js";
 import { csvFileName, csvHeading, csvLines, hasOnlyHeading } from "../inspections/historyCsv.js";
-import { formatDuration } from "../inspections/historyFlags.js";
 import { historyCursor, pageOf, rangeProblems, usualRanges } from "../inspections/historyQuery.js";
+import { formatSeconds } from "../values/spans.js";
 import { shiftedBy } from "../values/time.js";
 import { ALL_PASS, AN_X } from "./support/company.js";
 import { BAD_BRAKES, readyYard } from "./support/yard.js";
@@ -43,19 +43,19 @@ test("each flag states its plain fact", () => {
 	assert.deepEqual(factsOf(yard, photos), ["2 photos chosen from the phone's library"]);
 });
 
-test("an odometer is not compared with a reading that it agrees with", () => {
+test("an odometer is compared with the server's last reading, which an offline phone may lack", () => {
 	const yard = readyYard();
 	yard.inspect();
 	const { facts } = yard.onPhone(yard.driver, "submitInspection", yard.inspectionBody());
 	yard.inspect({ odometer: 84_230 });
-	assert.deepEqual(factsOf(yard, yard.inspect({ facts, odometer: 84_215 })), [
-		"84,215 mi does not fit a reading that the phone did not have",
-	]);
+	const [fact] = factsOf(yard, yard.inspect({ facts, odometer: 84_215 }));
+	assert.match(fact, /^84,215 mi is 15 mi below the 84,230 mi read on /);
 });
 
 test("a duration is given in the unit that suits it", () => {
-	assert.deepEqual([1, 119, 120, 7100, 30_000].map(formatDuration), [
-		...["1 second", "119 seconds", "2 minutes", "118 minutes", "8 hours"],
+	assert.deepEqual([0, 1, 119, 120, 7100, 90_000].map(formatSeconds), [
+		...["0 seconds", "1 second", "1 minute 59 seconds", "2 minutes"],
+		...["1 hour 58 minutes", "1 day 1 hour"],
 	]);
 });
 

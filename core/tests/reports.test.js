@@ -65,7 +65,7 @@ test("a clean report gives its result first, then who, when and where, and every
 		reportOf(check(answers, { place, startedAt })),
 		"|Sample check|Passed|No defects found|Truck|FLAT 12|Flatbed|Driver|Sample Driver|",
 		"|Odometer|84,210 mi|Started|15 January 2027, 08:02|UTC-08:00|",
-		"|Time taken|6 min 20 s|Purpose|Pre-trip inspection|Place|43.65123, -79.38000|Within 12 m|",
+		"|Time taken|6 minutes 20 seconds|Purpose|Pre-trip inspection|Place|43.65123, -79.38000|Within 12 m|",
 		"|Cab|Pass|Brakes|Pass|Horn|A little quiet|N/A|Winch|Fuel|Half|Driver's declaration|",
 		"|FLAT 12 · Passed · Sample check, version 1|Sample Signer|Signed 15 January 2027",
 	);
@@ -262,9 +262,9 @@ test("a report's age is in whole minutes, hours or days", () => {
 	assert.deepEqual([-MINUTE, 59_000, 61_000, HOUR, DAY - 1, DAY + 2 * HOUR].map(ageAfter), [
 		"Signed just now",
 		"Signed just now",
-		"Signed 1 min ago",
-		"Signed 1 h ago",
-		"Signed 23 h 59 min ago",
-		"Signed 1 d 2 h ago",
+		"Signed 1 minute ago",
+		"Signed 1 hour ago",
+		"Signed 23 hours 59 minutes ago",
+		"Signed 1 day 2 hours ago",
 	]);
 });

@@ -121,13 +121,15 @@ export const submitInspection = {
 			...inspectionContent({ ...input, facts }, { version, at }),
 			driverId: actor.userId,
 			date: dayOf(at, offsetAt(at)),
+			// A phone that was offline may have shown an older one, in `facts`.
+			comparedOdometer: truck.lastOdometer ?? null,
 		};
 		const known = allOf(records.defects).filter(({ truckId }) => truckId === truck.id);
 		const found = defectsFound(signed, known);
 		const record = {
 			...signed,
 			defectIds: found.map(({ id }) => id),
-			flags: flagsOf(signed, truck),
+			flags: flagsOf(signed),
 		};
 		const reviewed = named
 			.filter(({ id, state }) => state === "resolved" && input.reviewedDefectIds.includes(id))

@@ -3,7 +3,6 @@ import { DocumentScreen } from "../screens/common/DocumentScreen";
 import { FormScreen } from "../screens/driver/FormScreen";
 import { InvoiceScreen } from "../screens/driver/InvoiceScreen";
 import { JobScreen } from "../screens/driver/JobScreen";
-import { ReportScreen } from "../screens/driver/report/ReportScreen";
 import { SignScreen } from "../screens/driver/SignScreen";
 
 // A stroke that starts at the edge must not swipe the signature pad away.
@@ -16,5 +15,4 @@ export const JOB_SCREENS = {
 	Sign: [DRIVERS, "sign/:draftId", SignScreen, NO_SWIPE],
 	Invoice: [EVERYONE, "invoice/:draftId", InvoiceScreen],
 	Document: [EVERYONE, "document/:kind/:id", DocumentScreen],
-	Report: [DRIVERS, "report/:inspectionId", ReportScreen],
 };

@@ -2,14 +2,16 @@ import { EVERYONE, MANAGERS, OFFICE, hasRole } from "@towing/core/company/roles"
 import { DispatchScreen } from "../screens/dispatch/DispatchScreen";
 import { NewJobScreen } from "../screens/dispatch/NewJobScreen";
 import { CompanyScreen } from "../screens/manage/CompanyScreen";
-import { DefectScreen } from "../screens/manage/DefectScreen";
 import { BuilderScreen } from "../screens/manage/builder/BuilderScreen";
 import { FeaturesScreen } from "../screens/manage/FeaturesScreen";
+import { DefectScreen } from "../screens/manage/fleet/DefectScreen";
 import { DefectsScreen } from "../screens/manage/fleet/DefectsScreen";
 import { FleetScreen } from "../screens/manage/fleet/FleetScreen";
 import { FormsScreen } from "../screens/manage/forms/FormsScreen";
 import { WorkflowScreen } from "../screens/manage/workflows/WorkflowScreen";
 import { WorkflowsScreen } from "../screens/manage/workflows/WorkflowsScreen";
+import { InspectionsScreen } from "../screens/manage/history/InspectionsScreen";
+import { TruckHistoryScreen } from "../screens/manage/history/TruckHistoryScreen";
 import { HomeScreen } from "../screens/manage/HomeScreen";
 import { PeopleScreen } from "../screens/manage/PeopleScreen";
 import { RatesScreen } from "../screens/manage/RatesScreen";
@@ -18,7 +20,6 @@ import { TrucksScreen } from "../screens/manage/TrucksScreen";
 import { DiscardedScreen } from "../screens/common/DiscardedScreen";
 import { SettingsScreen } from "../screens/common/SettingsScreen";
 import { SyncScreen } from "../screens/common/SyncScreen";
-import { HISTORY_SCREENS } from "./historyScreens";
 import { JOB_SCREENS, NO_SWIPE } from "./jobScreens";
 import { SHIFT_SCREENS } from "./shiftScreens";
 
@@ -38,7 +39,8 @@ const SCREENS = {
 	Fleet: [MANAGERS, "fleet", FleetScreen],
 	Defects: [MANAGERS, "defects", DefectsScreen],
 	Defect: [MANAGERS, "defect/:defectId", DefectScreen, NO_SWIPE],
-	...HISTORY_SCREENS,
+	TruckHistory: [MANAGERS, "trucks/:truckId/history", TruckHistoryScreen],
+	Inspections: [MANAGERS, "inspections", InspectionsScreen],
 	Rates: [MANAGERS, "rates", RatesScreen],
 	People: [MANAGERS, "people", PeopleScreen],
 	Forms: [MANAGERS, "forms", FormsScreen],

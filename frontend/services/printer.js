@@ -27,4 +27,10 @@ export const sharePdf = (uri, fileName) =>
 export const shareJson = (text, fileName) =>
 	share(fileName, named => named.write(text), { mimeType: "application/json", UTI: "public.json" });
 
+export const shareCsv = (bytes, fileName) =>
+	share(fileName, named => named.write(bytes), {
+		mimeType: "text/csv",
+		UTI: "public.comma-separated-values-text",
+	});
+
 export const SHARE_LABEL = "Share PDF";

@@ -9,7 +9,11 @@ async function download(uri, fileName) {
 
 export const sharePdf = download;
 
-export const shareJson = (text, fileName) =>
-	download(URL.createObjectURL(new Blob([text], { type: "application/json" })), fileName);
+const downloadAs = type => (content, fileName) =>
+	download(URL.createObjectURL(new Blob([content], { type })), fileName);
+
+export const shareJson = downloadAs("application/json");
+
+export const shareCsv = downloadAs("text/csv");
 
 export const SHARE_LABEL = "Download PDF";

@@ -4,7 +4,7 @@ import { allOf } from "@towing/core/records/collections";
 import { useEffect, useEffectEvent, useReducer, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Unreachable } from "../services/http";
-import { shareCsv } from "../services/spreadsheets";
+import { shareCsv } from "../services/printer";
 
 // One write arrives as several events, and a yard starts its day all at once.
 const SETTLING_TIME = 300;

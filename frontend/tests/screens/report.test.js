@@ -46,7 +46,7 @@ test("past midnight and offline, an officer sees the report, its ink and its PDF
 
 	await tap("Show report");
 	expect(group("Validity").getByText("Valid")).toBeOnTheScreen();
-	expect(group("Validity").getByText("Signed 18 h ago")).toBeOnTheScreen();
+	expect(group("Validity").getByText("Signed 18 hours ago")).toBeOnTheScreen();
 	expect(screen.getByLabelText("Signature of Sample Manager")).toBeOnTheScreen();
 	expect(screen.queryByText(/Not on this device|Honda|Sample Customer/)).toBeNull();
 	const printed = phone.printed.length;

@@ -27,7 +27,7 @@ async function dieBehindCamera(draftId, key, place) {
 }
 
 test("five answers are back after the app dies behind the camera, and the photo lands on the sixth", async () => {
-	const id = app.begin({ truckId: company.truck.id }, company.inspectionForm);
+	const id = app.begin({ truckId: company.truck.id, purpose: "pre_trip" }, company.inspectionForm);
 	const keys = Object.keys(ALL_PASS);
 	const five = keys.slice(0, 5).map(key => [key, { result: "pass" }]);
 	for (const [key, answer] of five) app.answer(id, key, answer);

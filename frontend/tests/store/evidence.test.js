@@ -129,7 +129,7 @@ test("what depends on a refused write is dropped with it, and nothing else", asy
 	const spare = await company.manager.ok("POST /trucks", { plate: "LIFT 7", type: "flatbed" });
 	await pass();
 	await signal(false);
-	const id = app.begin({ truckId: spare.id }, company.inspectionForm);
+	const id = app.begin({ truckId: spare.id, purpose: "pre_trip" }, company.inspectionForm);
 	app.dispatch(draftChanged({ id, answers: ALL_PASS, odometer: "120", signature: AN_X }));
 	await app.submit(id);
 	const shift = await app.dispatch(saveWrite("startShift", { inspectionId: id }));

@@ -12,7 +12,7 @@ import { Panes, Screen } from "../../../components/Screen";
 import { useIsDesk } from "../../../context/Look";
 import { useTopLevelHeader } from "../../../navigation/useTopLevelHeader";
 import { useMoment, useRecords } from "../../../store/hooks";
-import { DefectDetail } from "../DefectScreen";
+import { DefectDetail } from "./DefectScreen";
 import { CardList } from "./CardList";
 import { CountTiles } from "./CountTiles";
 import { OfflineNotice } from "./OfflineNotice";

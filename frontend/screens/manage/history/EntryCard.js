@@ -1,8 +1,8 @@
 import { REPAIR_OUTCOME_LABELS } from "@towing/core/inspections/defects";
 import { FLAG_LABELS } from "@towing/core/inspections/flags";
-import { formatDuration } from "@towing/core/inspections/historyFlags";
 import { formatDistance } from "@towing/core/inspections/odometer";
 import { SEVERITY_LABELS, describeResult } from "@towing/core/inspections/results";
+import { formatSeconds } from "@towing/core/values/spans";
 import { formatMoment } from "@towing/core/values/time";
 import { memo } from "react";
 import { Card } from "../../../components/Card";
@@ -60,7 +60,7 @@ function Byline({ entry: { kind, by, odometer, distanceUnit, durationSeconds } }
 	const parts = [
 		kind === "repair" ? `Certified by ${by}` : by,
 		Number.isInteger(odometer) && unbroken(formatDistance(odometer, distanceUnit)),
-		Number.isInteger(durationSeconds) && unbroken(formatDuration(durationSeconds)),
+		Number.isInteger(durationSeconds) && unbroken(formatSeconds(durationSeconds)),
 	].filter(Boolean);
 	return parts.length > 0 && <IconLine icon="person-outline">{parts.join(" · ")}</IconLine>;
 }

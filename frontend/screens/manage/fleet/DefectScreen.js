@@ -1,13 +1,13 @@
 import { isOpen } from "@towing/core/inspections/defects";
 import { lookUp } from "@towing/core/records/collections";
 import { useMemo } from "react";
-import { LoadFailure, Skeleton } from "../../components/EmptyState";
-import { SyncPill } from "../../components/records/SyncStatus";
-import { Screen } from "../../components/Screen";
-import { readFromServer } from "../../store/documents";
-import { useLoaded, useRecords } from "../../store/hooks";
-import { SignedOff } from "./fleet/SignedOff";
-import { SignOff } from "./fleet/SignOff";
+import { LoadFailure, Skeleton } from "../../../components/EmptyState";
+import { SyncPill } from "../../../components/records/SyncStatus";
+import { Screen } from "../../../components/Screen";
+import { readFromServer } from "../../../store/documents";
+import { useLoaded, useRecords } from "../../../store/hooks";
+import { SignedOff } from "./SignedOff";
+import { SignOff } from "./SignOff";
 
 /** A defect leaves the synced records once a driver has reviewed its repair, and is then fetched. */
 export function DefectDetail({ defectId, onOpen, onBack }) {
