@@ -19,6 +19,27 @@ async function shoot() {
 	shots.push((await driver.page.screenshot()).toString("base64"));
 }
 
+/** The shots so far, side by side. */
+async function saveSheet(name) {
+	const sheet = await browser.newPage({ viewport: { width: 1660, height: 884 } });
+	const pictures = shots
+		.splice(0)
+		.map(shot => `<img style="border-radius:24px" src="data:image/png;base64,${shot}">`);
+	await sheet.setContent(
+		`<body style="margin:20px;display:flex;gap:20px;background:#cfcac2">${pictures.join("")}`,
+	);
+	await sheet.screenshot({ path: path.join(ROOT, `docs/${name}.png`) });
+}
+
+/** Passes whatever is not failed, and turns the page. */
+async function passPage(device) {
+	const failed = device.page.getByRole("radio", { name: "Fail", checked: true });
+	for (const item of await device.page.getByRole("radiogroup").filter({ hasNot: failed }).all()) {
+		await device.choose("Pass", item);
+	}
+	await device.tap(/^Next:/);
+}
+
 await driver.tap("Driver");
 await driver.page.waitForTimeout(4000);
 await synced(driver);
@@ -41,19 +62,31 @@ await driver.choose("Fail", driver.group("Steering"));
 await driver.tick("Too much play");
 await shoot();
 
-const sheet = await browser.newPage({ viewport: { width: 1660, height: 884 } });
-const pictures = shots.map(
-	shot => `<img style="border-radius:24px" src="data:image/png;base64,${shot}">`,
-);
-await sheet.setContent(
-	`<body style="margin:20px;display:flex;gap:20px;background:#cfcac2">${pictures.join("")}`,
-);
-await sheet.screenshot({ path: path.join(ROOT, "docs/screens.png") });
+await saveSheet("screens");
+
+await driver.page.emulateMedia({ colorScheme: "light" });
+await driver.page.goto(`${server.url}/app/inspection`);
+await shoot();
+await driver.tap("FLAT 15");
+await driver.choose("Still there");
+await shoot();
+await driver.tap(/^Next:/);
+const lastReading = await driver.page.getByText(/^Last reading/).innerText();
+await driver.fill({ Odometer: lastReading.match(/[\d,]+/)[0] });
+while (!(await driver.shows("Next: Signature"))) await passPage(driver);
+await shoot();
+await driver.page.goto(`${server.url}/app/run-sheet`);
+await driver.tap("Show report");
+await shoot();
+await saveSheet("inspection");
 
 const manager = await openDevice(browser, `${server.url}/app/`, {
 	viewport: { width: 1400, height: 860 },
 });
 await manager.tap("Manager");
+await openFromMenu(manager, "Fleet");
+await manager.page.waitForTimeout(1500);
+await manager.page.screenshot({ path: path.join(ROOT, "docs/fleet.png") });
 await openFromMenu(manager, "Forms");
 await manager.tap(/^Consent to tow.*Version/);
 await manager.tick("It is already damaged");
