@@ -2,7 +2,7 @@ import { readDraft } from "../forms/pages.js";
 import { lookUp } from "../records/collections.js";
 import { laterOf } from "../values/time.js";
 import { REPAIR_OUTCOME_LABELS, isAboutItem } from "./defects.js";
-import { odometerDoubt, readOdometer } from "./odometer.js";
+import { formatDistance, odometerDoubt, readOdometer } from "./odometer.js";
 import { describeFaults, isMajor, judgeInspection } from "./results.js";
 import { VERDICT_LABELS, verdictOn } from "./verdicts.js";
 
@@ -23,10 +23,10 @@ function odometerQuestion({ odometer: typed, confirmedOdometer, facts, begunAt }
 	const confirmed = Boolean(doubt) && confirmedOdometer === value;
 	return {
 		field: {
-			...{ key: ODOMETER_KEY, type: "number", label: "Odometer", unit: company.distanceUnit },
+			...{ key: ODOMETER_KEY, type: "text", label: "Odometer", unit: company.distanceUnit },
 			...{ required: true, odometer: { value, doubt, confirmed } },
 		},
-		answer: value,
+		answer: !problem && formatDistance(value, company.distanceUnit),
 		problem: problem ?? (confirmed ? undefined : DOUBTS[doubt]),
 	};
 }
@@ -80,6 +80,7 @@ export function readInspectionDraft(version, draft) {
 	const outcome = {
 		...judgeInspection(items, answers, defectsSaid("there")),
 		purpose: draft.purpose,
+		odometer: readOdometer(draft.odometer).value,
 		confirmedDefectIds: defectsSaid("there").map(({ id }) => id),
 		reviewedDefectIds: defectsSaid("read").map(({ id }) => id),
 		wasGrounded: draft.facts.defects.some(defect => !defect.repair && isMajor(defect)),

@@ -1,4 +1,4 @@
-import { ascendingBy } from "../records/collections.js";
+import { allOf, ascendingBy } from "../records/collections.js";
 import { fleetOf } from "./fleet.js";
 import {
 	bearsOnShift,
@@ -41,11 +41,13 @@ export function driverDayOf(records, driverId, moment) {
 /** The fleet as a driver chooses from it: their `last` truck, the `others`, free ones first, and the `grounded`. */
 export function trucksOnOffer(records, driverId, today) {
 	const lastTruckId = lastShiftOf(records, driverId)?.truckId;
+	const resolved = allOf(records.defects).filter(({ state }) => state === "resolved");
 	const groups = { last: [], others: [], grounded: [] };
 	for (const entry of fleetOf(records, today)) {
 		const { id, outOfService } = entry.truck;
 		const group = (id === lastTruckId && "last") || (outOfService ? "grounded" : "others");
-		groups[group].push({ ...entry, taken: entry.shifts.length > 0 });
+		const repairs = resolved.filter(({ truckId }) => truckId === id);
+		groups[group].push({ ...entry, repairs, taken: entry.shifts.length > 0 });
 	}
 	groups.others.sort(ascendingBy("taken"));
 	return groups;

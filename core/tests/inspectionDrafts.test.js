@@ -60,7 +60,7 @@ test("the odometer is read as it is typed", () => {
 		assert.deepEqual(unfinished(read({ answers: ALL_PASS, odometer })), ["Odometer"]);
 	}
 	assert.deepEqual(unfinished(read({ odometer: "0" })), []);
-	assert.equal(read({ odometer: "123 456" }).answers[ODOMETER_KEY], 123_456);
+	assert.equal(read({ odometer: "123 456" }).outcome.odometer, 123_456);
 });
 
 test("a lower or far reading needs confirming, and a confirmation holds for that reading only", () => {

@@ -2,7 +2,6 @@ import { factsOf } from "@towing/core/documents/facts";
 import { checkTypedAnswers } from "@towing/core/forms/answers";
 import { findVersion } from "@towing/core/forms/versions";
 import { outstandingDefects } from "@towing/core/inspections/defects";
-import { ODOMETER_KEY } from "@towing/core/inspections/draft";
 import { allOf } from "@towing/core/records/collections";
 import { contentHashOf } from "@towing/core/signatures/contentHash";
 import { parseOrRefuse } from "@towing/core/values/schemas";
@@ -122,13 +121,13 @@ function hashedSubmission(draft, version, now) {
 	return { ...input, contentHash: contentHashOf(evidence.content(input, { version, at: now })) };
 }
 
-function filledInspection(draft, version, { answers, outcome }) {
+function filledInspection(draft, version, { outcome }) {
 	const { truckId, purpose, itemKey, place, begunAt: startedAt } = draft;
-	const { confirmedDefectIds, reviewedDefectIds } = outcome;
+	const { odometer, confirmedDefectIds, reviewedDefectIds } = outcome;
 	return {
 		...filledForm(draft, version),
 		...{ truckId, purpose, itemKey, place, startedAt, confirmedDefectIds, reviewedDefectIds },
-		odometer: answers[ODOMETER_KEY],
+		odometer,
 	};
 }
 

@@ -1,60 +1,23 @@
-import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { groundsTruck } from "@towing/core/inspections/defects";
 import { trucksOnOffer } from "@towing/core/inspections/driverDay";
 import { searchFleet } from "@towing/core/inspections/fleet";
-import { countOf, listLabels } from "@towing/core/values/words";
-import { useState } from "react";
-import { useSelector } from "react-redux";
+import { useDeferredValue, useState } from "react";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { EmptyState } from "../../../components/EmptyState";
 import { Input } from "../../../components/Input";
-import { Pill } from "../../../components/Pill";
-import {
-	IN_PROGRESS_PILL,
-	OUT_OF_SERVICE_PILL,
-	SEVERITY_PILLS,
-} from "../../../components/records/statusLooks";
-import { Row, RowGroup } from "../../../components/Row";
+import { Section } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { clearToasts } from "../../../services/toasts";
-import { findDraft, isInspectionUnderWay } from "../../../store/forms";
 import { useMe, useMoment, useRecords } from "../../../store/hooks";
 import { Findings } from "./Outcome";
+import { TruckChoice } from "./TruckChoice";
 import { useBeginInspection } from "./useBeginInspection";
 
 const GROUP_LABELS = { last: "Your last truck", others: "Trucks", grounded: "Not to be driven" };
 const SEARCHED_FROM = 10;
 const MOST_LISTED = 25;
-
-function TruckRow({ entry: { truck, openDefects, shifts }, userId, now, onPress }) {
-	const begun = useSelector(state => {
-		const draft = findDraft(state, { truckId: truck.id, purpose: "pre_trip" });
-		return Boolean(draft) && isInspectionUnderWay(draft, now);
-	});
-	const holders = shifts.map(shift => (shift.driverId === userId ? "you" : shift.driverName));
-	const defects = openDefects.length > 0 && {
-		...SEVERITY_PILLS.minor,
-		label: countOf(openDefects.length, "defect"),
-	};
-	const pill =
-		(truck.outOfService && OUT_OF_SERVICE_PILL) || (begun && IN_PROGRESS_PILL) || defects;
-	const lines = [
-		`${TRUCK_TYPE_LABELS[truck.type]} · ${holders.length > 0 ? `With ${holders.join(" and ")}` : "Not taken"}`,
-		listLabels(openDefects),
-	];
-	return (
-		<Row
-			icon="bus-outline"
-			tone={truck.outOfService ? "bad" : "brand"}
-			title={truck.plate}
-			detail={lines.filter(Boolean).join("\n")}
-			aside={pill && <Pill {...pill} />}
-			onPress={onPress}
-		/>
-	);
-}
 
 function GroundedDialog({ entry: { truck, openDefects }, onInspect, onClose }) {
 	return (
@@ -80,7 +43,8 @@ export function InspectionScreen({ navigation }) {
 
 	const all = Object.values(groups).flat();
 	const found = searchFleet(all, sought);
-	const listed = new Set(found.slice(0, MOST_LISTED));
+	// What fits on the screen is drawn first, and the rest straight after.
+	const listed = new Set(found.slice(0, useDeferredValue(MOST_LISTED, 7)));
 	const grounded = all.find(({ truck }) => truck.id === groundedId && truck.outOfService);
 	const lacking = (all.length === 0 && "a truck") || (forms.length === 0 && "an inspection form");
 	const header = {
@@ -102,7 +66,7 @@ export function InspectionScreen({ navigation }) {
 	}
 
 	const row = entry => (
-		<TruckRow key={entry.truck.id} onPress={() => choose(entry)} {...{ entry, userId, now }} />
+		<TruckChoice key={entry.truck.id} onPress={() => choose(entry)} {...{ entry, userId, now }} />
 	);
 
 	if (lacking) {
@@ -125,15 +89,20 @@ export function InspectionScreen({ navigation }) {
 					onChange={setSought}
 				/>
 			)}
-			{Object.entries(groups).map(([name, entries]) => (
-				<RowGroup key={name} label={GROUP_LABELS[name]}>
-					{entries.filter(entry => listed.has(entry)).map(row)}
-				</RowGroup>
-			))}
+			{Object.entries(groups).map(([name, entries]) => {
+				const rows = entries.filter(entry => listed.has(entry)).map(row);
+				return (
+					rows.length > 0 && (
+						<Section key={name} label={GROUP_LABELS[name]}>
+							{rows}
+						</Section>
+					)
+				);
+			})}
 			{found.length === 0 && <EmptyState icon="search-outline" title="No truck has that plate" />}
-			{found.length > listed.size && (
+			{found.length > MOST_LISTED && (
 				<Text kind="caption" centred>
-					{`Type part of a plate to find the other ${found.length - listed.size}.`}
+					{`Type part of a plate to find the other ${found.length - MOST_LISTED}.`}
 				</Text>
 			)}
 			{grounded && (
