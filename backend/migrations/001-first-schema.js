@@ -94,13 +94,13 @@ CREATE TABLE defects (
 	"fieldKey" text NOT NULL, label text NOT NULL, faults json NOT NULL, note text NOT NULL,
 	photos json NOT NULL, description text NOT NULL, severity text NOT NULL, state text NOT NULL,
 	"reportedBy" uuid NOT NULL REFERENCES members, "reporterName" text NOT NULL,
-	"reportedAt" timestamptz NOT NULL, "receivedAt" timestamptz NOT NULL,
+	"reportedAt" timestamptz NOT NULL, "seenSince" timestamptz NOT NULL, "receivedAt" timestamptz NOT NULL,
 	remarks json NOT NULL, "timesConfirmed" integer NOT NULL, "confirmedAt" timestamptz,
 	repair json, "resolvedAt" timestamptz, "reviewId" uuid REFERENCES inspections
 );
 CREATE INDEX ON defects ("truckId", "reportedAt", id);
 CREATE INDEX ON defects ("companyId", state);
-CREATE INDEX ON defects ("companyId", coalesce("resolvedAt", 'infinity'), "reportedAt")
+CREATE INDEX ON defects ("companyId", coalesce("resolvedAt", 'infinity'), "seenSince")
 	WHERE severity = 'major';
 CREATE TABLE repairs (
 	id uuid PRIMARY KEY, ${OWNED}, ${PRINTABLE}, "defectId" text NOT NULL UNIQUE REFERENCES defects,

@@ -37,7 +37,7 @@ export const fleetModels = {
 		...each(TEXT, "fieldKey label note description severity state reporterName"),
 		...each(JSON, "faults photos remarks repair"),
 		timesConfirmed: INTEGER,
-		...each(DATE, "reportedAt receivedAt confirmedAt resolvedAt"),
+		...each(DATE, "reportedAt seenSince receivedAt confirmedAt resolvedAt"),
 	},
 	repairs: {
 		...owned(),

@@ -33,9 +33,9 @@ export const REPAIRS = {
 
 const GROUNDED_UNTIL = `coalesce(defects."resolvedAt", 'infinity')`;
 
-// `groundedAt` in core, as a range that an index can read.
+// `wasGroundedAt` in core, as a range that an index can read.
 const whileGrounded = time => `"truckId" = defects."truckId"
-	AND ${time} >= defects."reportedAt" AND ${time} < ${GROUNDED_UNTIL}`;
+	AND ${time} >= defects."seenSince" AND ${time} < ${GROUNDED_UNTIL}`;
 
 // A job that has changed hands does not record who began it, so it names nobody.
 const SOLE_DRIVER = `(SELECT "displayName" FROM members
@@ -51,7 +51,7 @@ export const GROUNDED_WORK = {
 			UNION ALL
 			SELECT id, "begunAt", number, ${SOLE_DRIVER} FROM jobs WHERE ${whileGrounded('"begunAt"')}
 		) AS work
-		WHERE severity = 'major' AND ${GROUNDED_UNTIL} > ${EARLIEST} AND "reportedAt" <= ${LATEST}
+		WHERE severity = 'major' AND ${GROUNDED_UNTIL} > ${EARLIEST} AND "seenSince" <= ${LATEST}
 		GROUP BY defects."companyId", defects."truckId", work.id, at, number, "driverName"`,
 	entryOf: groundedEntry,
 };

@@ -64,6 +64,8 @@ const anyConsentOnOffer = (store, company) =>
 
 const NEWEST = { order: [["version", "DESC"]], limit: 1 };
 
+const FIRST_STARTED = { order: ["startedAt"], limit: 1 };
+
 const newestWorkflowOf = (store, serviceType) =>
 	store.all("workflows", { serviceKey: serviceKeyOf(serviceType) }, NEWEST);
 
@@ -105,6 +107,7 @@ export const LOADERS = {
 		const [truck] = await store.byKey("trucks", input.truckId);
 		if (!truck) return {};
 		const truckId = truck.id;
+		const namedIds = [...input.reviewedDefectIds, ...input.confirmedDefectIds];
 		const thenOpen = { truckId, ...unresolvedAt(timeOfAct(input.at, now)) };
 		return {
 			trucks: [truck],
@@ -112,7 +115,7 @@ export const LOADERS = {
 			shifts: await store.all("shifts", { truckId, endedAt: null }),
 			rates: input.facts ? [] : await store.all("rates"),
 			templateVersions: await versionsNamed(store, input),
-			defects: await store.all("defects", { [Op.or]: [{ id: input.reviewedDefectIds }, thenOpen] }),
+			defects: await store.all("defects", { [Op.or]: [{ id: namedIds }, thenOpen] }),
 		};
 	}),
 
@@ -126,10 +129,11 @@ export const LOADERS = {
 		};
 	}),
 
-	startShift: inTurn(async ({ inspectionId }, { store, actor }) => {
+	startShift: inTurn(async ({ inspectionId, at }, { store, actor, now }) => {
 		const [inspection] = await store.byKey("inspections", inspectionId);
 		if (!inspection) return {};
 		const { driverId, truckId, date, submittedAt } = inspection;
+		const later = { driverId: actor.userId, startedAt: { [Op.gt]: timeOfAct(at, now) } };
 		return {
 			inspections: await store.all("inspections", { driverId, truckId, date }),
 			trucks: await store.byKey("trucks", truckId),
@@ -139,7 +143,10 @@ export const LOADERS = {
 				...unresolvedAt(submittedAt),
 			}),
 			members: await managers(store),
-			shifts: await openShifts(store, actor.userId),
+			shifts: [
+				...(await openShifts(store, actor.userId)),
+				...(await store.all("shifts", later, FIRST_STARTED)),
+			],
 		};
 	}),
 

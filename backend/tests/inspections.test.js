@@ -103,6 +103,14 @@ describe("a defect", () => {
 		assert.equal((await defects())[0].state, "reviewed");
 	});
 
+	test("that a driver finds still there after its certificate is raised anew", async () => {
+		const { manager, inspect, defects, isGrounded } = await yard();
+		const { defectIds } = await inspect(BAD_BRAKES);
+		await manager.ok(`POST /defects/${defectIds[0]}/resolve`, A_REPAIR);
+		assert.equal((await inspect({ confirmedDefectIds: defectIds })).result, "fail");
+		assert.deepEqual([(await defects()).length, await isGrounded()], [2, true]);
+	});
+
 	test("keeps the truck grounded until the last major one is resolved, each once", async () => {
 		const { manager, inspect, defects, isGrounded } = await yard();
 		const items = ["service_brakes", "steering", "tires"];
@@ -177,6 +185,14 @@ describe("a shift", () => {
 		const inspection = await inspect({ at: ago(HOUR) });
 		assertRefused(await tryShift(inspection), 409, "truck_out_of_service");
 		assert.equal((await tryShift(inspection, ago(HOUR - MINUTE))).status, 201);
+	});
+
+	test("that arrives after a later one has ended is ended by it", async () => {
+		const { driver, inspect, tryShift } = await yard();
+		const inspection = await inspect({ at: ago(3 * HOUR) });
+		const { body: later } = await tryShift(inspection, ago(HOUR));
+		await driver.ok(`POST /shifts/${later.id}/end`);
+		assert.equal((await tryShift(inspection, ago(2 * HOUR))).body.endedAt, later.startedAt);
 	});
 
 	test("cannot begin on a retired truck", async () => {

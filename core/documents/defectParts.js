@@ -7,9 +7,12 @@ import { paragraph, table } from "./parts.js";
 const severityLine = defect =>
 	paragraph(SEVERITY_LABELS[defect.severity], isMajor(defect) ? "bad" : "waiting");
 
-export const defectWords = ({ label, faults, note }) => [
+export const defectWords = ({ label, faults, note, remarks = [] }) => [
 	paragraph(label, "strong"),
 	[...faults, note].filter(Boolean).map(words => paragraph(words, "answer")),
+	remarks.map(({ driverName, note: added }) =>
+		paragraph(`${driverName} added: ${added}`, "answer"),
+	),
 ];
 
 export const describeRepair = ({ outcome, mechanicName }) =>

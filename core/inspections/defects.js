@@ -1,8 +1,8 @@
 import { LIMITS } from "../limits.js";
 import { allOf, ascendingBy, lookUp } from "../records/collections.js";
-import { laterOf } from "../values/time.js";
+import { earlierOf, laterOf } from "../values/time.js";
 import { UNLISTED_ITEM } from "./checklist.js";
-import { findingIn, isMajor } from "./results.js";
+import { describeFaults, findingIn, isAsGraveAs, isMajor } from "./results.js";
 
 export const REPAIR_OUTCOME_LABELS = { repaired: "Repaired", not_needed: "No repair needed" };
 
@@ -21,9 +21,17 @@ export const outstandingDefects = (records, truckId) =>
 		.filter(defect => defect.truckId === truckId && defect.state !== "reviewed")
 		.sort(gravestFirst);
 
-/** Whether a defect kept its truck off the road at a time. */
-export const groundedAt = (defect, time) =>
-	isMajor(defect) && defect.reportedAt <= time && (!defect.resolvedAt || defect.resolvedAt > time);
+export const wasUnresolvedAt = ({ resolvedAt }, time) => !resolvedAt || resolvedAt > time;
+
+/** Whether a major defect kept a truck off the road at a time, whoever knew of it then. */
+export const wasGroundedAt = (records, truckId, time) =>
+	allOf(records.defects).some(
+		defect =>
+			defect.truckId === truckId &&
+			isMajor(defect) &&
+			defect.seenSince <= time &&
+			wasUnresolvedAt(defect, time),
+	);
 
 /** Two forms may use one key for different things, so across forms the label must agree too. */
 export const isAboutItem = (defect, field, templateId) =>
@@ -32,11 +40,24 @@ export const isAboutItem = (defect, field, templateId) =>
 	field.key !== UNLISTED_ITEM.key &&
 	(defect.templateId === templateId || defect.label === field.label);
 
-/** Whether a finding on a defect's item is that defect again. With only a note, it is unless worse. */
-export const repeats = (finding, defect) =>
-	finding.faults.length > 0
-		? finding.faults.some(fault => defect.faults.includes(fault))
-		: isMajor(defect) || !isMajor(finding);
+/**
+ * Whether a finding on a defect's item is that defect again. A note alone does not show it, so that
+ * goes by what the driver `said` of the defect, and failing that by its severity.
+ */
+export function repeats(finding, defect, said) {
+	if (finding.faults.length > 0) return finding.faults.some(fault => defect.faults.includes(fault));
+	if (said) return said === "there" && isAsGraveAs(defect, finding);
+	return finding.severity === defect.severity;
+}
+
+/** The open defects that a driver was shown and says are still there. */
+export const carriedDefects = ({ defects = [] }, confirmedDefectIds) =>
+	defects.filter(({ id, repair }) => !repair && confirmedDefectIds.includes(id));
+
+function saidOf({ id }, { facts, confirmedDefectIds }) {
+	if (confirmedDefectIds.includes(id)) return "there";
+	return facts.defects?.some(shown => shown.id === id) ? "gone" : undefined;
+}
 
 /** The part of a finding that its `repeated` defects do not already say, if there is one. */
 function whatIsNew(field, answer, repeated) {
@@ -61,6 +82,8 @@ function confirmed(defect, inspection, { note = "", photos = [] } = {}) {
 		...defect,
 		remarks: remarks.slice(-LIMITS.remarksPerDefect),
 		timesConfirmed: defect.timesConfirmed + 1,
+		// A report that waited on a phone may be the earlier one.
+		seenSince: earlierOf(defect.seenSince, at),
 		confirmedAt: laterOf(defect.confirmedAt ?? at, at),
 	};
 }
@@ -76,6 +99,7 @@ const raised = (finding, inspection, number) => ({
 	reportedBy: inspection.driverId,
 	reporterName: inspection.facts.driverName,
 	reportedAt: inspection.submittedAt,
+	seenSince: inspection.submittedAt,
 	receivedAt: inspection.receivedAt,
 	...{ remarks: [], timesConfirmed: 0, confirmedAt: null },
 	...{ repair: null, resolvedAt: null, reviewId: null },
@@ -85,27 +109,54 @@ const raised = (finding, inspection, number) => ({
 const canBeRepeated = (defect, finding, { submittedAt }) =>
 	isOpen(defect) || (defect.resolvedAt > submittedAt && defect.description === finding.description);
 
+function defectsOnItem(field, inspection, known, number) {
+	const answer = inspection.answers[field.key];
+	const finding = findingIn(field, answer);
+	const repeated = known.filter(
+		defect =>
+			isAboutItem(defect, field, inspection.templateId) &&
+			canBeRepeated(defect, finding, inspection) &&
+			repeats(finding, defect, saidOf(defect, inspection)),
+	);
+	const fresh = whatIsNew(field, answer, repeated);
+	const confirmations = repeated.map(defect => confirmed(defect, inspection, finding));
+	return fresh ? [...confirmations, raised(fresh, inspection, number)] : confirmations;
+}
+
+/**
+ * The defect behind a "still there" that no failed item accounts for. A phone that was offline may
+ * not know that it has been signed off, and then the driver has found it anew.
+ */
+function defectCarried(shown, inspection, known, number) {
+	const { fieldKey, label, faults, note, severity } = shown;
+	const finding = { fieldKey, label, faults, note, severity, description: describeFaults(shown) };
+	const standing = known.filter(
+		defect => canBeRepeated(defect, finding, inspection) && isAsGraveAs(defect, shown),
+	);
+	const same =
+		standing.find(({ id }) => id === shown.id) ??
+		standing.find(each => each.fieldKey === fieldKey && each.description === finding.description);
+	return same
+		? confirmed(same, inspection)
+		: raised({ ...finding, photos: [] }, inspection, number);
+}
+
 /** The defects that an inspection found: new ones, and those of `known` that are still there. */
 export function defectsFound(inspection, known) {
-	const { fields, answers, templateId, confirmedDefectIds } = inspection;
-	const found = new Map();
-	for (const defect of known.filter(each => isOpen(each) && confirmedDefectIds.includes(each.id))) {
-		found.set(defect.id, confirmed(defect, inspection));
-	}
+	const { fields, answers, facts, confirmedDefectIds } = inspection;
 	const failed = fields.filter(field => findingIn(field, lookUp(answers, field.key)));
-	failed.forEach((field, index) => {
-		const answer = answers[field.key];
-		const finding = findingIn(field, answer);
-		const repeated = known.filter(
+	const onItems = failed.flatMap((field, index) =>
+		defectsOnItem(field, inspection, known, index + 1),
+	);
+	const isStillOpen = ({ id }) => known.some(defect => defect.id === id && isOpen(defect));
+	const isAccountedFor = shown =>
+		onItems.some(
 			defect =>
-				isAboutItem(defect, field, templateId) &&
-				canBeRepeated(defect, finding, inspection) &&
-				repeats(finding, defect),
+				(isStillOpen(shown) ? defect.id === shown.id : defect.fieldKey === shown.fieldKey) &&
+				isAsGraveAs(defect, shown),
 		);
-		for (const defect of repeated) found.set(defect.id, confirmed(defect, inspection, finding));
-		const fresh = whatIsNew(field, answer, repeated);
-		const defect = fresh && raised(fresh, inspection, index + 1);
-		if (defect) found.set(defect.id, defect);
-	});
-	return [...found.values()];
+	const carried = carriedDefects(facts, confirmedDefectIds)
+		.filter(shown => !isAccountedFor(shown))
+		.map((shown, index) => defectCarried(shown, inspection, known, failed.length + index + 1));
+	return [...new Map([...carried, ...onItems].map(defect => [defect.id, defect])).values()];
 }

@@ -15,7 +15,7 @@ function standingOf({ outOfService, lastPreTrip }, { openDefects, repaired, toda
 	if (outOfService) return "out_of_service";
 	if (lastPreTrip?.date !== today) return "not_inspected";
 	// It is back in service, but what grounded it has ended today's inspection.
-	if (repaired || lastPreTrip.result === "fail") return "inspect_again";
+	if (repaired || lastPreTrip.lapsed || lastPreTrip.result === "fail") return "inspect_again";
 	return openDefects.length > 0 ? "with_defects" : "ready";
 }
 

@@ -25,8 +25,8 @@ export const flagsWithFacts = (inspection, offsetAt) =>
 /** For work that was begun while these `defects` kept the truck off the road. */
 export function groundedFlag(defects, offsetAt) {
 	const reports = defects.map(
-		({ label, reportedAt }) =>
-			`${label} reported on ${formatMoment(reportedAt, offsetAt(reportedAt))}`,
+		({ label, seenSince }) =>
+			`${label} reported on ${formatMoment(seenSince, offsetAt(seenSince))}`,
 	);
 	return { kind: "grounded", fact: reports.join("; ") };
 }

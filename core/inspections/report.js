@@ -5,10 +5,9 @@ import { formatSeconds, formatSpan } from "../values/spans.js";
 import { MINUTE } from "../values/time.js";
 import { countOf } from "../values/words.js";
 import { PURPOSE_LABELS, TRUCK_TYPE_LABELS } from "./checklist.js";
-import { isAboutItem, repeats } from "./defects.js";
+import { carriedDefects, isAboutItem, repeats } from "./defects.js";
 import { formatDistance } from "./odometer.js";
 import { isMajor, judgeInspection } from "./results.js";
-import { carriedDefects } from "./truckFacts.js";
 import { VERDICT_LABELS } from "./verdicts.js";
 
 export const ROLE_LABELS = {
@@ -32,7 +31,9 @@ export function findingsOf({ fields, answers, facts, confirmedDefectIds }) {
 function recordedVerdict(defect, inspection) {
 	const { reviewedDefectIds, confirmedDefectIds } = inspection;
 	if (defect.repair) return reviewedDefectIds.includes(defect.id) ? "read" : "unread";
-	const failedAgain = findingsAbout(defect, inspection).some(finding => repeats(finding, defect));
+	const failedAgain = findingsAbout(defect, inspection).some(finding =>
+		repeats(finding, defect, "gone"),
+	);
 	return failedAgain || confirmedDefectIds.includes(defect.id) ? "there" : "gone";
 }
 

@@ -4,6 +4,8 @@ export const SEVERITY_LABELS = { major: "Major", minor: "Minor" };
 
 export const isMajor = ({ severity }) => severity === "major";
 
+export const isAsGraveAs = (one, other) => isMajor(one) || !isMajor(other);
+
 export const describeFaults = ({ faults, note }) => [...faults, note].filter(Boolean).join("; ");
 
 /** What an answer reports, if it is a fail. `faults` are the listed defects that were ticked. */
@@ -25,7 +27,7 @@ export function findingIn(field, answer) {
 export function judgeInspection(fields, answers, carried = []) {
 	const failed = fields.map(field => findingIn(field, lookUp(answers, field.key))).filter(Boolean);
 	const failedAgain = defect =>
-		failed.some(each => each.fieldKey === defect.fieldKey && (isMajor(each) || !isMajor(defect)));
+		failed.some(each => each.fieldKey === defect.fieldKey && isAsGraveAs(each, defect));
 	const findings = [...carried.filter(defect => !failedAgain(defect)), ...failed];
 	const result = findings.some(isMajor) ? "fail" : "pass";
 	return { findings, failedCount: findings.length, result };

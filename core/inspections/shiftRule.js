@@ -1,18 +1,22 @@
 import { allOf, ascendingBy } from "../records/collections.js";
 import { Refusal } from "../refusals.js";
 import { dayOf } from "../values/time.js";
-import { needsReview } from "./defects.js";
+import { needsReview, wasUnresolvedAt } from "./defects.js";
 import { isMajor } from "./results.js";
 import { expiryOf, validityOf } from "./validity.js";
 
 export const openShiftOf = (records, driverId) =>
 	allOf(records.shifts).find(shift => shift.driverId === driverId && !shift.endedAt);
 
-export const lastShiftOf = (records, driverId) =>
+const shiftsOf = (records, driverId) =>
 	allOf(records.shifts)
 		.filter(shift => shift.driverId === driverId)
-		.sort(ascendingBy("startedAt"))
-		.at(-1);
+		.sort(ascendingBy("startedAt"));
+
+export const lastShiftOf = (records, driverId) => shiftsOf(records, driverId).at(-1);
+
+export const shiftAfter = (records, driverId, time) =>
+	shiftsOf(records, driverId).find(({ startedAt }) => startedAt > time);
 
 /** A driver's inspections on the day of `at`, up to that moment, newest first. */
 export const inspectionsToday = (records, driverId, { at, offsetAt }) =>
@@ -26,12 +30,19 @@ export const inspectionsToday = (records, driverId, { at, offsetAt }) =>
 export const bearsOnShift = ({ purpose, result }) => purpose === "pre_trip" || result === "fail";
 
 /** A driver who was offline is held only to their own reports and what the server then had. */
-function wasGrounded(records, { truckId, driverId }, at) {
-	return allOf(records.defects).some(defect => {
-		const knownSince = defect.reportedBy === driverId ? defect.reportedAt : defect.receivedAt;
-		const stillOpen = !defect.resolvedAt || defect.resolvedAt > at;
-		return defect.truckId === truckId && isMajor(defect) && knownSince <= at && stillOpen;
-	});
+function wasKnownGrounded(records, { truckId, driverId }, at) {
+	const seenIds = allOf(records.inspections)
+		.filter(each => each.driverId === driverId && each.submittedAt <= at)
+		.flatMap(({ defectIds }) => defectIds);
+	const wasKnown = ({ id, reportedBy, reportedAt, receivedAt }) =>
+		seenIds.includes(id) || (reportedBy === driverId ? reportedAt : receivedAt) <= at;
+	return allOf(records.defects).some(
+		defect =>
+			defect.truckId === truckId &&
+			isMajor(defect) &&
+			wasKnown(defect) &&
+			wasUnresolvedAt(defect, at),
+	);
 }
 
 /** Why this inspection cannot start a shift at `moment.at`, or nothing if it can. */
@@ -47,9 +58,15 @@ export function shiftRefusal(records, inspection, moment) {
 		);
 	}
 	if (inspection.result === "fail") return new Refusal("inspection_failed");
-	const retired = !records.trucks[inspection.truckId]?.active;
-	if (retired || wasGrounded(records, inspection, moment.at)) {
+	const truck = records.trucks[inspection.truckId];
+	if (!truck.active || wasKnownGrounded(records, inspection, moment.at)) {
 		return new Refusal("truck_out_of_service");
+	}
+	if (inspection.facts.truckType !== truck.type) {
+		return new Refusal(
+			"inspection_needed",
+			`${truck.plate} was inspected as another type of truck.`,
+		);
 	}
 }
 

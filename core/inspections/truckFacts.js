@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { fileUrl } from "../records/files.js";
-import { looseText, reference, timestamp } from "../values/schemas.js";
+import { isStorable, looseText, reference, timestamp } from "../values/schemas.js";
 import { truckType } from "./checklist.js";
 import { REPAIR_OUTCOME_LABELS } from "./defects.js";
 import { odometerSchema } from "./odometer.js";
@@ -14,7 +14,7 @@ export const repairOutcome = z.enum(Object.keys(REPAIR_OUTCOME_LABELS), "Choose 
 const shownDefect = z.object({
 	id: reference("defect"),
 	templateId: reference("form"),
-	fieldKey: z.string().max(100),
+	fieldKey: z.string().max(100).refine(isStorable, "A key has an unreadable character."),
 	label: words,
 	faults: z.array(words).max(LIMITS.optionsPerField),
 	note: words,
@@ -22,6 +22,10 @@ const shownDefect = z.object({
 	severity: z.enum(Object.keys(SEVERITY_LABELS)),
 	reporterName: words,
 	reportedAt: timestamp,
+	remarks: z
+		.array(z.object({ at: timestamp, driverName: words, note: words }))
+		.max(LIMITS.remarksPerDefect)
+		.default([]),
 	repair: z
 		.object({
 			outcome: repairOutcome,
@@ -40,15 +44,13 @@ export const truckFactsShape = {
 	defects: z.array(shownDefect).max(LIMITS.defectsShown).optional(),
 };
 
-const asShown = defect =>
-	Object.fromEntries(Object.keys(shownDefect.shape).map(key => [key, defect[key]]));
+const asShown = defect => ({
+	...Object.fromEntries(Object.keys(shownDefect.shape).map(key => [key, defect[key]])),
+	remarks: defect.remarks.filter(({ note }) => note).map(({ photos: _many, ...remark }) => remark),
+});
 
 export const truckFactsOf = (truck, defects = []) => ({
 	truckType: truck.type,
 	...(truck.lastOdometer && { lastOdometer: truck.lastOdometer }),
 	defects: defects.slice(0, LIMITS.defectsShown).map(asShown),
 });
-
-/** The open defects that a driver was shown and says are still there. */
-export const carriedDefects = ({ defects = [] }, confirmedDefectIds) =>
-	defects.filter(({ id, repair }) => !repair && confirmedDefectIds.includes(id));

@@ -1,5 +1,6 @@
 import { allOf, ascendingBy, lookUp } from "../records/collections.js";
 import { DAY, shiftedBy } from "../values/time.js";
+import { wasUnresolvedAt } from "./defects.js";
 import { isMajor } from "./results.js";
 
 /** When a pre-trip inspection that was signed at `signedAt` stops covering the truck. */
@@ -21,7 +22,7 @@ const outlasted = (defect, inspection) =>
 	defect.truckId === inspection.truckId &&
 	// A repair that the driver saw came first, whatever the two devices' clocks said.
 	!wasShownRepaired(defect, inspection) &&
-	(!defect.resolvedAt || defect.resolvedAt > inspection.submittedAt);
+	wasUnresolvedAt(defect, inspection.submittedAt);
 
 /** Whether a phone needs a defect, and its certificate, to show this report to an officer. */
 export const bearsOnReport = (defect, inspection) =>

@@ -14,9 +14,9 @@ export function verdictOn(defect, { said, item, answer }) {
 	if (!item || !answer?.result) return said;
 	const finding = findingIn(item, answer);
 	if (!finding) return "gone";
-	if (!finding.description) return said;
+	if (finding.faults.length === 0) return said;
 	if (repeats(finding, defect)) return "there";
-	return finding.faults.length > 0 && faultsListed(defect, item).length > 0 ? "gone" : said;
+	return faultsListed(defect, item).length > 0 ? "gone" : said;
 }
 
 /** The item's answer once a driver has said whether its defect is there, so that they say it once. */

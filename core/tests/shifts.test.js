@@ -85,7 +85,7 @@ test("a new shift ends the last, and an older one that arrives late ends nothing
 	const inspection = yard.inspect({ at: earlier });
 	const [first, second] = [start(yard, inspection), start(yard, inspection)];
 	assert.equal(yard.records.shifts[first.id].endedAt, second.startedAt);
-	assert.equal(start(yard, inspection, earlier).endedAt, second.startedAt);
+	assert.equal(start(yard, inspection, earlier).endedAt, first.startedAt);
 	assert.deepEqual(openShiftOf(yard.records, yard.driver.userId), second);
 });
 

@@ -3,7 +3,7 @@ import { invalidFields } from "../refusals.js";
 import { capitalised } from "./words.js";
 
 // PostgreSQL cannot store a NUL or half of a surrogate pair.
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
+export const isStorable = text => !/[\0\p{Surrogate}]/u.test(text);
 
 /** Trimmed text that may be empty. `noun` reads like "the plate". */
 export const looseText = (noun, max = 200) =>
@@ -11,7 +11,7 @@ export const looseText = (noun, max = 200) =>
 		.string({ error: `Enter ${noun} as text.` })
 		.trim()
 		.max(max, `${capitalised(noun)} can have up to ${max} characters.`)
-		.refine(value => !UNSTORABLE.test(value), `${capitalised(noun)} has an unreadable character.`);
+		.refine(isStorable, `${capitalised(noun)} has an unreadable character.`);
 
 export const requiredText = (noun, max) =>
 	z.string({ error: `Enter ${noun}.` }).pipe(looseText(noun, max).min(1, `Enter ${noun}.`));

@@ -8,6 +8,7 @@ const EARLIEST = Date.parse("1000-01-01T00:00:00Z");
 
 export const isoTime = time => new Date(time).toISOString();
 export const laterOf = (a, b) => (a > b ? a : b);
+export const earlierOf = (a, b) => (a < b ? a : b);
 export const shiftedBy = (time, milliseconds) => isoTime(Date.parse(time) + milliseconds);
 
 /** When an act happened: never in the future, however fast the sender's clock runs. */

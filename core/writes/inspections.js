@@ -3,13 +3,17 @@ import { DRIVERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
 import { filesInAnswers } from "../forms/answers.js";
 import { failureAlerts } from "../inspections/alerts.js";
-import { PURPOSE_LABELS, checklistAsAsked } from "../inspections/checklist.js";
-import { defectsFound, groundsTruck } from "../inspections/defects.js";
+import {
+	PURPOSE_LABELS,
+	checklistAsAsked,
+	checklistsFor,
+	describeTruckTypes,
+} from "../inspections/checklist.js";
+import { carriedDefects, defectsFound, groundsTruck } from "../inspections/defects.js";
 import { flagsOf, readingOf } from "../inspections/flags.js";
 import { odometerSchema } from "../inspections/odometer.js";
 import { shiftClosedBy } from "../inspections/postTrip.js";
-import { judgeInspection } from "../inspections/results.js";
-import { carriedDefects } from "../inspections/truckFacts.js";
+import { isAsGraveAs, judgeInspection } from "../inspections/results.js";
 import { LIMITS } from "../limits.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { invalidFields, mustExist } from "../refusals.js";
@@ -47,11 +51,17 @@ const schema = creation({
 	error: "Enter the odometer reading.",
 });
 
-/** An answer in a section for another type of truck is dropped, like that of any hidden field. */
+/** An answer to what this truck is not asked is dropped, like a hidden field's. A fail never is. */
 function askedAnswers({ answers }, version, asked) {
-	const unasked = new Set(version.fields.map(({ key }) => key));
-	for (const { key } of asked.fields) unasked.delete(key);
-	return Object.fromEntries(Object.entries(answers).filter(([key]) => !unasked.has(key)));
+	const askedKeys = new Set(asked.fields.map(({ key }) => key));
+	const unasked = version.fields.filter(({ key }) => !askedKeys.has(key));
+	const failed = unasked.find(
+		({ key, type }) => type === "passfail" && lookUp(answers, key)?.result === "fail",
+	);
+	if (failed)
+		throw invalidFields({ [failed.key]: `This report does not ask about ${failed.label}.` });
+	const dropped = new Set(unasked.map(({ key }) => key));
+	return Object.fromEntries(Object.entries(answers).filter(([key]) => !dropped.has(key)));
 }
 
 function inspectionContent(input, { version, at }) {
@@ -82,17 +92,49 @@ function defectsNamedBy({ reviewedDefectIds, confirmedDefectIds, truckId }, reco
 	return [...new Set([...reviewed, ...confirmed])].filter(defect => defect?.truckId === truckId);
 }
 
+/** The sender's facts or, without them, the named defects as they stood for the driver. */
+function factsShown(input, { truck, version, named }, context) {
+	if (input.facts) return { truckType: truck.type, ...input.facts };
+	const wasOpen = ({ id, resolvedAt }) =>
+		input.confirmedDefectIds.includes(id) || resolvedAt > context.at;
+	const defects = named.map(defect => (wasOpen(defect) ? { ...defect, repair: null } : defect));
+	return factsOf({ truck, defects, fields: version.fields }, context);
+}
+
+/** The result is worked out from the facts, so they may not make light of what is confirmed. */
+function mustShowConfirmed(named, facts, confirmedDefectIds) {
+	const carried = carriedDefects(facts, confirmedDefectIds);
+	const isShown = defect =>
+		carried.some(each => each.id === defect.id && isAsGraveAs(each, defect));
+	const hidden = named.find(defect => confirmedDefectIds.includes(defect.id) && !isShown(defect));
+	if (hidden)
+		throw invalidFields({ facts: `The facts do not show the defect “${hidden.label}” as it is.` });
+}
+
+function mustSuitTruck(version, { truckType: type }) {
+	const problem =
+		(version.kind !== "inspection" && "an inspection form") ||
+		(checklistsFor([version], { type }).length === 0 && `for ${describeTruckTypes([type])}`);
+	if (problem) throw invalidFields({ templateId: `${version.title} is not ${problem}.` });
+}
+
 const newest = (known, given) => (given && !(known?.at > given.at) ? given : known);
 
 /** The truck carries its latest news, so that no list of trucks has to read their history. */
 function truckAfter(truck, inspection, found) {
 	const { id, submittedAt: at, date, purpose, result, failedCount, facts } = inspection;
 	const summary = { id, at, date, result, failedCount, driverName: facts.driverName };
+	const outOfService = truck.outOfService || found.some(groundsTruck);
+	const lastPreTrip = newest(truck.lastPreTrip, purpose === "pre_trip" && summary);
 	return {
 		...truck,
-		outOfService: truck.outOfService || found.some(groundsTruck),
+		outOfService,
 		lastOdometer: newest(truck.lastOdometer, readingOf(inspection)),
-		lastPreTrip: newest(truck.lastPreTrip, purpose === "pre_trip" && summary),
+		// A repair returns the truck to service, and revives no inspection from before it.
+		lastPreTrip: lastPreTrip && {
+			...lastPreTrip,
+			lapsed: outOfService || Boolean(lastPreTrip.lapsed),
+		},
 	};
 }
 
@@ -108,14 +150,10 @@ export const submitInspection = {
 		const { records, actor, at, offsetAt } = context;
 		const truck = mustExist(lookUp(records.trucks, input.truckId), "truck");
 		const version = versionNamedBy(input, records);
-		if (version.kind !== "inspection") {
-			throw invalidFields({ templateId: `${version.title} is not an inspection form.` });
-		}
 		const named = defectsNamedBy(input, records);
-		const facts = {
-			truckType: truck.type,
-			...(input.facts ?? factsOf({ truck, defects: named, fields: version.fields }, context)),
-		};
+		const facts = factsShown(input, { truck, version, named }, context);
+		mustSuitTruck(version, facts);
+		mustShowConfirmed(named, facts, input.confirmedDefectIds);
 		const signed = {
 			...lockedRecord(input, context),
 			...inspectionContent({ ...input, facts }, { version, at }),
@@ -131,8 +169,10 @@ export const submitInspection = {
 			defectIds: found.map(({ id }) => id),
 			flags: flagsOf(signed),
 		};
+		const sawRepair = id => facts.defects?.some(shown => shown.id === id && shown.repair);
 		const reviewed = named
 			.filter(({ id, state }) => state === "resolved" && input.reviewedDefectIds.includes(id))
+			.filter(({ id }) => sawRepair(id))
 			.map(defect => ({ ...defect, state: "reviewed", reviewId: record.id }));
 		const shift = record.purpose === "post_trip" && shiftClosedBy(records, record);
 		return {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { featuresAt } from "../company/features.js";
 import { EVERYONE, OFFICE, canTakeJobs, hasRole } from "../company/roles.js";
 import { groundedAlerts } from "../inspections/alerts.js";
-import { groundedAt } from "../inspections/defects.js";
+import { wasGroundedAt } from "../inspections/defects.js";
 import { jobToChange, mustBeOpen, mustNotBeCancelled } from "../jobs/access.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
@@ -155,9 +155,7 @@ function begunIn(truckId, job, context) {
 	const { records, at } = context;
 	const truck = mustExist(lookUp(records.trucks, truckId), "truck");
 	const record = { ...job, truckId, begunAt: at };
-	const grounded = allOf(records.defects).some(
-		defect => defect.truckId === truckId && groundedAt(defect, at),
-	);
+	const grounded = wasGroundedAt(records, truckId, at);
 	const what = `began job ${job.number}`;
 	const alerts = grounded ? groundedAlerts({ subjectId: job.id, truck, what }, context) : [];
 	return { record, changes: { jobs: [record], alerts } };

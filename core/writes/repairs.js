@@ -6,6 +6,7 @@ import { allOf, lookUp } from "../records/collections.js";
 import { Refusal, invalidFields, mustExist } from "../refusals.js";
 import { filesInSignature, signatureSchema } from "../signatures/ink.js";
 import { optionalText, reference } from "../values/schemas.js";
+import { laterOf } from "../values/time.js";
 import { creation, documentShape, lockedRecord } from "./inputs.js";
 
 function repairContent({ defectId, outcome, note, mechanicName, signature, facts }, { at }) {
@@ -30,9 +31,11 @@ export const resolveDefect = {
 	}),
 	describe: ({ defectId }, records) => `Sign off defect: ${records.defects[defectId].label}`,
 	decide(input, context) {
-		const { records, at } = context;
+		const { records } = context;
 		const defect = mustExist(lookUp(records.defects, input.defectId), "defect");
 		if (!isOpen(defect)) throw new Refusal("defect_closed");
+		// Or a slow clock would put the repair before its defect.
+		const at = laterOf(context.at, defect.reportedAt);
 		// The certificate waited on a phone, and a driver has found the defect since it was signed.
 		if (defect.confirmedAt > at) throw new Refusal("defect_seen_since");
 		const truck = records.trucks[defect.truckId];

@@ -1,8 +1,9 @@
 import { featuresAt } from "../company/features.js";
 import { DRIVERS, MANAGERS, hasRole } from "../company/roles.js";
 import { groundedAlerts } from "../inspections/alerts.js";
+import { wasGroundedAt } from "../inspections/defects.js";
 import { owesPostTrip } from "../inspections/postTrip.js";
-import { openShiftOf, shiftRefusal } from "../inspections/shiftRule.js";
+import { openShiftOf, shiftAfter, shiftRefusal } from "../inspections/shiftRule.js";
 import { lookUp } from "../records/collections.js";
 import { Refusal, mustExist } from "../refusals.js";
 import { reference } from "../values/schemas.js";
@@ -42,18 +43,23 @@ export const startShift = {
 			endedAt: null,
 			postTripId: null,
 		};
+		const truck = records.trucks[record.truckId];
+		const warning = groundedAlerts({ subjectId: id, truck, what: "started a shift" }, context);
+		const wasGrounded = wasGroundedAt(records, truck.id, at);
 		// A driver has one shift at a time: the later one ends the earlier, whichever arrives first.
+		const next = shiftAfter(records, actor.userId, at);
+		if (next) {
+			const past = ended(record, next.startedAt);
+			return { record: past, changes: { shifts: [past], alerts: wasGrounded ? warning : [] } };
+		}
 		const open = openShiftOf(records, actor.userId);
-		if (open?.startedAt > at) return changeTo("shifts", ended(record, open.startedAt));
 		// In the same truck, the new shift's inspection has just checked what the old shift did to it.
 		if (open && open.truckId !== record.truckId) mustNotOwePostTrip(open, context);
-		const truck = records.trucks[record.truckId];
-		const unaware = truck.outOfService && { subjectId: id, truck, what: "started a shift" };
 		return {
 			record,
 			changes: {
 				shifts: open ? [ended(open, at), record] : [record],
-				alerts: unaware ? groundedAlerts(unaware, context) : [],
+				alerts: wasGrounded || truck.outOfService ? warning : [],
 			},
 		};
 	},
