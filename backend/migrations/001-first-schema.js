@@ -96,7 +96,7 @@ CREATE TABLE defects (
 	"reportedBy" uuid NOT NULL REFERENCES members, "reporterName" text NOT NULL,
 	"reportedAt" timestamptz NOT NULL, "seenSince" timestamptz NOT NULL, "receivedAt" timestamptz NOT NULL,
 	remarks json NOT NULL, "timesConfirmed" integer NOT NULL, "confirmedAt" timestamptz,
-	repair json, "resolvedAt" timestamptz, "reviewId" uuid REFERENCES inspections
+	repair json, "resolvedAt" timestamptz, review json, "reviewId" uuid REFERENCES inspections
 );
 CREATE INDEX ON defects ("truckId", "reportedAt", id);
 CREATE INDEX ON defects ("companyId", state);

@@ -35,7 +35,7 @@ export const fleetModels = {
 		...owned({ id: key(TEXT) }),
 		...each(UUID, "truckId inspectionId templateId reportedBy reviewId"),
 		...each(TEXT, "fieldKey label note description severity state reporterName"),
-		...each(JSON, "faults photos remarks repair"),
+		...each(JSON, "faults photos remarks repair review"),
 		timesConfirmed: INTEGER,
 		...each(DATE, "reportedAt seenSince receivedAt confirmedAt resolvedAt"),
 	},

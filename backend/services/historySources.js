@@ -19,7 +19,7 @@ export function inspectionsWhere({ flagged, result } = {}) {
 	return {
 		select: `SELECT "companyId", "truckId", id, "submittedAt" AS at, "defectIds", facts, purpose,
 				"formTitle", result, "failedCount", odometer, "durationSeconds", flags, "libraryPhotos",
-				"comparedOdometer", ${ITEM_COUNT} AS "itemCount"
+				"templateVersion", place, "comparedOdometer", ${ITEM_COUNT} AS "itemCount"
 			FROM inspections WHERE ${tests.filter(Boolean).join(" AND ")}`,
 		entryOf: (row, ...rest) => inspectionEntry({ ...row, submittedAt: row.at }, ...rest),
 	};

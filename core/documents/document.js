@@ -1,3 +1,4 @@
+import { fileNameOf } from "../values/words.js";
 import { submissionLayout } from "./formLayout.js";
 import { markup } from "./html.js";
 import { inspectionLayout } from "./inspectionLayout.js";
@@ -14,6 +15,12 @@ const LAYOUTS = {
 };
 
 export const documentTitle = ({ kind, record }) => LAYOUTS[kind].title(record);
+
+/** With what tells it from others of the same title, where the title has no number. */
+export function pdfFileName(document) {
+	const subject = LAYOUTS[document.kind].subject?.(document.record) ?? [];
+	return fileNameOf([documentTitle(document).slice(0, 60), ...subject], "pdf");
+}
 
 export const imagesInDocument = ({ kind, record }) => LAYOUTS[kind].files(record);
 

@@ -1,4 +1,5 @@
 import { filesInAnswers } from "../forms/answers.js";
+import { showsGrounded } from "../inspections/defects.js";
 import {
 	declarationOf,
 	describeFindings,
@@ -21,6 +22,12 @@ function resultBanner(inspection, findings) {
 	const result = describeResult(inspection);
 	if (inspection.result === "fail")
 		return banner("bad", result, `${summary}. Not to be driven until certified.`);
+	if (showsGrounded(inspection.facts))
+		return banner(
+			"bad",
+			result,
+			`${summary}, but the truck is out of service for an earlier defect.`,
+		);
 	return banner(findings.length > 0 ? "waiting" : "good", result, summary);
 }
 
@@ -66,6 +73,7 @@ const driversDeclaration = inspection =>
 
 export const inspectionLayout = {
 	title: inspection => inspection.title,
+	subject: ({ facts }) => [facts.truckPlate, facts.date],
 	files: ({ fields, answers }) => filesInAnswers(fields, answers),
 	body(inspection, images, followUps = []) {
 		const { facts, purpose } = inspection;

@@ -12,6 +12,7 @@ const DECLARATIONS = {
 
 export const repairLayout = {
 	title: ({ facts }) => `Repair certificate: ${facts.defects[0].label}`,
+	subject: ({ facts }) => [facts.truckPlate, facts.date],
 	files: ({ facts }) => facts.defects[0].photos,
 	body({ facts, outcome, note, mechanicName, signature, signedAt }, images) {
 		const [defect] = facts.defects;
@@ -28,7 +29,6 @@ export const repairLayout = {
 			]),
 			heading("The defect as it was reported"),
 			defectTable([defect], defectWords),
-			photoGrid(photosOfDefect(defect), { images, libraryPhotos: [] }),
 			note && [heading(outcome === "repaired" ? "Work done" : "Reason"), paragraph(note)],
 			declaration({
 				title: "Certification",
@@ -37,6 +37,11 @@ export const repairLayout = {
 				moment: momentIn(facts, signedAt),
 				about: [facts.truckPlate, defect.label, result],
 			}),
+			// Last, so that the certification and its signature stay on the first page.
+			defect.photos.length > 0 && [
+				heading("Photos of the defect"),
+				photoGrid(photosOfDefect(defect), { images, libraryPhotos: [] }),
+			],
 		];
 	},
 };

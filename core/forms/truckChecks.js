@@ -1,5 +1,5 @@
-import { describeTruckTypes } from "../inspections/checklist.js";
-import { fieldsAskedOf, typesByField, typesServedBy } from "../inspections/coverage.js";
+import { describeTruckTypes, fieldsFor } from "../inspections/checklist.js";
+import { typesByField, typesServedBy } from "../inspections/coverage.js";
 import { capitalised } from "../values/words.js";
 import { testsIn } from "./conditions.js";
 import { nameOfField, takesAnswer } from "./fieldTypes.js";
@@ -35,7 +35,7 @@ export function problemOfTrucks(form) {
 	if (isMisplaced(form, form.kind)) return ONLY_INSPECTIONS;
 	if (form.kind !== "inspection") return undefined;
 	const leftOut = typesServedBy(form).filter(type => {
-		const asked = fieldsAskedOf(form, type);
+		const asked = fieldsFor(form, type);
 		return asked.length < form.fields.length && !asked.some(takesAnswer);
 	});
 	if (leftOut.length === 0) return undefined;

@@ -30,7 +30,7 @@ export function checklistsFor(versions, { type }) {
 	return particular.length > 0 ? particular : fitting;
 }
 
-function fieldsFor(fields, type) {
+export function fieldsFor({ fields }, type) {
 	let fits = true;
 	return fields.filter(field => (fits = field.type === "section" ? isFor(field, type) : fits));
 }
@@ -45,12 +45,19 @@ export const UNLISTED_ITEM = {
 
 const UNSAFE = { label: "Not safe to drive", severity: "major" };
 
-/** An item on its own, which can only fail. The driver can always say that it grounds the truck. */
-function asReported({ showIf: _onTheChecklist, defects = [], ...item }) {
-	const others = defects.filter(({ label }) => label !== UNSAFE.label);
-	const offered = item.critical ? defects : [...others, UNSAFE];
-	return { ...item, required: true, failOnly: true, defects: offered };
+/** A note alone is a minor defect, so the driver can always say that a fault grounds the truck. */
+function withUnsafe(field) {
+	if (field.type !== "passfail" || field.critical) return field;
+	const others = field.defects?.filter(({ label }) => label !== UNSAFE.label) ?? [];
+	return { ...field, defects: [...others, UNSAFE] };
 }
+
+/** An item on its own, which can only fail. */
+const asReported = ({ showIf: _onTheChecklist, ...item }) => ({
+	...item,
+	required: true,
+	failOnly: true,
+});
 
 function reportedItem({ fields }, itemKey) {
 	if (itemKey === undefined) return UNLISTED_ITEM;
@@ -63,7 +70,7 @@ export function checklistAsAsked(version, { purpose, truckType: type, itemKey })
 	const fields =
 		purpose === "defect_report"
 			? [asReported(reportedItem(version, itemKey))]
-			: fieldsFor(version.fields, type);
+			: fieldsFor(version, type);
 	const title = purpose === "pre_trip" ? version.title : PURPOSE_LABELS[purpose];
-	return { ...version, title, fields };
+	return { ...version, title, fields: fields.map(withUnsafe) };
 }

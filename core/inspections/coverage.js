@@ -1,20 +1,17 @@
 import { latestVersions } from "../forms/versions.js";
 import { allOf } from "../records/collections.js";
-import { checklistAsAsked, checklistsFor, truckType } from "./checklist.js";
+import { checklistsFor, fieldsFor, truckType } from "./checklist.js";
 
 const TYPES = truckType.options;
 
 /** The types of truck that an inspection form is for. */
 export const typesServedBy = form => TYPES.filter(type => checklistsFor([form], { type })[0]);
 
-export const fieldsAskedOf = (form, type) =>
-	checklistAsAsked(form, { purpose: "pre_trip", truckType: type }).fields;
-
 /** The types of truck that are asked each field: a Map from its key. */
 export function typesByField(form) {
 	const asked = new Map(form.fields.map(({ key }) => [key, []]));
 	for (const type of typesServedBy(form)) {
-		for (const { key } of fieldsAskedOf(form, type)) asked.get(key).push(type);
+		for (const { key } of fieldsFor(form, type)) asked.get(key).push(type);
 	}
 	return asked;
 }
@@ -29,7 +26,7 @@ export function typesToCompare(form) {
 
 /** For the key of a field that a type is never asked, that of the type's own first section. */
 export function counterpartOf(form, type, key) {
-	const asked = fieldsAskedOf(form, type);
+	const asked = fieldsFor(form, type);
 	const holdsKey = fields => fields.some(field => field.key === key);
 	if (form.kind !== "inspection" || holdsKey(asked) || !holdsKey(form.fields)) return undefined;
 	return asked.find(({ truckTypes }) => truckTypes?.length > 0)?.key;

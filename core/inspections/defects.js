@@ -54,6 +54,10 @@ export function repeats(finding, defect, said) {
 export const carriedDefects = ({ defects = [] }, confirmedDefectIds) =>
 	defects.filter(({ id, repair }) => !repair && confirmedDefectIds.includes(id));
 
+/** Whether a driver was shown that the truck was out of service. */
+export const showsGrounded = ({ defects = [] }) =>
+	defects.some(defect => !defect.repair && isMajor(defect));
+
 function saidOf({ id }, { facts, confirmedDefectIds }) {
 	if (confirmedDefectIds.includes(id)) return "there";
 	return facts.defects?.some(shown => shown.id === id) ? "gone" : undefined;
@@ -102,7 +106,7 @@ const raised = (finding, inspection, number) => ({
 	seenSince: inspection.submittedAt,
 	receivedAt: inspection.receivedAt,
 	...{ remarks: [], timesConfirmed: 0, confirmedAt: null },
-	...{ repair: null, resolvedAt: null, reviewId: null },
+	...{ repair: null, resolvedAt: null, review: null, reviewId: null },
 });
 
 /** A late report of just what has been repaired since must not ground the truck again. */

@@ -1,9 +1,9 @@
 import { readDraft } from "../forms/pages.js";
 import { lookUp } from "../records/collections.js";
 import { laterOf } from "../values/time.js";
-import { REPAIR_OUTCOME_LABELS, isAboutItem } from "./defects.js";
+import { REPAIR_OUTCOME_LABELS, isAboutItem, showsGrounded } from "./defects.js";
 import { formatDistance, odometerDoubt, readOdometer } from "./odometer.js";
-import { describeFaults, isMajor, judgeInspection } from "./results.js";
+import { describeFaults, judgeInspection } from "./results.js";
 import { VERDICT_LABELS, verdictOn } from "./verdicts.js";
 
 // A template's keys are trimmed and never empty, so these cannot clash with one.
@@ -83,9 +83,9 @@ export function readInspectionDraft(version, draft) {
 		odometer: readOdometer(draft.odometer).value,
 		confirmedDefectIds: defectsSaid("there").map(({ id }) => id),
 		reviewedDefectIds: defectsSaid("read").map(({ id }) => id),
-		wasGrounded: draft.facts.defects.some(defect => !defect.repair && isMajor(defect)),
+		wasGrounded: showsGrounded(draft.facts),
 	};
-	return { pages, problems, answers, outcome, pastOfItems: pastOfItems(earlier) };
+	return { pages, problems, answers, outcome, earlier, pastOfItems: pastOfItems(earlier) };
 }
 
 /** What signing means for the truck: `{ tone, words }`. */

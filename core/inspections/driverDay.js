@@ -52,3 +52,11 @@ export function trucksOnOffer(records, driverId, today) {
 	groups.others.sort(ascendingBy("taken"));
 	return groups;
 }
+
+/** The photos of defects that a driver may be asked about, their last truck's first. */
+export function photosToReview(records, driverId) {
+	const lastTruckId = lastShiftOf(records, driverId)?.truckId;
+	const defects = allOf(records.defects).filter(({ state }) => state !== "reviewed");
+	const own = defects.filter(({ truckId }) => truckId === lastTruckId);
+	return [...new Set([...own, ...defects].flatMap(({ photos }) => photos))];
+}

@@ -5,6 +5,7 @@ export const FLAG_LABELS = {
 	fast: "Finished quickly",
 	odometer: "Odometer out of line",
 	library_photo: "Photo from the library",
+	unheard: "Passed a truck that was out of service",
 	grounded: "Begun while the truck was out of service",
 };
 
@@ -21,7 +22,7 @@ function isTooFast({ purpose, fields, answers, durationSeconds }) {
 export const readingOf = ({ odometer, submittedAt }) =>
 	odometer === null ? undefined : { reading: odometer, at: submittedAt };
 
-export const flagsOf = inspection =>
+export const flagsOf = (inspection, { unheard }) =>
 	[
 		isTooFast(inspection) && "fast",
 		odometerDoubt(
@@ -30,4 +31,5 @@ export const flagsOf = inspection =>
 			inspection.facts.company.distanceUnit,
 		) && "odometer",
 		inspection.libraryPhotos.length > 0 && "library_photo",
+		unheard && "unheard",
 	].filter(Boolean);

@@ -1,5 +1,4 @@
 import { ascendingBy, lookUp } from "../records/collections.js";
-import { findingsAbout } from "./report.js";
 
 const certificateIn = ({ id, outcome, note, mechanicName, signature, signedAt, facts }) => ({
 	...{ id, outcome, note, mechanicName },
@@ -11,7 +10,7 @@ const reviewOf = (defect, inspection) => ({
 	signature: inspection.signature,
 	signedAt: inspection.submittedAt,
 	utcOffset: inspection.facts.utcOffset,
-	failedAgain: findingsAbout(defect, inspection).length > 0,
+	failedAgain: defect.review.failedAgain,
 });
 
 /**

@@ -13,8 +13,8 @@ const entry = (kind, { id, truckId }, at, offsetAt) => ({
 	...{ defects: [], flags: [] },
 });
 
-function defectSummary({ id, inspectionId, label, description, severity, state, repair }) {
-	return { id, inspectionId, label, description, severity, state, repair };
+function defectSummary({ id, inspectionId, label, description, severity, state, repair, review }) {
+	return { id, inspectionId, label, description, severity, state, repair, review };
 }
 
 const summariesOf = defects => [...defects].sort(gravestFirst).map(defectSummary);
@@ -26,6 +26,8 @@ export function inspectionEntry(inspection, defects, offsetAt) {
 		...entry("inspection", inspection, inspection.submittedAt, offsetAt),
 		...{ purpose, formTitle, result, failedCount, odometer, durationSeconds },
 		title: PURPOSE_LABELS[purpose],
+		templateVersion: inspection.templateVersion,
+		place: inspection.place,
 		truckPlate: facts.truckPlate,
 		by: facts.driverName,
 		distanceUnit: facts.company.distanceUnit,

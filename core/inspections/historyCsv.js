@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 import { clockOf, dayOf } from "../values/time.js";
+import { fileNameOf } from "../values/words.js";
 import { REPAIR_OUTCOME_LABELS } from "./defects.js";
 import { FLAG_LABELS } from "./flags.js";
 import { SEVERITY_LABELS, describeResult } from "./results.js";
@@ -25,10 +26,13 @@ const ENTRY_COLUMNS = {
 	Driver: entry => entry.by,
 	Record: entry => entry.title,
 	Form: entry => entry.formTitle,
+	"Form version": entry => entry.templateVersion,
 	Result: entry => entry.result && describeResult(entry),
 	Odometer: entry => entry.odometer,
 	Unit: entry => (entry.odometer === null ? "" : entry.distanceUnit),
 	"Seconds taken": entry => entry.durationSeconds,
+	Latitude: entry => entry.place?.lat,
+	Longitude: entry => entry.place?.lng,
 	Flags: entry => entry.flags.map(flagText).join("\n"),
 };
 
@@ -49,6 +53,24 @@ const REPAIR_COLUMNS = {
 	"Certified at": ({ signedAt }, offsetAt) => clockOf(signedAt, offsetAt(signedAt)),
 };
 
+const REVIEW_COLUMNS = {
+	"Reviewed by": review => review.driverName,
+	"Reviewed on": ({ at }, offsetAt) => dayOf(at, offsetAt(at)),
+	"Reviewed at": ({ at }, offsetAt) => clockOf(at, offsetAt(at)),
+	Review: ({ failedAgain }) => (failedAgain ? "Failed the item again" : "Reviewed the repair"),
+};
+
+// A plate can change, and these do not.
+const ID_COLUMNS = { "Record ID": entry => entry.id, "Truck ID": entry => entry.truckId };
+
+const COLUMNS = {
+	...ENTRY_COLUMNS,
+	...DEFECT_COLUMNS,
+	...REPAIR_COLUMNS,
+	...REVIEW_COLUMNS,
+	...ID_COLUMNS,
+};
+
 const cellsOf = (columns, subject, context) =>
 	Object.values(columns).map(read => subject && read(subject, context));
 
@@ -57,11 +79,7 @@ const linesOf = rows =>
 
 export const csvHeading = timeZone =>
 	BYTE_ORDER_MARK +
-	linesOf([
-		Object.keys({ ...ENTRY_COLUMNS, ...DEFECT_COLUMNS, ...REPAIR_COLUMNS }).map(name =>
-			name === "Time" ? `Time (${timeZone})` : name,
-		),
-	]);
+	linesOf([Object.keys(COLUMNS).map(name => (name === "Time" ? `Time (${timeZone})` : name))]);
 
 /** A line for each defect of an entry, with its repair, or one line if it has none. */
 export const csvLines = (entries, offsetAt) =>
@@ -71,13 +89,15 @@ export const csvLines = (entries, offsetAt) =>
 				...cellsOf(ENTRY_COLUMNS, entry),
 				...cellsOf(DEFECT_COLUMNS, defect, entry),
 				...cellsOf(REPAIR_COLUMNS, defect?.repair, offsetAt),
+				...cellsOf(REVIEW_COLUMNS, defect?.review, offsetAt),
+				...cellsOf(ID_COLUMNS, entry),
 			]),
 		),
 	);
 
 export function csvFileName({ plate, from, to }) {
 	const words = ["Inspections", plate, from && `from ${from}`, to && `to ${to}`].filter(Boolean);
-	return `${words.join(" ").replace(/[^\p{L}\p{N}]+/gu, "-")}.csv`;
+	return fileNameOf(words, "csv");
 }
 
 const LINE_FEED = 10;

@@ -48,3 +48,10 @@ export function describeTimeOpen({ reportedAt }, now) {
 	const age = Date.parse(now) - Date.parse(reportedAt);
 	return age < MINUTE ? "Just reported" : `Open for ${formatSpan(age)}`;
 }
+
+/** What the app asks of a certificate beyond what the server does, by input. */
+export const gapsInRepair = ({ outcome, note, mechanicName }) => ({
+	...(outcome === "not_needed" && !note && { note: "Say why no repair is needed." }),
+	...(outcome === "repaired" && !note && { note: "Say what was done." }),
+	...(outcome === "repaired" && !mechanicName && { mechanicName: "Enter who did the work." }),
+});

@@ -1,6 +1,6 @@
 import { allOf, ascendingBy, lookUp } from "../records/collections.js";
 import { DAY, shiftedBy } from "../values/time.js";
-import { wasUnresolvedAt } from "./defects.js";
+import { showsGrounded, wasUnresolvedAt } from "./defects.js";
 import { isMajor } from "./results.js";
 
 /** When a pre-trip inspection that was signed at `signedAt` stops covering the truck. */
@@ -38,6 +38,7 @@ export function defectsSince(inspection, records) {
 }
 
 const wasGroundedSince = (inspection, records) =>
+	showsGrounded(inspection.facts) ||
 	lookUp(records.trucks, inspection.truckId)?.outOfService ||
 	allOf(records.defects).some(defect => isMajor(defect) && outlasted(defect, inspection));
 
@@ -48,3 +49,9 @@ export function validityOf(inspection, records, at) {
 	if (wasGroundedSince(inspection, records)) return "grounded";
 	return expiryOf(inspection.submittedAt) <= at ? "expired" : "valid";
 }
+
+/** What a copy for an officer must add, since the report as it was signed cannot say it. */
+export const lapseNotice = (inspection, records, at) =>
+	validityOf(inspection, records, at) === "grounded"
+		? `${VALIDITY_LABELS.grounded}. A major defect took the truck out of service.`
+		: undefined;

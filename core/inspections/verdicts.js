@@ -7,11 +7,14 @@ export const VERDICT_LABELS = { there: "Still there", gone: "Not found", read: "
 const faultsListed = (defect, item) =>
 	defect.faults.filter(fault => item.defects?.some(({ label }) => label === fault));
 
-/** The item's answer has the last word, so that a report can never contradict itself. */
+/**
+ * The item's answer has the last word, so that a report can never contradict itself. But nothing is
+ * "not found" by a driver who has not been shown it.
+ */
 export function verdictOn(defect, { said, item, answer }) {
 	// It may have been repaired since the driver spoke.
 	if (defect.repair) return said === "read" ? said : undefined;
-	if (!item || !answer?.result) return said;
+	if (!said || !item || !answer?.result) return said;
 	const finding = findingIn(item, answer);
 	if (!finding) return "gone";
 	if (finding.faults.length === 0) return said;

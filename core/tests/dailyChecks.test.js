@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { fieldsAskedOf } from "../inspections/coverage.js";
+import { fieldsFor } from "../inspections/checklist.js";
 import { findingIn } from "../inspections/results.js";
 import { canadianCheckStarter as canada } from "../starters/dailyChecks/canada.js";
 import { ukCheckStarter as uk } from "../starters/dailyChecks/uk.js";
@@ -48,7 +48,7 @@ test("every truck is asked the 11 US items, or the 23 Canadian systems, each on 
 		[canada, CANADIAN_SYSTEMS, 23],
 	]) {
 		for (const type of Object.keys(GEAR)) {
-			const found = names.map(name => itemNamed(fieldsAskedOf(starter, type), name));
+			const found = names.map(name => itemNamed(fieldsFor(starter, type), name));
 			assert.equal(new Set(found.filter(Boolean)).size, count);
 		}
 	}

@@ -6,8 +6,8 @@ import { problemOfTest, testsIn } from "../forms/conditions.js";
 import { FIELD_TYPES, takesAnswer } from "../forms/fieldTypes.js";
 import { problemsOfPublishing } from "../forms/templateChecks.js";
 import { findVersion } from "../forms/versions.js";
-import { TRUCK_TYPE_LABELS } from "../inspections/checklist.js";
-import { fieldsAskedOf, typesServedBy } from "../inspections/coverage.js";
+import { TRUCK_TYPE_LABELS, fieldsFor } from "../inspections/checklist.js";
+import { typesServedBy } from "../inspections/coverage.js";
 import { lookUp } from "../records/collections.js";
 import { STARTERS } from "../starters/starters.js";
 import { OPERATORS, anyForm } from "./support/anyForm.js";
@@ -127,7 +127,7 @@ test("every inspection that publishes gives each of its types of truck something
 		const published = yard.publish(sound);
 		const form = findVersion(yard.records, published);
 		for (const type of typesServedBy(form)) {
-			const asked = fieldsAskedOf(form, type);
+			const asked = fieldsFor(form, type);
 			const { visible, problems } = fillIn(asked, whims);
 			assert.deepEqual(problems, {});
 			assert.equal(visible.some(takesAnswer), form.fields.some(takesAnswer));
@@ -146,7 +146,7 @@ for (const starter of STARTERS) {
 		for (const [run, whims] of fc.sample(anyWhims, { seed: 1, numRuns: 25 }).entries()) {
 			const type = TRUCK_TYPES[run % TRUCK_TYPES.length];
 			yard.write(yard.manager, "editTruck", { truckId: yard.truck.id, type });
-			const { visible, answers } = fillIn(fieldsAskedOf(starter, type), whims);
+			const { visible, answers } = fillIn(fieldsFor(starter, type), whims);
 			const filled = { ...form, answers };
 			const record = starter.kind === "inspection" ? yard.inspect(filled) : yard.sign(job, filled);
 			assert.deepEqual(record.answers, answers);

@@ -87,21 +87,42 @@ test("a CSV has a line for each defect with its repair, in words and the company
 	const yard = readyYard();
 	yard.now = "2027-01-16T07:58:00.000Z";
 	const horn = { result: "fail", defects: ["Does not sound"] };
-	const failed = yard.inspect({ answers: { ...BAD_BRAKES, horn } });
+	const failed = yard.inspect({
+		answers: { ...BAD_BRAKES, horn },
+		place: { lat: 34.05, lng: -118.24 },
+	});
 	const again = yard.inspect({ answers: { ...ALL_PASS, horn } });
 	yard.write(yard.manager, "resolveDefect", {
 		...{ defectId: failed.defectIds[0], outcome: "not_needed", signature: AN_X },
 		...{ note: 'Bled, "firm" now', mechanicName: "Zoë Sample" },
 	});
-	const [brakes, ...others] = csvOf(yard, failed, again, yard.inspect());
+	const [brakes, ...others] = csvOf(
+		yard,
+		failed,
+		again,
+		yard.inspect({ reviewedDefectIds: [failed.defectIds[0]] }),
+	);
 	assert.deepEqual(brakes, {
 		...{ Date: "2027-01-15", "Time (America/Los_Angeles)": "23:58", Truck: "FLAT 12" },
 		...{ Driver: "Sample Driver", Record: "Pre-trip inspection", Result: "Failed" },
 		...{ Form: "Daily pre-trip inspection", Odometer: "84210", Unit: "mi" },
 		...{ "Seconds taken": "", Flags: "", Defect: "Service brakes", Details: "Soft pedal" },
-		...{ Severity: "Major", Found: "New", "State now": "Signed off", Repair: "No repair needed" },
+		...{
+			Severity: "Major",
+			Found: "New",
+			"State now": "Signed off and reviewed by a driver",
+			Repair: "No repair needed",
+		},
 		...{ "Repair note": 'Bled, "firm" now', Mechanic: "Zoë Sample" },
 		...{ "Certified by": "Sample Signer", "Certified on": "2027-01-16", "Certified at": "00:00" },
+		...{ "Reviewed by": "Sample Driver", "Reviewed on": "2027-01-16", "Reviewed at": "00:01" },
+		...{
+			Review: "Reviewed the repair",
+			"Form version": "1",
+			Latitude: "34.05",
+			Longitude: "-118.24",
+		},
+		...{ "Record ID": failed.id, "Truck ID": yard.truck.id },
 	});
 	assert.deepEqual(
 		others.map(row => [row.Result, row.Defect, row.Found, row.Repair]),

@@ -166,6 +166,21 @@ test("a defect that is repaired during the walk-round is asked about again, as a
 	assert.equal(earlier().verdict, undefined);
 });
 
+test("a defect that is reported during the walk-round is asked about, though its item has passed", () => {
+	const yard = readyYard();
+	const { read } = draftIn(yard);
+	yard.inspect({ answers: BAD_BRAKES }, yard.manager);
+	const { facts } = draftIn(yard).draft;
+	assert.deepEqual(unfinished(read({ answers: ALL_PASS, odometer: "84210", facts })), [
+		"Service brakes",
+	]);
+});
+
+test("a driver can ground a truck for a fault that its item does not list", () => {
+	const horn = { result: "fail", note: "Smoking", defects: ["Not safe to drive"] };
+	assert.equal(draftIn(readyYard()).submit({ ...ALL_PASS, horn }).result, "fail");
+});
+
 test("before signing, the driver is told what it means for the truck", () => {
 	const yard = readyYard();
 	const told = answers => consequenceOf(draftIn(yard).read({ answers }).outcome, "FLAT 12").words;

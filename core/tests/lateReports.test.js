@@ -1,10 +1,11 @@
 // Phones that were offline send their records in any order, with the facts that they had.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { documentHtml } from "../documents/document.js";
-import { truckFactsOf } from "../inspections/truckFacts.js";
+import { documentHtml, pdfFileName } from "../documents/document.js";
 import { wasGroundedAt } from "../inspections/defects.js";
 import { fleetOf } from "../inspections/fleet.js";
+import { truckFactsOf } from "../inspections/truckFacts.js";
+import { lapseNotice } from "../inspections/validity.js";
 import { allOf } from "../records/collections.js";
 import { MINUTE, shiftedBy } from "../values/time.js";
 import { ALL_PASS } from "./support/company.js";
@@ -164,4 +165,31 @@ test("a pre-trip from before a grounding never makes the truck ready again", () 
 	assert.equal(standing(), "inspect_again");
 	yard.inspect();
 	assert.equal(standing(), "ready");
+});
+
+test("a pass from a phone that had not heard of a grounding is flagged and told of, and its shift refused", () => {
+	const yard = readyYard();
+	const facts = factsNow(yard);
+	yard.inspect({ answers: BAD_BRAKES }, yard.manager);
+	const passed = yard.inspect({ facts });
+	assert.deepEqual(passed.flags, ["unheard"]);
+	assert.deepEqual(
+		yard.last.changes.alerts.map(({ userId }) => userId),
+		[yard.driver.userId, yard.manager.userId],
+	);
+	assertRefused(() => start(yard, passed), "truck_out_of_service");
+});
+
+test("a pass of a truck that was shown as out of service says so, and is never valid", () => {
+	const yard = readyYard();
+	yard.inspect({ answers: BAD_BRAKES });
+	const facts = factsNow(yard);
+	yard.resolve(defectsOf(yard)[0]);
+	const record = yard.inspect({ facts });
+	assert.match(lapseNotice(record, yard.records, yard.now), /^No longer valid/);
+	assert.match(documentHtml({ kind: "inspection", record }), /the truck is out of service/);
+	assert.equal(
+		pdfFileName({ kind: "inspection", record }),
+		"Daily-pre-trip-inspection-FLAT-12-2027-01-15.pdf",
+	);
 });

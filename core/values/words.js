@@ -12,3 +12,12 @@ export function listLabels(records, most = 3) {
 	const more = records.length > most ? ` and ${countOf(records.length - most, "other")}` : "";
 	return named.join("; ") + more;
 }
+
+/** Letters and digits only, so that it is safe on every device and in a header. */
+export const fileNameOf = (words, extension) =>
+	`${
+		words
+			.join(" ")
+			.match(/[\p{L}\p{N}]+/gu)
+			?.join("-") ?? "File"
+	}.${extension}`;

@@ -2,17 +2,23 @@ import { z } from "zod";
 import { DRIVERS } from "../company/roles.js";
 import { factsOf } from "../documents/facts.js";
 import { filesInAnswers } from "../forms/answers.js";
-import { failureAlerts } from "../inspections/alerts.js";
+import { failureAlerts, groundedAlerts } from "../inspections/alerts.js";
 import {
 	PURPOSE_LABELS,
 	checklistAsAsked,
 	checklistsFor,
 	describeTruckTypes,
 } from "../inspections/checklist.js";
-import { carriedDefects, defectsFound, groundsTruck } from "../inspections/defects.js";
+import {
+	carriedDefects,
+	defectsFound,
+	groundsTruck,
+	showsGrounded,
+} from "../inspections/defects.js";
 import { flagsOf, readingOf } from "../inspections/flags.js";
 import { odometerSchema } from "../inspections/odometer.js";
 import { shiftClosedBy } from "../inspections/postTrip.js";
+import { findingsAbout } from "../inspections/report.js";
 import { isAsGraveAs, judgeInspection } from "../inspections/results.js";
 import { LIMITS } from "../limits.js";
 import { allOf, lookUp } from "../records/collections.js";
@@ -118,6 +124,17 @@ function mustSuitTruck(version, { truckType: type }) {
 	if (problem) throw invalidFields({ templateId: `${version.title} is not ${problem}.` });
 }
 
+function reviewedIn(inspection, defect) {
+	const { id: reviewId, submittedAt: at, facts } = inspection;
+	const failedAgain = findingsAbout(defect, inspection).length > 0;
+	return {
+		...defect,
+		state: "reviewed",
+		reviewId,
+		review: { at, driverName: facts.driverName, failedAgain },
+	};
+}
+
 const newest = (known, given) => (given && !(known?.at > given.at) ? given : known);
 
 /** The truck carries its latest news, so that no list of trucks has to read their history. */
@@ -136,6 +153,15 @@ function truckAfter(truck, inspection, found) {
 			lapsed: outOfService || Boolean(lastPreTrip.lapsed),
 		},
 	};
+}
+
+const passesUnaware = ({ purpose, result, facts }, truck) =>
+	purpose === "pre_trip" && result === "pass" && truck.outOfService && !showsGrounded(facts);
+
+function alertsOf(inspection, { truck, unheard }, context) {
+	if (inspection.result === "fail") return failureAlerts(inspection, context);
+	const what = "passed an inspection";
+	return unheard ? groundedAlerts({ subjectId: inspection.id, truck, what }, context) : [];
 }
 
 export const submitInspection = {
@@ -164,16 +190,18 @@ export const submitInspection = {
 		};
 		const known = allOf(records.defects).filter(({ truckId }) => truckId === truck.id);
 		const found = defectsFound(signed, known);
+		// Its shift may be refused, and a refusal tells nobody at the office.
+		const unheard = Boolean(input.facts) && passesUnaware(signed, truck);
 		const record = {
 			...signed,
 			defectIds: found.map(({ id }) => id),
-			flags: flagsOf(signed),
+			flags: flagsOf(signed, { unheard }),
 		};
 		const sawRepair = id => facts.defects?.some(shown => shown.id === id && shown.repair);
 		const reviewed = named
 			.filter(({ id, state }) => state === "resolved" && input.reviewedDefectIds.includes(id))
 			.filter(({ id }) => sawRepair(id))
-			.map(defect => ({ ...defect, state: "reviewed", reviewId: record.id }));
+			.map(defect => reviewedIn(record, defect));
 		const shift = record.purpose === "post_trip" && shiftClosedBy(records, record);
 		return {
 			record,
@@ -182,7 +210,7 @@ export const submitInspection = {
 				shifts: shift ? [{ ...shift, postTripId: record.id }] : [],
 				defects: [...new Map([...found, ...reviewed].map(each => [each.id, each])).values()],
 				trucks: [truckAfter(truck, record, found)],
-				alerts: record.result === "fail" ? failureAlerts(record, context) : [],
+				alerts: alertsOf(record, { truck, unheard }, context),
 			},
 			files: [
 				...filesInAnswers(record.fields, record.answers),

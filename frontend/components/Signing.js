@@ -7,16 +7,21 @@ import { Input } from "./Input";
 import { SPACE } from "./scales";
 import { Screen } from "./Screen";
 import { SignaturePad } from "./SignaturePad";
+import { Text } from "./Text";
 
 function problemsWith(signature) {
 	const issue = signatureSchema.safeParse(signature).error?.issues[0];
 	return issue && { [issue.path[0] === "signerName" ? "name" : "ink"]: issue.message };
 }
 
-/** A screen that takes a name and a signature. `children` say what is being signed. */
+/**
+ * A screen that takes a name and a signature. `children` say what is being signed.
+ * With `ownName`, the signed-in person is signing, and their name cannot be changed.
+ */
 export function Signing({
 	signature,
 	asksCapacity,
+	ownName,
 	label,
 	onChange,
 	onSigned,
@@ -49,15 +54,19 @@ export function Signing({
 					contentContainerStyle={{ gap: SPACE.m }}
 					keyboardShouldPersistTaps="handled"
 				>
-					<Input
-						label="Your full name"
-						autoCapitalize="words"
-						autoComplete="off"
-						autoCorrect={false}
-						value={signature?.signerName}
-						problem={problems?.name}
-						onChange={signerName => change({ signerName })}
-					/>
+					{ownName ? (
+						<Text kind="label">{`Signing as ${signature.signerName}`}</Text>
+					) : (
+						<Input
+							label="Your full name"
+							autoCapitalize="words"
+							autoComplete="off"
+							autoCorrect={false}
+							value={signature?.signerName}
+							problem={problems?.name}
+							onChange={signerName => change({ signerName })}
+						/>
+					)}
 					{asksCapacity && (
 						<Choices
 							label="You are signing as"

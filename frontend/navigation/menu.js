@@ -16,7 +16,7 @@ const MENU = [
 				MANAGERS,
 				"archive-outline",
 				"Set aside",
-				"Signed records that a job could not take",
+				"Signed records that the server could not take",
 			),
 		],
 	},

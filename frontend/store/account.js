@@ -5,7 +5,7 @@ import { warn } from "../services/toasts";
 import { loadAccountStore } from "./accountStore";
 import { clockCorrected } from "./cache";
 import { discardAll, isHandover } from "./discard";
-import { startPrinter } from "./documents";
+import { startPhotoFetcher, startPrinter } from "./documents";
 import { startFormSaver } from "./formEdits";
 import { recoverDrafts } from "./forms";
 import { linkChanged, waitsCutShort } from "./link";
@@ -120,6 +120,7 @@ export async function openAccount(signIn, { onDisplaced, onDeactivated }) {
 	stops.push(
 		startSender(account),
 		startPrinter(account),
+		startPhotoFetcher(account),
 		startFormSaver(account),
 		startRealtime(account),
 		leaveWhenDeactivated(account, onDeactivated),

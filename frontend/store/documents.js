@@ -2,9 +2,10 @@ import { OFFICE, hasRole } from "@towing/core/company/roles";
 import {
 	awaitsPdf,
 	documentHtml,
-	documentTitle,
 	imagesInDocument,
+	pdfFileName,
 } from "@towing/core/documents/document";
+import { photosToReview } from "@towing/core/inspections/driverDay";
 import { DOCUMENT_COLLECTIONS, allOf } from "@towing/core/records/collections";
 import { FILE_TYPES } from "@towing/core/records/files";
 import { DOCUMENT_PATHS } from "@towing/core/records/protocol";
@@ -94,6 +95,29 @@ export function startPrinter(account) {
 	return () => stops.forEach(stop => stop());
 }
 
+// A driver's own truck seldom has more, and each is a third of a megabyte.
+const MOST_PHOTOS_AHEAD = 30;
+
+/** Fetches the photos of outstanding defects while there is a signal, for a walk-round that has none. */
+export function startPhotoFetcher(account) {
+	const { store } = account;
+	const tried = new Set();
+	async function fetchPhotos() {
+		const me = selectMe(store.getState());
+		if (me?.role !== "driver") return;
+		const urls = photosToReview(store.getState().cache.records, me.userId).slice(
+			0,
+			MOST_PHOTOS_AHEAD,
+		);
+		for (const url of urls) {
+			if (tried.has(url) || account.closed) continue;
+			tried.add(url);
+			await ensureFile(account, url).catch(() => tried.delete(url));
+		}
+	}
+	return account.watch([state => state.cache.records.defects], fetchPhotos);
+}
+
 export const fileUri = url => async (_dispatch, _getState, account) => {
 	await ensureFile(account, url);
 	return account.files.uri(url);
@@ -129,11 +153,8 @@ export const supplyMissingPdf = document => async (_dispatch, getState, account)
 /** The attached PDF where nothing has been added to it and it can be had, and otherwise a fresh print. */
 export const shareDocument = document => async (dispatch, _getState, account) => {
 	const { pdfUrl, status } = document.record;
-	const isWholeStory = status !== "void" && !document.followUps?.length;
+	const isWholeStory = status !== "void" && !document.followUps?.length && !document.notice;
 	const attached =
 		pdfUrl && isWholeStory && (await dispatch(fileUri(pdfUrl)).catch(() => undefined));
-	const fileName = `${documentTitle(document)
-		.replace(/[^\p{L}\p{N}]+/gu, "-")
-		.slice(0, 60)}.pdf`;
-	await sharePdf(attached || (await print(account, document)), fileName);
+	await sharePdf(attached || (await print(account, document)), pdfFileName(document));
 };

@@ -19,7 +19,7 @@ export const draftsSlice = createSlice({
 			else draft.answers[key] = answer;
 			wipeInk(draft);
 		},
-		/** What an inspection asks besides its checklist: `odometer`, `confirmedOdometer`, `verdicts`. */
+		/** What an inspection asks besides its checklist: `odometer`, `confirmedOdometer`, `verdicts`, and the `facts` behind them. */
 		truckAnswersChanged(state, { payload: { id, ...changes } }) {
 			wipeInk(Object.assign(state.byId[id], changes));
 		},

@@ -62,13 +62,6 @@ export const isInspectionUnderWay = ({ answers, odometer, verdicts, begunAt }, n
 	Boolean(Object.keys(answers).length > 0 || odometer || verdicts) &&
 	now <= shiftedBy(begunAt, INSPECTION_DRAFT_LIFETIME);
 
-/** Once there is ink, the draft keeps the facts that the signer was shown. */
-export const refreshFacts = id => (dispatch, getState) => {
-	const draft = getState().drafts.byId[id];
-	if (!draft.signature?.strokes?.length)
-		dispatch(draftChanged({ id, facts: factsFor(draft, worldOf(getState())) }));
-};
-
 /**
  * Opens a form for `{ jobId }` or an inspection for `{ truckId, purpose, itemKey? }`, and returns the
  * draft's id. A draft that was begun earlier is resumed, on the version that it was begun with.
@@ -77,10 +70,15 @@ export const beginForm =
 	(subject, { templateId, version }) =>
 	(dispatch, getState) => {
 		const draft = findDraft(getState(), subjectOf({ ...subject, templateId }));
-		const { now } = worldOf(getState());
-		if (!draft || (draft.truckId && !isInspectionUnderWay(draft, now)))
+		const world = worldOf(getState());
+		if (!draft || (draft.truckId && !isInspectionUnderWay(draft, world.now)))
 			return dispatch(newDraft({ ...subject, templateId, templateVersion: version }));
-		dispatch(refreshFacts(draft.id));
+		// Once there is ink, the draft keeps the facts that the signer was shown. An inspection's
+		// defects are caught up with apart, since answers hang on them.
+		if (!draft.signature?.strokes?.length) {
+			const kept = draft.truckId && { defects: draft.facts.defects };
+			dispatch(draftChanged({ id: draft.id, facts: { ...factsFor(draft, world), ...kept } }));
+		}
 		return draft.id;
 	};
 

@@ -1,9 +1,12 @@
+import { outstandingDefects } from "@towing/core/inspections/defects";
 import { answerAfterVerdict } from "@towing/core/inspections/verdicts";
-import { lookUp } from "@towing/core/records/collections";
+import { LIMITS } from "@towing/core/limits";
+import { allOf, lookUp } from "@towing/core/records/collections";
 import { currentPlace } from "../services/location";
 import { answerChanged, draftChanged, truckAnswersChanged } from "./drafts";
-import { beginForm } from "./forms";
-import { selectDraftVersion } from "./paging";
+import { beginForm, factsFor, isInspectionUnderWay } from "./forms";
+import { selectDraftVersion, selectReading } from "./paging";
+import { selectRecords, worldOf } from "./selectors";
 
 /** Nothing waits for the fix, and a report with none says so. */
 const notePlace = id => async (dispatch, getState) => {
@@ -33,3 +36,39 @@ export const giveVerdict =
 		const answer = answerAfterVerdict(defect, { said, item, answer: lookUp(answers, item.key) });
 		dispatch(answerChanged({ id, key: item.key, answer }));
 	};
+
+const standingOf = defects => defects.map(({ id, repair }) => `${id} ${Boolean(repair)}`).join();
+
+export function selectIsBehindTruck(state, id) {
+	const { truckId, purpose, facts } = state.drafts.byId[id] ?? {};
+	const records = selectRecords(state);
+	// Once it is signed, the change is its own.
+	if (!truckId || purpose === "defect_report" || records.inspections[id]) return false;
+	const now = outstandingDefects(records, truckId).slice(0, LIMITS.defectsShown);
+	return standingOf(now) !== standingOf(facts.defects);
+}
+
+/** An item that failed only for a defect which has been repaired is to be checked again. */
+export const catchUpWithTruck = id => (dispatch, getState) => {
+	if (!selectIsBehindTruck(getState(), id)) return false;
+	const facts = factsFor(getState().drafts.byId[id], worldOf(getState()));
+	const isOpen = ({ id: defectId }) =>
+		facts.defects.some(each => each.id === defectId && !each.repair);
+	for (const earlier of selectReading(getState(), id).earlier) {
+		if (earlier.verdict === "there" && !isOpen(earlier.defect))
+			dispatch(giveVerdict(id, earlier, "gone"));
+	}
+	dispatch(truckAnswersChanged({ id, facts }));
+	return true;
+};
+
+/** A defect report that says something, and that nobody has been told of. */
+export const selectUnsignedReport = (state, now) =>
+	allOf(state.drafts.byId).find(
+		draft =>
+			draft.purpose === "defect_report" &&
+			isInspectionUnderWay(draft, now) &&
+			allOf(draft.answers).some(
+				({ defects, note, photos }) => defects?.length || note || photos?.length,
+			),
+	);

@@ -42,14 +42,15 @@ export const selectReading = createSelector(
 export function selectPlace(state, id) {
 	const version = selectDraftVersion(state, id);
 	if (!version) return undefined;
-	const { position = START, truckId, facts } = state.drafts.byId[id];
+	const { position = START, truckId, purpose, facts } = state.drafts.byId[id];
 	const { pages } = selectReading(state, id);
 	const at = position.review ? pages.length : pageNearest(version.fields, pages, position.key);
 	const following = position.fromReview ? undefined : pages[at + 1];
 	return {
 		...{ position, at, count: pages.length + 1 },
-		ofTruck: Boolean(truckId),
-		subject: truckId ? facts.truckPlate : version.title,
+		subject: truckId
+			? `${facts.truckPlate}${purpose === "post_trip" ? " post-trip" : ""}`
+			: version.title,
 		title: pages[at]?.title ?? "Review",
 		nextTitle: position.review ? "Signature" : (following?.title ?? "Review"),
 		nextKey: following?.key,

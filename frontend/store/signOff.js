@@ -1,4 +1,6 @@
 import { factsOf } from "@towing/core/documents/facts";
+import { gapsInRepair } from "@towing/core/inspections/signOff";
+import { invalidFields } from "@towing/core/refusals";
 import { parseOrRefuse } from "@towing/core/values/schemas";
 import { WRITES } from "@towing/core/writes/catalogue";
 import { newCopyToken } from "../services/ids";
@@ -27,8 +29,13 @@ export const changeSignOff = (defectId, changes) => (dispatch, getState) => {
 	dispatch(draftChanged({ id: draftIdOf(defectId), signature, ...changes }));
 };
 
-/** Refuses, before any ink, what the certificate would be refused for. */
-export const checkRepairDetails = details => parseOrRefuse(repairDetails, details);
+/** Refuses, before any ink, a certificate that would be refused or would tell an auditor nothing. */
+export function checkRepairDetails(details) {
+	const gaps = gapsInRepair(parseOrRefuse(repairDetails, details));
+	if (Object.keys(gaps).length > 0) throw invalidFields(gaps);
+}
+
+export const dropSignOff = defectId => draftDropped(draftIdOf(defectId));
 
 /** With its facts, a certificate that the server refuses can still be laid out and read. */
 const certify = (defect, { outcome, note, mechanicName, signature }) =>
@@ -43,5 +50,5 @@ export const signOff =
 	([defect, ...others], details) =>
 	async dispatch => {
 		for (const each of [...others, defect]) await dispatch(certify(each, details));
-		dispatch(draftDropped(draftIdOf(defect.id)));
+		dispatch(dropSignOff(defect.id));
 	};

@@ -15,8 +15,9 @@ export function FieldCard({ field, problem, aside, alarming, children }) {
 				</Spread>
 				{aside}
 			</Inline>
-			{children}
+			{/* Above the control, where a scroll to a tall card lands. */}
 			<Problem>{problem}</Problem>
+			{children}
 		</Card>
 	);
 }

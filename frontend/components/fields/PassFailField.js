@@ -2,7 +2,7 @@ import { RESULT_LABELS, resultsOf } from "@towing/core/forms/types/passFail";
 import { findingIn } from "@towing/core/inspections/results";
 import { LIMITS } from "@towing/core/limits";
 import { useState } from "react";
-import { IconButton } from "../Button";
+import { Button, IconButton } from "../Button";
 import { Choices, Tick } from "../Choices";
 import { Input } from "../Input";
 import { Inline, Stack } from "../Layout";
@@ -76,6 +76,14 @@ export function PassFailField({ field, answer = {}, problem, facts, past, onChan
 					}
 				/>
 			)}
+			{failed && field.photoOnFail && !answer.photos?.length && (
+				<Button
+					icon="camera"
+					tone="brand"
+					label="Take a photo of the defect"
+					onPress={() => onAddPhoto()}
+				/>
+			)}
 			{failed && field.defects?.length > 0 && (
 				<ListedDefects
 					field={field}
@@ -103,9 +111,6 @@ export function PassFailField({ field, answer = {}, problem, facts, past, onChan
 						/>
 					)}
 				</Inline>
-			)}
-			{failed && field.photoOnFail && !answer.photos?.length && !problem && (
-				<Text kind="caption">A photo of the defect is needed.</Text>
 			)}
 			<Photos
 				urls={answer.photos}

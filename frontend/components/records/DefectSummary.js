@@ -15,7 +15,8 @@ import { SEVERITY_PILLS } from "./statusLooks";
 
 function Byline({ what, who, at }) {
 	const offsetAt = useSelector(selectOffsetAt);
-	return <Text kind="caption">{`${what} by ${who}, ${formatMoment(at, offsetAt(at))}`}</Text>;
+	// On its own line, or a name in a right-to-left script would carry the day off with it.
+	return <Text kind="caption">{`${what} by ${who}\n${formatMoment(at, offsetAt(at))}`}</Text>;
 }
 
 function Report({ defect, title, age, onPress }) {

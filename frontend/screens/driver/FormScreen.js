@@ -6,12 +6,12 @@ import { DraftPill } from "../../components/records/SyncStatus";
 import { Screen } from "../../components/Screen";
 import { useReveal } from "../../components/useReveal";
 import { useSettling } from "../../components/useSettling";
-import { refreshFacts } from "../../store/forms";
 import { useDraft } from "../../store/hooks";
 import { goBack, goOn, selectPlace, selectReading } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 import { FormPage } from "./FormPage";
 import { FormReview } from "./FormReview";
+import { useTruckNews } from "./inspection/useTruckNews";
 
 // The button is pinned, so a section named with a whole sentence would crowd the questions out.
 const LONGEST_ON_BUTTON = 60;
@@ -40,9 +40,10 @@ function Body({ draftId, at, position, reveal, navigation }) {
 }
 
 function Form({ draftId, place, navigation }) {
-	const { position, at, count, ofTruck, subject, title, nextTitle, nextKey } = place;
+	const { position, at, count, subject, title, nextTitle } = place;
 	const dispatch = useDispatch();
 	const reveal = useReveal();
+	useTruckNews(draftId);
 	// Or a bounced tap on "Next: Review" would skip the review.
 	const justReached = useSettling(position.review) && position.review;
 
@@ -52,12 +53,6 @@ function Form({ draftId, place, navigation }) {
 	useEffect(() => {
 		if (position.reveal) reveal.show(position.key);
 	}, [reveal, position]);
-
-	function next() {
-		// A defect may have been reported, or repaired, during the walk-round.
-		if (ofTruck && !nextKey) dispatch(refreshFacts(draftId));
-		if (dispatch(goOn(draftId))) navigation.navigate("Sign", { draftId });
-	}
 
 	return (
 		<Screen
@@ -69,7 +64,7 @@ function Form({ draftId, place, navigation }) {
 			onBack={() => dispatch(goBack(draftId)) && navigation.goBack()}
 			action={{
 				label: nextTitle.length > LONGEST_ON_BUTTON ? "Next page" : `Next: ${nextTitle}`,
-				onPress: next,
+				onPress: () => dispatch(goOn(draftId)) && navigation.navigate("Sign", { draftId }),
 				disabled: justReached,
 			}}
 		>

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { describeResult } from "@towing/core/inspections/results";
 import { Refusal } from "@towing/core/refusals";
 import { useState } from "react";
@@ -8,9 +8,11 @@ import { Divider, Inline, Spread } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { IconLine } from "../../components/Row";
 import { Text } from "../../components/Text";
+import { useSettling } from "../../components/useSettling";
 import { warn } from "../../services/toasts";
 import { useMoment, useSave } from "../../store/hooks";
 import { EndShiftDialog } from "./EndShiftDialog";
+import { UnsignedReport } from "./inspection/UnsignedReport";
 import { useBeginInspection } from "./inspection/useBeginInspection";
 import { SHIFT_NEEDS, useShift } from "./useShift";
 
@@ -64,7 +66,12 @@ export function ShiftCard() {
 	const { shift, truck, ready, report, postTrip, owesPostTrip, need } = day;
 	const { begin, chooser } = useBeginInspection();
 	const { clock } = useMoment();
-	const [ending, setEnding] = useState(false);
+	// Why the driver is leaving the truck: to "end" the shift or to "change" trucks.
+	const [leaving, setLeaving] = useState();
+	const [endsAfterPostTrip, setEndsAfterPostTrip] = useState(false);
+	const focused = useIsFocused();
+	const asking = leaving || (endsAfterPostTrip && postTrip && focused);
+	const settling = useSettling(shift?.id);
 	const inspect = () => navigation.navigate("Inspection");
 	const readyPlate = ready?.facts.truckPlate;
 	const notice = shift
@@ -72,15 +79,21 @@ export function ShiftCard() {
 		: obstacleNotice(day);
 
 	function start() {
-		if (ready && owesPostTrip && ready.truckId !== shift.truckId) return setEnding(true);
+		if (ready && owesPostTrip && ready.truckId !== shift.truckId) return setLeaving("change");
 		if (ready) return save("startShift", { inspectionId: ready.id });
 		warn(notice ? `${notice.title}.` : new Refusal("inspection_needed").message);
 		inspect();
 	}
 
 	function beginPostTrip() {
-		setEnding(false);
+		setEndsAfterPostTrip(leaving === "end");
+		setLeaving(undefined);
 		begin(truck, "post_trip");
+	}
+
+	function stopAsking() {
+		setLeaving(undefined);
+		setEndsAfterPostTrip(false);
 	}
 
 	const show = (label, { id }) => ({
@@ -105,7 +118,8 @@ export function ShiftCard() {
 						<Button
 							kind={postTrip && !ready ? "solid" : "plain"}
 							label="End shift"
-							onPress={() => setEnding(true)}
+							disabled={settling}
+							onPress={() => setLeaving("end")}
 						/>
 					) : (
 						<Button kind="solid" label="Start shift" onPress={start} />
@@ -134,14 +148,15 @@ export function ShiftCard() {
 						<Button
 							grow
 							label="Change truck"
-							onPress={owesPostTrip ? () => setEnding(true) : inspect}
+							onPress={owesPostTrip ? () => setLeaving("change") : inspect}
 						/>
 					</Inline>
 				)}
 				{!shift && ready && <Button label="Inspect a different truck" onPress={inspect} />}
 			</Card>
 			{notice && <Notice action={{ label: "Inspect a truck", onPress: inspect }} {...notice} />}
-			{ending && <EndShiftDialog onPostTrip={beginPostTrip} onClose={() => setEnding(false)} />}
+			<UnsignedReport />
+			{asking && <EndShiftDialog onPostTrip={beginPostTrip} onClose={stopAsking} />}
 			{chooser}
 		</>
 	);

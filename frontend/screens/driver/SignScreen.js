@@ -18,6 +18,7 @@ import { useDraft } from "../../store/hooks";
 import { selectDraftVersion, selectReading, showProblem } from "../../store/paging";
 import { FinishedDraftScreen } from "./FinishedDraftScreen";
 import { OutcomeLines } from "./inspection/Outcome";
+import { useTruckNews } from "./inspection/useTruckNews";
 
 function InspectionSummary({ draft, version: { fields }, reading: { answers, outcome } }) {
 	const declaration = declarationOf({ ...draft, ...outcome, fields, answers });
@@ -48,6 +49,7 @@ const CLOSINGS = {
 	inspection: {
 		title: "Sign the report",
 		label: "Sign and submit",
+		ownName: true,
 		Summary: InspectionSummary,
 	},
 	consent: {
@@ -66,6 +68,7 @@ export function SignScreen({ navigation, route }) {
 	const draft = useDraft(id);
 	const version = useSelector(state => selectDraftVersion(state, id));
 	const reading = useSelector(state => selectReading(state, id));
+	useTruckNews(id);
 	const pretend = useSelector(state => state.link.pretend);
 	if (!version)
 		return <FinishedDraftScreen title="Signature" navigation={navigation} route={route} />;

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { isOpen } from "@towing/core/inspections/defects";
 import { STANDING_LABELS, fleetOf } from "@towing/core/inspections/fleet";
 import { isMajor } from "@towing/core/inspections/results";
+import { allOf } from "@towing/core/records/collections";
 import { countOf } from "@towing/core/values/words";
 import { Icon } from "../../components/Icon";
 import { Inline, Stack } from "../../components/Layout";
@@ -25,7 +27,8 @@ function describeGrounded(grounded) {
 /** How the trucks stand today, and the way to the fleet and its defects. */
 export function FleetSummary() {
 	const navigation = useNavigation();
-	const fleet = fleetOf(useRecords(), useMoment().today);
+	const records = useRecords();
+	const fleet = fleetOf(records, useMoment().today);
 	if (fleet.length === 0) return null;
 
 	const withStanding = wanted => fleet.filter(({ standing }) => standing === wanted);
@@ -35,7 +38,7 @@ export function FleetSummary() {
 		return count > 0 ? { ...look, label: `${label} · ${count}` } : [];
 	});
 	const grounded = withStanding("out_of_service");
-	const defects = fleet.flatMap(({ openDefects }) => openDefects);
+	const defects = allOf(records.defects).filter(isOpen);
 	const onShift = fleet.filter(({ shifts }) => shifts.length > 0);
 
 	return (

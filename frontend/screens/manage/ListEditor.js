@@ -14,7 +14,7 @@ const NEW = "new";
  * A list of a company's records, with a form to add or change one: beside it on a desk, and on
  * top of it on a phone. `kind` is the table that says what they are, as in RatesScreen.js.
  */
-export function ListEditor({ kind, records, rowFor, children }) {
+export function ListEditor({ kind, records, rowFor, extrasFor }) {
 	const navigation = useNavigation();
 	const route = useRoute();
 	const desk = useIsDesk();
@@ -40,7 +40,9 @@ export function ListEditor({ kind, records, rowFor, children }) {
 				record ? save(kind.edit, { ...body, [kind.idName]: editing }) : save(kind.add, body)
 			}
 			onDone={close}
-		/>
+		>
+			{record && extrasFor?.(record)}
+		</DraftedForm>
 	);
 	if (form && !desk) return form;
 	return (
@@ -50,7 +52,6 @@ export function ListEditor({ kind, records, rowFor, children }) {
 				{...header}
 				action={{ label: `Add a ${kind.noun}`, onPress: () => open(NEW) }}
 			>
-				{children}
 				{records.length === 0 && (
 					<EmptyState icon={kind.icon} title={`No ${kind.noun}s yet`}>
 						{kind.purpose}

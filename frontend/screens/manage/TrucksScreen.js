@@ -1,6 +1,7 @@
 import { allOf } from "@towing/core/records/collections";
 import { TRUCK_TYPE_LABELS } from "@towing/core/inspections/checklist";
 import { byPlate } from "@towing/core/inspections/fleet";
+import { Button } from "../../components/Button";
 import { optionsFrom } from "../../components/Choices";
 import { Pill } from "../../components/Pill";
 import { OUT_OF_SERVICE_PILL, RETIRED_PILL } from "../../components/records/statusLooks";
@@ -32,7 +33,15 @@ function rowFor({ plate, type, active, outOfService }) {
 	return { title: plate, detail: TRUCK_TYPE_LABELS[type], aside: pill && <Pill {...pill} /> };
 }
 
-export function TrucksScreen() {
+export function TrucksScreen({ navigation }) {
 	const trucks = allOf(useRecords().trucks).sort(byPlate);
-	return <ListEditor kind={TRUCKS} records={trucks} rowFor={rowFor} />;
+	// Fleet lists only trucks in use, so this is the way to a retired one's records.
+	const extrasFor = ({ id: truckId }) => (
+		<Button
+			icon="time-outline"
+			label="Its history"
+			onPress={() => navigation.navigate("TruckHistory", { truckId })}
+		/>
+	);
+	return <ListEditor kind={TRUCKS} records={trucks} {...{ rowFor, extrasFor }} />;
 }

@@ -52,7 +52,6 @@ test("End shift leads through the post-trip, and then ends the shift", async () 
 	expect(screen.getByText(/^Post-trip passed/)).toBeOnTheScreen();
 	expect(screen.queryByText(/Start a new shift/)).toBeNull();
 
-	await tap("End shift");
 	await tap("End shift", { inside: group("End your shift?") });
 	expect(screen.getByText("Off shift")).toBeOnTheScreen();
 	expect((await company.manager.ok("GET /sync")).records.shifts).toEqual([]);

@@ -57,6 +57,9 @@ test("one signature, given offline, certifies two defects, and a changed note cl
 	expect(screen.getByText("Choose what was done.")).toBeOnTheScreen();
 
 	await choose("Repaired");
+	await tap("Next: Signature");
+	expect(screen.getByText("Enter who did the work.")).toBeOnTheScreen();
+	await type("Note", "Bled");
 	await type("Mechanic's name", "Sample Mechanic");
 	await tick(/Steering/);
 	expect(screen.getByText("FLAT 12 will return to service")).toBeOnTheScreen();
@@ -90,6 +93,7 @@ test("a certificate that another manager's overtook is set aside, and can be lai
 	await tap(/^Defects/);
 	await tap(/FLAT 12: Service brakes/);
 	await choose("No repair needed");
+	await type("Note", "Firm on a road test");
 	await tap("Next: Signature");
 	await draw();
 	await tap("Sign off the defect");
@@ -103,4 +107,24 @@ test("a certificate that another manager's overtook is set aside, and can be lai
 		outcome: "not_needed",
 		facts: { truckPlate: "FLAT 12" },
 	});
+});
+
+test("a manager whose defect is signed off under them is told, and keeps their words for the next", async () => {
+	const company = await sampleCompany();
+	const [id] = await failInspection(company, {
+		service_brakes: failed("Soft"),
+		steering: failed("Wanders"),
+	});
+	const colleague = await company.hire("manager");
+	await launchAs(company.manager);
+	await tap(/^Defects/);
+	await tap(/FLAT 12: Service brakes/);
+	await type("Note", "New hose");
+	await tick(/Steering/);
+	await elsewhere(() =>
+		colleague.ok(`POST /defects/${id}/resolve`, { outcome: "repaired", signature: AN_X }),
+	);
+	expect(screen.getByText("Sample Signer signed this off first")).toBeOnTheScreen();
+	await tap("Go on with Steering");
+	expect(screen.getByDisplayValue("New hose")).toBeOnTheScreen();
 });

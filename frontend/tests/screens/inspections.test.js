@@ -1,8 +1,20 @@
+import { Buffer } from "node:buffer";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { sectionsOf } from "@towing/core/forms/answers";
 import { inspectionStarter } from "@towing/core/starters/inspection";
 import { phone } from "../fakes/phone";
-import { choose, draw, group, launchAs, restart, signal, tap, tick, type } from "../support/app";
+import {
+	choose,
+	draw,
+	elsewhere,
+	group,
+	launchAs,
+	restart,
+	signal,
+	tap,
+	tick,
+	type,
+} from "../support/app";
 import { ALL_PASS, sampleCompany, sentTo } from "../support/office";
 
 let company;
@@ -15,8 +27,8 @@ const defects = async () => (await company.manager.ok("GET /sync")).records.defe
 /** Passes what is unanswered on each page in turn. */
 async function passTheRest() {
 	while (!screen.queryByText("Next: Signature")) {
-		const fails = screen.getAllByRole("radio", { name: /Fail/ });
-		screen.getAllByRole("radio", { name: /Pass/ }).forEach((pass, index) => {
+		const fails = screen.queryAllByRole("radio", { name: /Fail/ });
+		screen.queryAllByRole("radio", { name: /Pass/ }).forEach((pass, index) => {
 			if (!fails[index].props.accessibilityState.checked) fireEvent.press(pass);
 		});
 		await tap(/^Next:/);
@@ -101,6 +113,8 @@ test("a major defect in mid-shift grounds the truck, keeps the job in hand, and 
 	await type("Find a part or a fault", "kink");
 	await tap(/Winch and wire rope/);
 	await tick(/Kinked or birdcaged/);
+	await restart();
+	await tap("Finish it");
 	await tap("Next: Review");
 	await signReport();
 	expect(screen.getByText(/have not been told yet/)).toBeOnTheScreen();
@@ -122,4 +136,30 @@ test("a major defect in mid-shift grounds the truck, keeps the job in hand, and 
 	expect(sentTo("POST /shifts")).toHaveLength(1);
 	expect(screen.getByText("HEAVY 3")).toBeOnTheScreen();
 	expect(await defects()).toMatchObject([{ severity: "major", state: "open" }]);
+});
+
+test("a defect that is reported under a driver's pen clears the ink and is asked about, with its photo offline", async () => {
+	await launchAs(company.driver);
+	await tap("Inspect");
+	await tap(/FLAT 12/);
+	await type("Odometer", "84210");
+	await passTheRest();
+	await tap("Next: Signature");
+	await draw();
+	const bytes = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
+	await elsewhere(async () => {
+		const { url } = await company.manager.ok("POST /media", undefined, { file: { bytes } });
+		const answers = { ...ALL_PASS, tires: { result: "fail", defects: ["Flat"], photos: [url] } };
+		await company.manager.ok("POST /inspections", company.inspectionBody({ answers }));
+	});
+	await signal(false);
+	await tap("Finish the form");
+	expect(screen.getByLabelText("Photo 1")).toBeOnTheScreen();
+	expect(screen.queryByText("Not on this device")).toBeNull();
+	await choose(/Still there/);
+	await passTheRest();
+	await tap("Next: Signature");
+	expect(screen.getByText(/stays out of service/)).toBeOnTheScreen();
+	await tap("Sign and submit");
+	expect(screen.getByText("Signature required")).toBeOnTheScreen();
 });

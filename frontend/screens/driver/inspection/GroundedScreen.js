@@ -7,6 +7,7 @@ import { Card } from "../../../components/Card";
 import { SyncPill } from "../../../components/records/SyncStatus";
 import { IconLine, Section } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
+import { useJustOpened } from "../../../components/useSettling";
 import { dial } from "../../../services/handOff";
 import { useCompany, useMe, useRecords } from "../../../store/hooks";
 import { holdsRecord } from "../../../store/queue";
@@ -19,6 +20,7 @@ export function GroundedScreen({ navigation, route }) {
 	const records = useRecords();
 	const { userId } = useMe();
 	const { phone } = useCompany();
+	const justOpened = useJustOpened();
 	const unsent = useSelector(state => holdsRecord(state.queue, inspectionId));
 	const inspection = lookUp(records.inspections, inspectionId);
 	if (!inspection) return <GoneScreen title="Inspection" onBack={navigation.goBack} />;
@@ -36,7 +38,11 @@ export function GroundedScreen({ navigation, route }) {
 			title={grounded ? "Out of service" : "Back in service"}
 			aside={<SyncPill />}
 			onBack={navigation.goBack}
-			action={{ label: grounded ? "Choose another truck" : "Inspect a truck", onPress: toTrucks }}
+			action={{
+				label: grounded ? "Choose another truck" : "Inspect a truck",
+				onPress: toTrucks,
+				disabled: justOpened,
+			}}
 		>
 			<Card tone={grounded ? "bad" : undefined}>
 				<Findings findings={findingsOf(inspection)} />

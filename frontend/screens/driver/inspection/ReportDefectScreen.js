@@ -1,6 +1,6 @@
 import { sectionsOf } from "@towing/core/forms/answers";
 import { nameOfField } from "@towing/core/forms/fieldTypes";
-import { UNLISTED_ITEM, checklistAsAsked, checklistsFor } from "@towing/core/inspections/checklist";
+import { UNLISTED_ITEM, checklistsFor, fieldsFor } from "@towing/core/inspections/checklist";
 import { isAboutItem, isOpen, outstandingDefects } from "@towing/core/inspections/defects";
 import { useState } from "react";
 import { EmptyState } from "../../../components/EmptyState";
@@ -18,7 +18,7 @@ function ItemList({ truck, version, onChoose }) {
 	const [typed, setTyped] = useState("");
 	const sought = typed.trim().toLowerCase();
 	const open = outstandingDefects(useRecords(), truck.id).filter(isOpen);
-	const { fields } = checklistAsAsked(version, { purpose: "pre_trip", truckType: truck.type });
+	const fields = fieldsFor(version, truck.type);
 
 	function row(item) {
 		const known = open.filter(defect => isAboutItem(defect, item, version.templateId));

@@ -1,10 +1,11 @@
+import { lapseNotice } from "@towing/core/inspections/validity";
 import { lookUp } from "@towing/core/records/collections";
 import { useDispatch } from "react-redux";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { SHARE_LABEL } from "../../../services/printer";
 import { shareDocument } from "../../../store/documents";
-import { useRecords } from "../../../store/hooks";
+import { useMoment, useRecords } from "../../../store/hooks";
 import { Checklist } from "./Checklist";
 import { ReportDefects } from "./ReportDefects";
 import { Signatures } from "./Signatures";
@@ -14,7 +15,9 @@ import { Particulars, Standing } from "./Standing";
 export function ReportScreen({ navigation, route }) {
 	const { inspectionId: id } = route.params;
 	const dispatch = useDispatch();
-	const inspection = lookUp(useRecords().inspections, id);
+	const records = useRecords();
+	const { at } = useMoment();
+	const inspection = lookUp(records.inspections, id);
 	const header = { title: "Inspection report", onBack: navigation.goBack };
 
 	if (!inspection) {
@@ -32,7 +35,8 @@ export function ReportScreen({ navigation, route }) {
 		);
 	}
 
-	const share = () => dispatch(shareDocument({ kind: "inspection", record: inspection }));
+	const notice = lapseNotice(inspection, records, at);
+	const share = () => dispatch(shareDocument({ kind: "inspection", record: inspection, notice }));
 	return (
 		<Screen {...header} action={{ label: SHARE_LABEL, onPress: share }}>
 			<Standing inspection={inspection} />

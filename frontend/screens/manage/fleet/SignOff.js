@@ -104,6 +104,7 @@ export function SignOff({ defect, header }) {
 		return (
 			<Signing
 				eyebrow={header.eyebrow}
+				ownName
 				title="Certify the work"
 				label={`Sign off ${defects.length > 1 ? countOf(defects.length, "defect") : "the defect"}`}
 				signature={signature}

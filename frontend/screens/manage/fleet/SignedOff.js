@@ -11,15 +11,16 @@ import { Row, RowGroup } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { useRecords } from "../../../store/hooks";
 import { selectIsUnsent } from "../../../store/signOff";
+import { Overtaken } from "./Overtaken";
 import { ServiceNotice } from "./ServiceNotice";
 
-function Signatures({ defect: { inspectionId, reporterName, repair, reviewId } }) {
+function Signatures({ defect: { inspectionId, reporterName, repair, review, reviewId } }) {
 	const navigation = useNavigation();
 	const open = (kind, id) => () => navigation.navigate("Document", { kind, id });
-	const review = reviewId
+	const third = review
 		? {
 				tone: "good",
-				detail: "Signed at a later inspection",
+				detail: `Signed by ${review.driverName}`,
 				onPress: open("inspection", reviewId),
 			}
 		: { tone: "waiting", detail: "The next driver signs for it before their shift" };
@@ -39,7 +40,7 @@ function Signatures({ defect: { inspectionId, reporterName, repair, reviewId } }
 				detail={`Signed by ${repair.signerName}`}
 				onPress={open("repair", repair.id)}
 			/>
-			<Row icon="eye-outline" title="Driver's review" {...review} />
+			<Row icon="eye-outline" title="Driver's review" {...third} />
 		</RowGroup>
 	);
 }
@@ -51,6 +52,7 @@ export function SignedOff({ defect, header, onOpen }) {
 	return (
 		<Screen {...header} action={{ label: "Done", onPress: header.onBack }}>
 			<SyncNotices />
+			<Overtaken {...{ defect, others, onOpen }} />
 			{!defect.reviewId && <ServiceNotice defects={[defect]} />}
 			{held && (
 				<Notice title="Drivers cannot see this yet">

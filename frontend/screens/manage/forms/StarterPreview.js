@@ -4,7 +4,8 @@ import { countsOfFields, marksOfField } from "@towing/core/forms/import/summary"
 import { withMergeLabels } from "@towing/core/forms/mergeFields";
 import { definitionOf } from "@towing/core/forms/templateChecks";
 import { unusedTitle } from "@towing/core/forms/versions";
-import { fieldsAskedOf, typesToCompare } from "@towing/core/inspections/coverage";
+import { fieldsFor } from "@towing/core/inspections/checklist";
+import { typesToCompare } from "@towing/core/inspections/coverage";
 import { SEVERITY_LABELS } from "@towing/core/inspections/results";
 import { useMemo, useState } from "react";
 import { Button } from "../../../components/Button";
@@ -80,7 +81,7 @@ export function StarterPreview({ starter, onEdit, onClose }) {
 	const [trying, setTrying] = useState(false);
 	const types = typesToCompare(starter);
 	const [truckType, setTruckType] = useState(types[0]);
-	const fields = truckType ? fieldsAskedOf(starter, truckType) : starter.fields;
+	const fields = truckType ? fieldsFor(starter, truckType) : starter.fields;
 	const definition = useMemo(() => definitionOf(starter), [starter]);
 	// One id, so that a second try after a failure makes no second copy.
 	const [copy] = useState(() => ({
