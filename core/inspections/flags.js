@@ -1,3 +1,4 @@
+import { showsGrounded } from "./defects.js";
 import { odometerDoubt } from "./odometer.js";
 
 /** What a manager may want to ask about. Each says what was seen, and never why. */
@@ -21,6 +22,10 @@ function isTooFast({ purpose, fields, answers, durationSeconds }) {
 
 export const readingOf = ({ odometer, submittedAt }) =>
 	odometer === null ? undefined : { reading: odometer, at: submittedAt };
+
+/** Whether it cleared the truck for the road, on a phone that knew of nothing to stop it. */
+export const passesUnaware = ({ purpose, result, facts }) =>
+	purpose === "pre_trip" && result === "pass" && !showsGrounded(facts);
 
 export const flagsOf = (inspection, { unheard }) =>
 	[

@@ -14,7 +14,7 @@ const FACTS = {
 	fast: ({ itemCount, durationSeconds }) =>
 		`${countOf(itemCount, "item")} in ${formatSeconds(durationSeconds)}`,
 	odometer: odometerFact,
-	unheard: () => "The phone was offline, and had not heard of the major defect",
+	unheard: () => "The phone had not heard of the major defect",
 	library_photo: ({ libraryPhotos: { length } }) =>
 		`${countOf(length, "photo")} chosen from the phone's library`,
 };

@@ -178,6 +178,7 @@ test("a pass from a phone that had not heard of a grounding is flagged and told 
 		[yard.driver.userId, yard.manager.userId],
 	);
 	assertRefused(() => start(yard, passed), "truck_out_of_service");
+	assert.deepEqual(yard.inspect({ facts, at: ago(yard, 60) }).flags, [], "it was sound then");
 });
 
 test("a pass of a truck that was shown as out of service says so, and is never valid", () => {

@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { DRIVERS } from "../company/roles.js";
-import { factsOf } from "../documents/facts.js";
 import { filesInAnswers } from "../forms/answers.js";
 import { failureAlerts, groundedAlerts } from "../inspections/alerts.js";
 import {
@@ -9,17 +8,18 @@ import {
 	checklistsFor,
 	describeTruckTypes,
 } from "../inspections/checklist.js";
-import {
-	carriedDefects,
-	defectsFound,
-	groundsTruck,
-	showsGrounded,
-} from "../inspections/defects.js";
-import { flagsOf, readingOf } from "../inspections/flags.js";
+import { carriedDefects, defectsFound, wasGroundedAt } from "../inspections/defects.js";
+import { flagsOf, passesUnaware } from "../inspections/flags.js";
 import { odometerSchema } from "../inspections/odometer.js";
 import { shiftClosedBy } from "../inspections/postTrip.js";
-import { findingsAbout } from "../inspections/report.js";
-import { isAsGraveAs, judgeInspection } from "../inspections/results.js";
+import { judgeInspection } from "../inspections/results.js";
+import {
+	defectsNamedBy,
+	defectsReviewed,
+	factsShown,
+	mustShowConfirmed,
+} from "../inspections/signedFor.js";
+import { truckAfter } from "../inspections/truckNews.js";
 import { LIMITS } from "../limits.js";
 import { allOf, lookUp } from "../records/collections.js";
 import { invalidFields, mustExist } from "../refusals.js";
@@ -88,35 +88,6 @@ function inspectionContent(input, { version, at }) {
 	};
 }
 
-/**
- * The truck's defects that the driver signs for. A phone that was offline may confirm one that the
- * server took as a repeat of another, so only a review has to name a defect that exists.
- */
-function defectsNamedBy({ reviewedDefectIds, confirmedDefectIds, truckId }, records) {
-	const reviewed = reviewedDefectIds.map(id => mustExist(lookUp(records.defects, id), "defect"));
-	const confirmed = confirmedDefectIds.map(id => lookUp(records.defects, id));
-	return [...new Set([...reviewed, ...confirmed])].filter(defect => defect?.truckId === truckId);
-}
-
-/** The sender's facts or, without them, the named defects as they stood for the driver. */
-function factsShown(input, { truck, version, named }, context) {
-	if (input.facts) return { truckType: truck.type, ...input.facts };
-	const wasOpen = ({ id, resolvedAt }) =>
-		input.confirmedDefectIds.includes(id) || resolvedAt > context.at;
-	const defects = named.map(defect => (wasOpen(defect) ? { ...defect, repair: null } : defect));
-	return factsOf({ truck, defects, fields: version.fields }, context);
-}
-
-/** The result is worked out from the facts, so they may not make light of what is confirmed. */
-function mustShowConfirmed(named, facts, confirmedDefectIds) {
-	const carried = carriedDefects(facts, confirmedDefectIds);
-	const isShown = defect =>
-		carried.some(each => each.id === defect.id && isAsGraveAs(each, defect));
-	const hidden = named.find(defect => confirmedDefectIds.includes(defect.id) && !isShown(defect));
-	if (hidden)
-		throw invalidFields({ facts: `The facts do not show the defect “${hidden.label}” as it is.` });
-}
-
 function mustSuitTruck(version, { truckType: type }) {
 	const problem =
 		(version.kind !== "inspection" && "an inspection form") ||
@@ -124,44 +95,12 @@ function mustSuitTruck(version, { truckType: type }) {
 	if (problem) throw invalidFields({ templateId: `${version.title} is not ${problem}.` });
 }
 
-function reviewedIn(inspection, defect) {
-	const { id: reviewId, submittedAt: at, facts } = inspection;
-	const failedAgain = findingsAbout(defect, inspection).length > 0;
-	return {
-		...defect,
-		state: "reviewed",
-		reviewId,
-		review: { at, driverName: facts.driverName, failedAgain },
-	};
-}
-
-const newest = (known, given) => (given && !(known?.at > given.at) ? given : known);
-
-/** The truck carries its latest news, so that no list of trucks has to read their history. */
-function truckAfter(truck, inspection, found) {
-	const { id, submittedAt: at, date, purpose, result, failedCount, facts } = inspection;
-	const summary = { id, at, date, result, failedCount, driverName: facts.driverName };
-	const outOfService = truck.outOfService || found.some(groundsTruck);
-	const lastPreTrip = newest(truck.lastPreTrip, purpose === "pre_trip" && summary);
-	return {
-		...truck,
-		outOfService,
-		lastOdometer: newest(truck.lastOdometer, readingOf(inspection)),
-		// A repair returns the truck to service, and revives no inspection from before it.
-		lastPreTrip: lastPreTrip && {
-			...lastPreTrip,
-			lapsed: outOfService || Boolean(lastPreTrip.lapsed),
-		},
-	};
-}
-
-const passesUnaware = ({ purpose, result, facts }, truck) =>
-	purpose === "pre_trip" && result === "pass" && truck.outOfService && !showsGrounded(facts);
-
-function alertsOf(inspection, { truck, unheard }, context) {
+function alertsOf(inspection, unaware, context) {
 	if (inspection.result === "fail") return failureAlerts(inspection, context);
-	const what = "passed an inspection";
-	return unheard ? groundedAlerts({ subjectId: inspection.id, truck, what }, context) : [];
+	// The shift that follows may be refused, and a refusal tells nobody at the office.
+	const truck = context.records.trucks[inspection.truckId];
+	const news = { subjectId: inspection.id, truck, what: "passed an inspection" };
+	return unaware && truck.outOfService ? groundedAlerts(news, context) : [];
 }
 
 export const submitInspection = {
@@ -190,18 +129,14 @@ export const submitInspection = {
 		};
 		const known = allOf(records.defects).filter(({ truckId }) => truckId === truck.id);
 		const found = defectsFound(signed, known);
-		// Its shift may be refused, and a refusal tells nobody at the office.
-		const unheard = Boolean(input.facts) && passesUnaware(signed, truck);
+		// With no facts, nothing says what the driver knew.
+		const unaware = Boolean(input.facts) && passesUnaware(signed);
 		const record = {
 			...signed,
 			defectIds: found.map(({ id }) => id),
-			flags: flagsOf(signed, { unheard }),
+			flags: flagsOf(signed, { unheard: unaware && wasGroundedAt(records, truck.id, at) }),
 		};
-		const sawRepair = id => facts.defects?.some(shown => shown.id === id && shown.repair);
-		const reviewed = named
-			.filter(({ id, state }) => state === "resolved" && input.reviewedDefectIds.includes(id))
-			.filter(({ id }) => sawRepair(id))
-			.map(defect => reviewedIn(record, defect));
+		const reviewed = defectsReviewed(record, named);
 		const shift = record.purpose === "post_trip" && shiftClosedBy(records, record);
 		return {
 			record,
@@ -210,7 +145,7 @@ export const submitInspection = {
 				shifts: shift ? [{ ...shift, postTripId: record.id }] : [],
 				defects: [...new Map([...found, ...reviewed].map(each => [each.id, each])).values()],
 				trucks: [truckAfter(truck, record, found)],
-				alerts: alertsOf(record, { truck, unheard }, context),
+				alerts: alertsOf(record, unaware, context),
 			},
 			files: [
 				...filesInAnswers(record.fields, record.answers),
