@@ -31,6 +31,8 @@ const projectFor = platform => ({
 
 module.exports = {
 	projects: ["ios", "android"].map(projectFor),
+	// On two cores, Jest would otherwise leave one idle.
+	maxWorkers: 2,
 	// The first test of a file also waits for Babel.
 	testTimeout: 120_000,
 };

@@ -14,4 +14,7 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// On two cores, Metro would otherwise leave one idle.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 module.exports = config;
